@@ -1,0 +1,25 @@
+import { defineConfig } from 'vitest/config';
+
+// Vitest runs *.test.ts. The app's *.test.tsx files need React Native and run under Jest.
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{packages,firmware,scripts}/**/*.test.ts', 'apps/{mobile,table-screen}/**/*.test.ts'],
+          testTimeout: 60_000,
+        },
+      },
+      {
+        test: {
+          name: 'server',
+          include: ['apps/server/**/*.test.ts'],
+          globalSetup: 'apps/server/test/templateDatabase.ts',
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+        },
+      },
+    ],
+  },
+});
