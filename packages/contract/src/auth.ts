@@ -1,0 +1,50 @@
+import { oc } from '@orpc/contract';
+import * as v from 'valibot';
+import { EmptyResponseSchema, LanguageSchema } from './fields';
+import { SIGN_IN_CODE_LENGTH } from './limits';
+
+export const EmailSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.toLowerCase(),
+  v.maxLength(254),
+  v.rfcEmail(),
+  v.regex(/@.+\./, 'must have a domain with a dot'),
+);
+
+export const SignInCodeSchema = v.pipe(
+  v.string(),
+  v.transform((code) => code.replace(/[\s-]/g, '')),
+  v.digits(),
+  v.length(SIGN_IN_CODE_LENGTH),
+);
+
+const CredentialsSchema = v.variant('provider', [
+  v.object({ provider: v.literal('email'), email: EmailSchema, code: SignInCodeSchema }),
+]);
+export type Credentials = v.InferOutput<typeof CredentialsSchema>;
+
+export const SessionSchema = v.object({
+  token: v.string(),
+  userId: v.string(),
+  /** Null until the user has saved a profile. */
+  displayName: v.nullable(v.string()),
+});
+export type Session = v.InferOutput<typeof SessionSchema>;
+
+export const authContract = {
+  sendEmailCode: oc
+    .route({ method: 'POST', path: '/v1/auth/email-codes', summary: 'Mail a sign-in code' })
+    .input(v.object({ email: EmailSchema, language: v.optional(LanguageSchema) }))
+    .output(EmptyResponseSchema),
+  createSession: oc
+    .route({ method: 'POST', path: '/v1/auth/sessions', summary: 'Sign in, creating the account if needed' })
+    .input(CredentialsSchema)
+    .output(SessionSchema),
+  renewSession: oc
+    .route({ method: 'POST', path: '/v1/auth/sessions/current/renewal', summary: 'Extend the session' })
+    .output(v.object({ token: v.string() })),
+  deleteSession: oc
+    .route({ method: 'DELETE', path: '/v1/auth/sessions/current', summary: 'Sign out' })
+    .output(EmptyResponseSchema),
+};

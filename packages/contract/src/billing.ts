@@ -1,0 +1,3 @@
+export const billingContract = {};
+
+export const BILLING_ERROR_STATUSES = {} as const;

@@ -1,0 +1,5 @@
+export const chatContract = {};
+
+export const CHAT_ERROR_STATUSES = {} as const;
+
+export const chatPayloadSchemas = [] as const;

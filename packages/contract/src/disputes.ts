@@ -1,0 +1,3 @@
+export const disputesContract = {};
+
+export const DISPUTE_ERROR_STATUSES = {} as const;

@@ -1,0 +1,54 @@
+import * as v from 'valibot';
+
+export const LANGUAGES = ['en', 'de', 'fr', 'it', 'es'] as const;
+export const LanguageSchema = v.picklist(LANGUAGES);
+export type Language = v.InferOutput<typeof LanguageSchema>;
+
+export const LEVELS = ['casual', 'club', 'competitive'] as const;
+export const LevelSchema = v.picklist(LEVELS);
+export type Level = v.InferOutput<typeof LevelSchema>;
+
+export const TierSchema = v.picklist(['free', 'plus', 'pro']);
+export type Tier = v.InferOutput<typeof TierSchema>;
+
+export const UuidSchema = v.pipe(v.string(), v.uuid(), v.toLowerCase());
+
+/** An event or device id. Devices choose their own format. */
+export const OpaqueIdSchema = v.pipe(
+  v.string(),
+  v.regex(/^[\w.:-]{1,64}$/, 'must be 1 to 64 letters, digits or _ . : -'),
+);
+
+const MAX_TIMESTAMP_MS = Date.parse('2200-01-01T00:00:00Z');
+
+/** An ISO 8601 timestamp from a client, converted to UTC with milliseconds. */
+export const TimestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check((text) => Date.parse(text) >= 0 && Date.parse(text) < MAX_TIMESTAMP_MS, 'must be in the years 1970 to 2199'),
+  v.transform((text) => new Date(text).toISOString()),
+);
+
+/** A number in a query string, where it arrives as text. */
+export const QueryNumberSchema = v.pipe(
+  v.union([v.number(), v.pipe(v.string(), v.trim(), v.nonEmpty(), v.transform(Number))]),
+  v.number(),
+  v.finite(),
+);
+
+export const CountryCodeSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.toUpperCase(),
+  v.regex(/^[A-Z]{2}$/, 'must be an ISO 3166-1 alpha-2 code'),
+);
+
+/** An ISO 3166-2 code, or the country code where a country has no regions. */
+export const RegionCodeSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.toUpperCase(),
+  v.regex(/^[A-Z]{2}(-[A-Z0-9]{1,3})?$/, 'must be an ISO 3166-2 code such as DE-BY'),
+);
+
+export const EmptyResponseSchema = v.object({});

@@ -1,0 +1,3 @@
+export const venuesContract = {};
+
+export const VENUE_ERROR_STATUSES = {} as const;
