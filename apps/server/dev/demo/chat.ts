@@ -1,0 +1,4 @@
+import type { ServerContext } from '../../src/context';
+import type { DemoPlayers } from './players';
+
+export async function loadDemoChat(_context: ServerContext, _players: DemoPlayers): Promise<void> {}

@@ -1,0 +1,22 @@
+import { createSmtpMailer } from '../../src/adapters/mailer';
+import type { ServerAdapters } from '../../src/adapters/serverAdapters';
+import type { ServerConfig } from '../../src/config';
+import { createFakeIdentityProviders, type FakeIdentityProviders } from './identityProviders';
+import { createFakePurchaseVerifiers, type FakePurchaseVerifiers } from './purchaseVerifiers';
+import { createFakePushSender, type FakePushSender } from './pushSender';
+
+export type DevAdapters = ServerAdapters & {
+  pushSender: FakePushSender;
+  identityProviders: FakeIdentityProviders;
+  purchaseVerifiers: FakePurchaseVerifiers;
+};
+
+export function createDevAdapters(config: ServerConfig, printLine: (line: string) => void): DevAdapters {
+  return {
+    clock: { getNow: () => new Date() },
+    mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+    pushSender: createFakePushSender(printLine),
+    identityProviders: createFakeIdentityProviders(),
+    purchaseVerifiers: createFakePurchaseVerifiers(),
+  };
+}

@@ -1,0 +1,7 @@
+import type { PurchaseVerifiers } from '../../src/adapters/purchaseVerifiers';
+
+export type FakePurchaseVerifiers = PurchaseVerifiers;
+
+export function createFakePurchaseVerifiers(): FakePurchaseVerifiers {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { Environment } from '../config';
+
+export type IdentityProviders = object;
+
+export function createIdentityProviders(_environment: Environment): IdentityProviders {
+  return {};
+}

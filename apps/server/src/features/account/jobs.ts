@@ -1,0 +1,3 @@
+import type { Job, ScheduledJob } from '../../jobs/job';
+
+export const accountJobs: (Job | ScheduledJob)[] = [];

@@ -1,0 +1,15 @@
+import type { ScheduledJob } from '../../jobs/job';
+import { sendEmailCodeJob } from './emailCodes';
+
+export const deleteExpiredCredentialsJob: ScheduledJob = {
+  name: 'deleteExpiredCredentials',
+  schedule: '17 * * * *',
+  async run({ db, clock }) {
+    const now = clock.getNow();
+    await db.deleteFrom('emailCodes').where('expiresAt', '<=', now).execute();
+    await db.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
+    await db.deleteFrom('rateLimits').where('expire', '<=', String(now.getTime())).execute();
+  },
+};
+
+export const authJobs = [sendEmailCodeJob, deleteExpiredCredentialsJob];

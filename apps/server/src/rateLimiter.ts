@@ -1,0 +1,56 @@
+import type pg from 'pg';
+import {
+  RateLimiterMemory,
+  RateLimiterPostgres,
+  RateLimiterRes,
+  type RateLimiterAbstract,
+} from 'rate-limiter-flexible';
+import { createApiError } from './errors';
+import type { Keys } from './keys';
+
+export type RateLimit = { name: string; maxCount: number; windowSeconds: number };
+
+/** Both functions throw TOO_MANY_REQUESTS, with `data.retryAfterSeconds`. */
+export type RateLimiter = {
+  /** Counts one use of `limit` by `subject`, across all server instances. Call it outside a transaction. */
+  consume: (limit: RateLimit, subject: string) => Promise<void>;
+  /** Counts one request or socket message by `subject`, in this instance's memory. */
+  consumeRequest: (subject: string) => Promise<void>;
+};
+
+export function createRateLimiter(pool: pg.Pool, keys: Keys, requestsPerMinute: number): RateLimiter {
+  const requestLimit: RateLimit = { name: 'requests', maxCount: requestsPerMinute, windowSeconds: 60 };
+  const requestLimiter = new RateLimiterMemory({ points: requestLimit.maxCount, duration: requestLimit.windowSeconds });
+
+  return {
+    consume(limit, subject) {
+      const limiter = new RateLimiterPostgres({
+        storeClient: pool,
+        storeType: 'pool',
+        tableName: 'rate_limits',
+        tableCreated: true,
+        clearExpiredByTimeout: false,
+        keyPrefix: limit.name,
+        points: limit.maxCount,
+        duration: limit.windowSeconds,
+      });
+      // The subject is hashed because it can be an email or IP address.
+      return consumeOrThrow(limiter, limit, keys.computeKeyedHash(subject).toString('base64url'));
+    },
+    consumeRequest: (subject) => consumeOrThrow(requestLimiter, requestLimit, subject),
+  };
+}
+
+async function consumeOrThrow(limiter: RateLimiterAbstract, limit: RateLimit, key: string): Promise<void> {
+  try {
+    await limiter.consume(key);
+  } catch (error) {
+    if (!(error instanceof RateLimiterRes)) throw error;
+    const retryAfterSeconds = Math.ceil(error.msBeforeNext / 1000);
+    throw createApiError(
+      'TOO_MANY_REQUESTS',
+      `Limit ${limit.name} of ${limit.maxCount} per ${limit.windowSeconds} s exceeded; retry after ${retryAfterSeconds} s`,
+      { retryAfterSeconds },
+    );
+  }
+}

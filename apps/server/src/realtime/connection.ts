@@ -1,0 +1,39 @@
+import type { Channel, ServerMessage } from '@table-tennis/contract';
+import type { WebSocket } from 'ws';
+import type { Caller } from '../features/auth/callers';
+import type { Metrics } from '../metrics';
+import type { Subscriber } from './hub';
+
+export const MAX_SEND_BUFFER_BYTES = 256 * 1024;
+
+/** The state of one socket. It is a class so that thousands of idle sockets share its methods. */
+export class Connection implements Subscriber {
+  caller: Caller | null = null;
+  hasSentToken = false;
+  isAwaitingPong = false;
+  /** Includes channels whose access check is still running. */
+  readonly channels = new Set<Channel>();
+
+  constructor(
+    readonly socket: WebSocket,
+    private readonly metrics: Metrics,
+  ) {}
+
+  get isOpen(): boolean {
+    return this.socket.readyState === this.socket.OPEN;
+  }
+
+  sendText(text: string): void {
+    if (!this.isOpen) return;
+    if (this.socket.bufferedAmount > MAX_SEND_BUFFER_BYTES) {
+      this.metrics.droppedSlowSockets.inc();
+      this.socket.terminate();
+      return;
+    }
+    this.socket.send(text);
+  }
+
+  sendMessage(message: ServerMessage): void {
+    this.sendText(JSON.stringify(message));
+  }
+}

@@ -1,0 +1,67 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { UNAUTHORIZED_CLOSE_CODE } from '@table-tennis/contract';
+import type { ServerContext } from '../context';
+import { selectValidCredentialIds } from '../features/auth/callers';
+import { selectMatchProgress } from '../features/matches/eventQueries';
+import { markScreensConnected } from '../features/screens/presence';
+import type { Connection } from './connection';
+
+// Small batches keep a heartbeat to thousands of sockets from delaying live points.
+const BATCH_SIZE = 100;
+const MATCH_CHANNEL_PREFIX = 'match:';
+
+/**
+ * Drops sockets that neither answered the previous ping nor authenticated, closes those whose
+ * credential is gone, and tells the others each subscribed match's last seq.
+ */
+export async function sendHeartbeats(context: ServerContext, connections: readonly Connection[]): Promise<void> {
+  for (let startIndex = 0; startIndex < connections.length; startIndex += BATCH_SIZE) {
+    await sendHeartbeatBatch(context, connections.slice(startIndex, startIndex + BATCH_SIZE));
+    await yieldToEventLoop();
+  }
+}
+
+async function sendHeartbeatBatch(context: ServerContext, connections: Connection[]): Promise<void> {
+  for (const connection of connections) pingOrTerminate(connection);
+
+  const authenticatedConnections = connections.filter((connection) => connection.isOpen && connection.caller !== null);
+  const callers = authenticatedConnections.flatMap((connection) => connection.caller ?? []);
+  if (callers.length === 0) return;
+
+  const validCredentialIds = await selectValidCredentialIds(
+    context,
+    callers.map((caller) => caller.credentialId),
+  );
+  const progressByMatchId = await selectMatchProgress(
+    context.db,
+    authenticatedConnections.flatMap(getSubscribedMatchIds),
+  );
+  await markScreensConnected(
+    context,
+    callers.filter((caller) => caller.kind === 'screen').map((screen) => screen.id),
+  );
+
+  for (const connection of authenticatedConnections) {
+    if (connection.caller !== null && validCredentialIds.has(connection.caller.credentialId)) {
+      const matches = getSubscribedMatchIds(connection).flatMap((matchId) => progressByMatchId.get(matchId) ?? []);
+      connection.sendMessage({ type: 'heartbeat', matches });
+    } else {
+      connection.socket.close(UNAUTHORIZED_CLOSE_CODE, 'The token is expired or revoked');
+    }
+  }
+}
+
+function pingOrTerminate(connection: Connection): void {
+  if (connection.isAwaitingPong) {
+    connection.socket.terminate();
+    return;
+  }
+  connection.isAwaitingPong = true;
+  if (connection.isOpen && connection.caller !== null) connection.socket.ping();
+}
+
+function getSubscribedMatchIds(connection: Connection): string[] {
+  return [...connection.channels]
+    .filter((channel) => channel.startsWith(MATCH_CHANNEL_PREFIX))
+    .map((channel) => channel.slice(MATCH_CHANNEL_PREFIX.length));
+}

@@ -1,0 +1,89 @@
+import type { Server } from 'node:http';
+import { HEARTBEAT_INTERVAL_MS, LIMITS, REALTIME_PATH, UNAUTHORIZED_CLOSE_CODE } from '@table-tennis/contract';
+import { WebSocketServer, type WebSocket } from 'ws';
+import type { ServerContext } from '../context';
+import { markScreenDisconnected } from '../features/screens/presence';
+import { handleClientFrame, unsubscribeConnection } from './clientMessages';
+import { Connection } from './connection';
+import { sendHeartbeats } from './heartbeat';
+
+type SocketServer = {
+  /** Closes every socket. The clients reconnect and refetch. */
+  disconnectAll: () => void;
+  stop: () => Promise<void>;
+};
+
+export function attachSocketServer(httpServer: Server, context: ServerContext): SocketServer {
+  const connections = new Set<Connection>();
+  const runningTasks = new Set<Promise<void>>();
+  const webSocketServer = new WebSocketServer({
+    noServer: true,
+    path: REALTIME_PATH,
+    maxPayload: LIMITS.socketFrameBytes,
+  });
+
+  /** Keeps `task` until it settles, so that a shutdown can wait for it. */
+  function trackTask(task: Promise<void>): void {
+    const trackedTask = task
+      .catch((error: unknown) => context.logger.error({ err: error }, 'Socket task failed'))
+      .finally(() => runningTasks.delete(trackedTask));
+    runningTasks.add(trackedTask);
+  }
+
+  function addConnection(socket: WebSocket): void {
+    const connection = new Connection(socket, context.metrics);
+    connections.add(connection);
+    context.metrics.openSockets.inc();
+    socket.on('message', (data: Buffer) => {
+      if (connection.isOpen) trackTask(handleClientFrame(context, connection, data.toString()));
+    });
+    socket.on('pong', () => {
+      if (connection.caller !== null) connection.isAwaitingPong = false;
+    });
+    socket.on('error', logSocketError);
+    socket.on('close', () => removeConnection(connection));
+  }
+
+  function logSocketError(error: Error): void {
+    context.logger.debug({ err: error }, 'Socket failed');
+  }
+
+  function removeConnection(connection: Connection): void {
+    connections.delete(connection);
+    context.metrics.openSockets.dec();
+    for (const channel of connection.channels) unsubscribeConnection(context, connection, channel);
+
+    const { caller } = connection;
+    if (caller?.kind === 'screen' && findConnections(caller.credentialId).length === 0) {
+      trackTask(markScreenDisconnected(context, caller.id));
+    }
+  }
+
+  function findConnections(credentialId: string): Connection[] {
+    return [...connections].filter((connection) => connection.caller?.credentialId === credentialId);
+  }
+
+  function disconnectAll(): void {
+    for (const connection of connections) connection.socket.terminate();
+  }
+
+  httpServer.on('upgrade', (request, socket, head) =>
+    webSocketServer.handleUpgrade(request, socket, head, addConnection),
+  );
+  context.realtime.setRevocationListener((credentialId) => {
+    for (const connection of findConnections(credentialId))
+      connection.socket.close(UNAUTHORIZED_CLOSE_CODE, 'The token was revoked');
+  });
+  const heartbeatTimer = setInterval(() => trackTask(sendHeartbeats(context, [...connections])), HEARTBEAT_INTERVAL_MS);
+
+  return {
+    disconnectAll,
+    async stop() {
+      clearInterval(heartbeatTimer);
+      const closed = new Promise((resolve) => webSocketServer.close(resolve));
+      disconnectAll();
+      await closed;
+      await Promise.all(runningTasks);
+    },
+  };
+}

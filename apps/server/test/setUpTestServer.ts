@@ -1,0 +1,33 @@
+import { randomBytes } from 'node:crypto';
+import { afterAll, beforeEach, inject } from 'vitest';
+import { cloneDatabase, dropDatabase } from '../dev/databases';
+import { startTestServer, type TestServer, type TestServerOptions } from './testServer';
+
+export const TEST_START_TIME = new Date('2027-01-15T20:00:00Z');
+
+/** Starts a server for one test file, on a database of its own. Its clock is at TEST_START_TIME when each test begins. */
+export async function setUpTestServer(options: TestServerOptions = {}) {
+  const databaseName = `table_tennis_test_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = await cloneDatabase(inject('templateDatabaseName'), databaseName);
+  const instances: TestServer[] = [];
+  let now = TEST_START_TIME;
+  const clock = {
+    getNow: () => now,
+    setTime: (time: Date | string) => void (now = new Date(time)),
+    advanceBy: (durationMs: number) => void (now = new Date(now.getTime() + durationMs)),
+  };
+
+  /** Starts a server instance on this file's database. */
+  async function startInstance() {
+    const instance = await startTestServer(databaseUrl, { ...options, adapters: { clock, ...options.adapters } });
+    instances.push(instance);
+    return instance;
+  }
+
+  beforeEach(() => clock.setTime(TEST_START_TIME));
+  afterAll(async () => {
+    await Promise.all(instances.map((instance) => instance.stop()));
+    await dropDatabase(databaseName);
+  });
+  return { ...(await startInstance()), clock, databaseUrl, startInstance };
+}
