@@ -1,0 +1,15 @@
+export * from './apiClient';
+export * from './backoff';
+export * from './clock';
+export * from './coalesceCalls';
+export * from './errors';
+export { convertToMatchPlayer, getRematchDraft, type DraftPlayer, type MatchDraft } from './matches/matchDraft';
+export type { MatchViews } from './matches/matchRepository';
+export type { InputResult } from './matches/matchScoring';
+export * from './matches/matchStore';
+export type { MatchView } from './matches/matchView';
+export type { MatchStoreOptions } from './matches/syncDependencies';
+export type * from './readonlyStore';
+export type { WebSocketConstructor } from './realtime/authenticatedSocket';
+export * from './realtime/realtimeConnection';
+export * from './storage';

@@ -1,0 +1,120 @@
+import { hasMatchEnded, type ChannelPayload, type MatchProgress } from '@table-tennis/contract';
+import { coalesceCalls } from '../coalesceCalls';
+import { applyServerEvents, applyServerMatch, createMatchRecord, truncateServerEvents } from './matchRecord';
+import type { SyncDependencies } from './syncDependencies';
+
+export type MatchDownloader = {
+  /** Fetches the match and the events that this device lacks. */
+  refreshMatch: (matchId: string) => Promise<void>;
+  /** Keeps the match current through the socket until the returned function is called. */
+  followMatch: (matchId: string) => () => void;
+  isFollowed: (matchId: string) => boolean;
+  stop: () => void;
+};
+
+/** Applies the server's changes. The open matches that this device scores are always followed, to learn of a takeover. */
+export function createMatchDownloader({ api, realtime, repository, deviceId }: SyncDependencies): MatchDownloader {
+  const followers = new Set<{ matchId: string }>();
+  const unsubscribeByMatchId = new Map<string, () => void>();
+  const refreshByMatchId = new Map<string, () => Promise<void>>();
+  let isStopped = false;
+
+  async function fetchMatch(matchId: string): Promise<void> {
+    if (repository.getRecord(matchId)?.isCreationPending) return;
+    const knownSeq = repository.getRecord(matchId)?.serverEvents.length ?? 0;
+    // In this order, the events reach at least to match.lastSeq.
+    const match = await api.matches.get({ matchId });
+    const { events } =
+      match.lastSeq > knownSeq ? await api.matches.listEvents({ matchId, afterSeq: knownSeq }) : { events: [] };
+    if (isStopped) return;
+
+    const record = repository.getRecord(matchId);
+    if (record === undefined) {
+      if (knownSeq === 0) repository.saveRecord(createMatchRecord(match, events));
+      return;
+    }
+    const recordWithEvents =
+      match.lastSeq < knownSeq
+        ? truncateServerEvents(record, match.lastSeq, deviceId)
+        : applyServerEvents(record, knownSeq, events, deviceId);
+    repository.saveRecord(applyServerMatch(recordWithEvents, match));
+  }
+
+  function refreshMatch(matchId: string): Promise<void> {
+    const runRefresh = refreshByMatchId.get(matchId) ?? coalesceCalls(() => fetchMatch(matchId));
+    refreshByMatchId.set(matchId, runRefresh);
+    return runRefresh();
+  }
+
+  function requestRefresh(matchId: string): void {
+    refreshMatch(matchId).catch(() => {
+      // The next heartbeat or reconnect shows that the match is behind, and refreshes it again.
+    });
+  }
+
+  function handlePayload(matchId: string, payload: ChannelPayload): void {
+    const knownSeq = repository.getRecord(matchId)?.serverEvents.length;
+    if (payload.type === 'matchEvents' && knownSeq !== undefined && payload.afterSeq <= knownSeq) {
+      repository.updateRecord(matchId, (record) =>
+        applyServerEvents(record, payload.afterSeq, payload.events, deviceId),
+      );
+    } else {
+      requestRefresh(matchId);
+    }
+  }
+
+  function handleMatchProgress({ matchId, lastSeq, hasEnded }: MatchProgress): void {
+    const record = repository.getRecord(matchId);
+    const isCurrent = record?.serverEvents.length === lastSeq && hasMatchEnded(record.match) === hasEnded;
+    if (!isCurrent) requestRefresh(matchId);
+  }
+
+  function getMatchIdsToSubscribe(): Set<string> {
+    const matchIds = new Set([...followers].map((follower) => follower.matchId));
+    for (const [matchId, view] of repository.views.getState()) {
+      if (repository.getRecord(matchId)?.isCreationPending) matchIds.delete(matchId);
+      else if (view.isScoringDevice && !view.hasEnded) matchIds.add(matchId);
+    }
+    return matchIds;
+  }
+
+  function updateSubscriptions(): void {
+    const matchIds = isStopped ? new Set<string>() : getMatchIdsToSubscribe();
+    for (const [matchId, unsubscribe] of unsubscribeByMatchId) {
+      if (matchIds.has(matchId)) continue;
+      unsubscribe();
+      unsubscribeByMatchId.delete(matchId);
+    }
+    for (const matchId of matchIds) {
+      if (unsubscribeByMatchId.has(matchId)) continue;
+      const unsubscribe = realtime.subscribe(`match:${matchId}`, {
+        onSubscribed: () => requestRefresh(matchId),
+        onPayload: (payload) => handlePayload(matchId, payload),
+        onMatchProgress: handleMatchProgress,
+      });
+      unsubscribeByMatchId.set(matchId, unsubscribe);
+    }
+  }
+
+  const stopObservingViews = repository.views.subscribe(updateSubscriptions);
+  updateSubscriptions();
+
+  return {
+    refreshMatch,
+    followMatch(matchId) {
+      const follower = { matchId };
+      followers.add(follower);
+      updateSubscriptions();
+      return () => {
+        followers.delete(follower);
+        updateSubscriptions();
+      };
+    },
+    isFollowed: (matchId) => [...followers].some((follower) => follower.matchId === matchId),
+    stop() {
+      isStopped = true;
+      stopObservingViews();
+      updateSubscriptions();
+    },
+  };
+}

@@ -1,0 +1,82 @@
+import type { ReadonlyStore } from '../readonlyStore';
+import { createMatchCreation, type MatchCreation } from './matchCreation';
+import { createMatchDownloader, type MatchDownloader } from './matchDownloader';
+import { createMatchRepository, type MatchViews } from './matchRepository';
+import { createMatchScoring, type MatchScoring } from './matchScoring';
+import type { MatchView } from './matchView';
+import type { MatchStoreOptions } from './syncDependencies';
+import { createUploadQueue, type UploadErrors, type UploadQueue } from './uploadQueue';
+
+const MAX_CACHED_MATCH_COUNT = 10;
+// Keeps a button that is pressed in a bag from scoring last week's unfinished match.
+const CURRENT_MATCH_TIMEOUT_MS = 2 * 60 * 60 * 1_000;
+
+export type MatchStore = MatchCreation &
+  MatchScoring &
+  Pick<MatchDownloader, 'refreshMatch' | 'followMatch'> &
+  Pick<UploadQueue, 'uploadPending'> & {
+    views: ReadonlyStore<MatchViews>;
+    uploadErrors: ReadonlyStore<UploadErrors>;
+    getMatch: (matchId: string) => MatchView | undefined;
+    /** The match that watch and button input goes to: the one last used here, within two hours. It may have ended. */
+    getCurrentMatch: () => MatchView | undefined;
+    setCurrentMatch: (matchId: string) => void;
+    stop: () => void;
+  };
+
+/** Keeps matches on the device and in sync with the server. Every change works offline. */
+export function createMatchStore(options: MatchStoreOptions): MatchStore {
+  const { clock, realtime } = options;
+  const repository = createMatchRepository(options.storage, options.deviceId);
+  const dependencies = { ...options, repository };
+  const downloader = createMatchDownloader(dependencies);
+  const uploadQueue = createUploadQueue({ ...dependencies, refreshMatch: downloader.refreshMatch });
+  const startUpload = (): void => void uploadQueue.uploadPending();
+
+  function listViewsByRecency(): MatchView[] {
+    return [...repository.views.getState().values()]
+      .reverse()
+      .sort((first, second) => second.lastUsedAtMs - first.lastUsedAtMs);
+  }
+
+  /** Removes only matches that the server has in full. */
+  function evictCachedMatches(): void {
+    const cachedViews = listViewsByRecency().filter((view) => {
+      const isNeeded = !view.isUploaded || view.ownVersionState !== null || (view.isScoringDevice && !view.hasEnded);
+      return !isNeeded && !downloader.isFollowed(view.match.id);
+    });
+    for (const view of cachedViews.slice(MAX_CACHED_MATCH_COUNT)) repository.removeRecord(view.match.id);
+  }
+
+  const stopObservingConnection = realtime.status.subscribe(({ isConnected }) => {
+    if (isConnected) startUpload();
+  });
+  evictCachedMatches();
+
+  return {
+    ...createMatchCreation(dependencies, startUpload),
+    ...createMatchScoring(dependencies, startUpload),
+    views: repository.views,
+    uploadErrors: uploadQueue.errors,
+    uploadPending: uploadQueue.uploadPending,
+    refreshMatch: downloader.refreshMatch,
+    followMatch(matchId) {
+      const stopFollowing = downloader.followMatch(matchId);
+      evictCachedMatches();
+      return stopFollowing;
+    },
+    getMatch: (matchId) => repository.views.getState().get(matchId),
+    getCurrentMatch() {
+      const [view] = listViewsByRecency();
+      return view !== undefined && clock.getNowMs() - view.lastUsedAtMs < CURRENT_MATCH_TIMEOUT_MS ? view : undefined;
+    },
+    setCurrentMatch: (matchId) =>
+      repository.updateRecord(matchId, (record) => ({ ...record, lastUsedAtMs: clock.getNowMs() })),
+    stop() {
+      stopObservingConnection();
+      uploadQueue.stop();
+      downloader.stop();
+      repository.close();
+    },
+  };
+}

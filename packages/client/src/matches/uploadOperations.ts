@@ -1,0 +1,83 @@
+import { LIMITS, MatchSchema, type AppendEventsInput, type MatchEnding } from '@table-tennis/contract';
+import type { MatchEvent } from '@table-tennis/scoring';
+import * as v from 'valibot';
+import { getErrorCode } from '../errors';
+import { getCreateMatchInput } from './matchDraft';
+import { applyServerEvents, applyServerMatch, type MatchRecord } from './matchRecord';
+import type { SyncDependencies } from './syncDependencies';
+
+export type UploadDependencies = SyncDependencies & { refreshMatch: (matchId: string) => Promise<void> };
+
+/** Sends the first pending operation of `record`: its creation, then its events, then its ending. Each is idempotent. */
+export async function uploadNextOperation(dependencies: UploadDependencies, record: MatchRecord): Promise<void> {
+  if (record.isCreationPending) await uploadCreation(dependencies, record);
+  else if (record.pendingEvents.length > 0) await uploadEvents(dependencies, record);
+  else if (record.pendingEnding !== null) await uploadEnding(dependencies, record, record.pendingEnding);
+}
+
+async function uploadCreation({ api, repository }: UploadDependencies, record: MatchRecord): Promise<void> {
+  const view = repository.views.getState().get(record.match.id);
+  const isInProgress = view?.state.winningSide === null && !view.hasEnded;
+  const match = v.parse(
+    MatchSchema,
+    await api.matches.create(getCreateMatchInput(record.match, isInProgress ? 'ifFree' : 'none')),
+  );
+
+  // If the first response was lost, another device may have scored since. The next refresh fetches those events.
+  repository.updateRecord(match.id, (current) =>
+    match.lastSeq === 0 ? applyServerMatch(current, match) : { ...current, isCreationPending: false },
+  );
+}
+
+async function uploadEvents(dependencies: UploadDependencies, record: MatchRecord): Promise<void> {
+  const { repository, refreshMatch, deviceId } = dependencies;
+  const input = {
+    matchId: record.match.id,
+    expectedSeq: record.serverEvents.length,
+    events: getNextBatch(record.pendingEvents),
+  };
+  const { lastSeq } = await sendAppend(dependencies, input);
+
+  const areSeqValuesKnown = lastSeq === input.expectedSeq + input.events.length;
+  if (areSeqValuesKnown) {
+    repository.updateRecord(input.matchId, (current) =>
+      applyServerEvents(current, input.expectedSeq, input.events, deviceId),
+    );
+  } else {
+    await refreshMatch(input.matchId);
+  }
+}
+
+/** A takeover must be the first event of its batch. */
+function getNextBatch(pendingEvents: MatchEvent[]): MatchEvent[] {
+  const batch = pendingEvents.slice(0, LIMITS.eventsPerAppend);
+  const laterTakeoverIndex = batch.findIndex((event, index) => index > 0 && event.type === 'takeover');
+  return laterTakeoverIndex === -1 ? batch : batch.slice(0, laterTakeoverIndex);
+}
+
+/** Uses the open socket if there is one, and HTTP if there is none or it gives no answer. */
+async function sendAppend(
+  { api, realtime }: UploadDependencies,
+  input: AppendEventsInput,
+): Promise<{ lastSeq: number }> {
+  if (realtime.status.getState().isConnected && input.events.length <= LIMITS.eventsPerSocketFrame) {
+    try {
+      return await realtime.appendEvents(input);
+    } catch (error) {
+      if (getErrorCode(error) !== 'UNREACHABLE') throw error;
+    }
+  }
+  return api.matches.appendEvents(input);
+}
+
+async function uploadEnding(
+  { api, repository }: UploadDependencies,
+  record: MatchRecord,
+  ending: MatchEnding,
+): Promise<void> {
+  const match = v.parse(
+    MatchSchema,
+    await api.matches.finish({ matchId: record.match.id, expectedSeq: record.serverEvents.length, ...ending }),
+  );
+  repository.updateRecord(match.id, (current) => applyServerMatch(current, match));
+}
