@@ -1,0 +1,46 @@
+import { radii } from '@table-tennis/theme';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TextButton } from './Button';
+import { Icon, type IconSource } from './Icon';
+import { Text } from './Text';
+import { useColors } from './theme';
+import { TONES, type Tone } from './tones';
+
+type BannerProps = {
+  message: string;
+  tone: Tone;
+  icon?: IconSource;
+  /** A short figure at the end, such as '3 points'. */
+  detail?: string;
+  action?: { label: string; onPress: () => void };
+};
+
+export function Banner({ message, tone, icon, detail, action }: BannerProps): ReactNode {
+  const colors = useColors();
+  const { background, foreground } = TONES[tone];
+  return (
+    <View
+      role={tone === 'negative' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[background] }]}
+    >
+      {icon !== undefined && <Icon source={icon} color={foreground} size={18} />}
+      <Text variant="captionStrong" color={foreground} style={styles.message}>
+        {message}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="captionStrong" color={foreground}>
+          {detail}
+        </Text>
+      )}
+      {action !== undefined && <TextButton {...action} color={foreground} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 14, borderRadius: radii.badge },
+  message: { flex: 1, paddingVertical: 11 },
+  action: { maxWidth: '45%' },
+});

@@ -1,0 +1,77 @@
+import { radii, sizes } from '@table-tennis/theme';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { useColors } from './theme';
+import { Touchable } from './Touchable';
+
+export type SegmentOption<Value> = {
+  value: Value;
+  label: string;
+  /** Shown after the label, such as a badge. */ accessory?: ReactNode;
+};
+
+type SegmentedControlProps<Value> = {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly SegmentOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+  const colors = useColors();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View
+              style={[styles.segment, isSelected && [styles.selected, { backgroundColor: colors.surfaceSelected }]]}
+            >
+              <Text
+                variant="bodyStrong"
+                color={isSelected ? 'text' : 'textMuted'}
+                align="center"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}
+                style={styles.label}
+              >
+                {option.label}
+              </Text>
+              {option.accessory}
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', paddingHorizontal: 3, borderRadius: 14 },
+  target: { flexGrow: 1, flexShrink: 1, minWidth: 56, minHeight: sizes.touchTarget + 2, paddingVertical: 3 },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    paddingHorizontal: 6,
+    borderRadius: radii.badge - 1,
+  },
+  selected: { boxShadow: '0 1px 3px rgba(11, 21, 48, 0.16)' },
+  label: { flexShrink: 1, fontSize: 14, lineHeight: 18 },
+});
