@@ -1,0 +1,19 @@
+import { AppRegistry } from 'react-native';
+import { registerApp } from '../../src/registerApp';
+import type { AppRuntime } from '../../src/runtime/appRuntime';
+import type { FakeAdapters } from '../fakes/createFakeAdapters';
+import { createBrowserAdapters } from './createBrowserAdapters';
+import { createPreviewFrame } from './PreviewFrame';
+
+declare global {
+  interface Window {
+    /** Set by a browser test before the page loads. */
+    previewApiUrl?: string;
+    /** Lets a browser test, or a developer in the console, control the fakes. */
+    preview: { adapters: FakeAdapters; runtime: AppRuntime };
+  }
+}
+
+const adapters = createBrowserAdapters(window.previewApiUrl ?? `http://127.0.0.1:${process.env.EXPO_PUBLIC_API_PORT}`);
+AppRegistry.setWrapperComponentProvider(() => createPreviewFrame(adapters));
+window.preview = { adapters, runtime: registerApp(adapters) };

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import type { FakeWatch } from './watch';
+
+export function FakeWatchControls(_props: { watch: FakeWatch }): ReactNode {
+  return null;
+}

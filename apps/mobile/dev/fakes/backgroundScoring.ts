@@ -1,0 +1,7 @@
+import type { BackgroundScoringAdapter } from '../../src/adapters/backgroundScoring';
+
+export type FakeBackgroundScoring = BackgroundScoringAdapter;
+
+export function createFakeBackgroundScoring(): FakeBackgroundScoring {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { BluetoothAdapter } from '../../src/adapters/bluetooth';
+
+export type FakeBluetooth = BluetoothAdapter;
+
+export function createFakeBluetooth(): FakeBluetooth {
+  return {};
+}

@@ -1,0 +1,3 @@
+module.exports = function withBackgroundScoring(config) {
+  return config;
+};

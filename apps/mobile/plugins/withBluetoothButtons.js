@@ -1,0 +1,3 @@
+module.exports = function withBluetoothButtons(config) {
+  return config;
+};

@@ -1,0 +1,3 @@
+module.exports = function withWatchApps(config) {
+  return config;
+};

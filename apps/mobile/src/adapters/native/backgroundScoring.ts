@@ -1,0 +1,5 @@
+import type { BackgroundScoringAdapter } from '../backgroundScoring';
+
+export function createNativeBackgroundScoring(): BackgroundScoringAdapter {
+  return {};
+}

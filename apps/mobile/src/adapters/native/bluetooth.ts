@@ -1,0 +1,5 @@
+import type { BluetoothAdapter } from '../bluetooth';
+
+export function createNativeBluetooth(): BluetoothAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { CameraAdapter } from '../camera';
+
+export function createNativeCamera(): CameraAdapter {
+  return {};
+}

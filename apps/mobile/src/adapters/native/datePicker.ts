@@ -1,0 +1,5 @@
+import type { DatePickerAdapter } from '../datePicker';
+
+export function createNativeDatePicker(): DatePickerAdapter {
+  return {};
+}

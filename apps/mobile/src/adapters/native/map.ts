@@ -1,0 +1,5 @@
+import type { MapAdapter } from '../map';
+
+export function createNativeMap(): MapAdapter {
+  return {};
+}

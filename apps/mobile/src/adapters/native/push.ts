@@ -1,0 +1,5 @@
+import type { PushAdapter } from '../push';
+
+export function createNativePush(): PushAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SignInProviders } from '../signInProviders';
+
+export function createNativeSignInProviders(): SignInProviders {
+  return {};
+}

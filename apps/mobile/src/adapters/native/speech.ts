@@ -1,0 +1,5 @@
+import type { SpeechAdapter } from '../speech';
+
+export function createNativeSpeech(): SpeechAdapter {
+  return {};
+}

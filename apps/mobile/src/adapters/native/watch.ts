@@ -1,0 +1,5 @@
+import type { WatchAdapter } from '../watch';
+
+export function createNativeWatch(): WatchAdapter {
+  return {};
+}

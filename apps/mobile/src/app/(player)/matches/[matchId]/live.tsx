@@ -1,0 +1,1 @@
+export { LiveMatchScreen as default } from '../../../../features/live/LiveMatchScreen';

@@ -1,0 +1,81 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useLingui } from '@lingui/react/macro';
+import { getErrorCode, getRetryAfterSeconds } from '@table-tennis/client';
+import { EmailSchema, SIGN_IN_CODE_RESEND_SECONDS } from '@table-tennis/contract';
+import Mail from 'lucide-react-native/icons/mail';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
+import * as v from 'valibot';
+import { Banner, Button, Column, DisplayText, FormTextField, TableIllustration, Text } from '../../ui';
+import { useErrorMessage } from '../common/errorMessages';
+import { ProviderSignInButtons } from './ProviderSignInButtons';
+import { TermsNotice } from './TermsNotice';
+import { useSendCodeMutation } from './useSendCodeMutation';
+
+const EmailFormSchema = v.object({ email: EmailSchema });
+const SHORT_WINDOW_HEIGHT = 700;
+
+export function EmailStep({
+  initialEmail,
+  onCodeSent,
+}: {
+  initialEmail: string;
+  onCodeSent: (email: string) => void;
+}): ReactNode {
+  const { t } = useLingui();
+  const getErrorMessage = useErrorMessage();
+  const sendCode = useSendCodeMutation();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { control, handleSubmit } = useForm({
+    resolver: valibotResolver(EmailFormSchema),
+    defaultValues: { email: initialEmail },
+  });
+
+  const submitForm = handleSubmit(({ email }) =>
+    sendCode.mutate(email, {
+      onSuccess: () => onCodeSent(email),
+      onError(error) {
+        const wasJustSent = (getRetryAfterSeconds(error) ?? Infinity) <= SIGN_IN_CODE_RESEND_SECONDS;
+        if (wasJustSent) onCodeSent(email);
+      },
+    }),
+  );
+  const isUnreachable = sendCode.isError && getErrorCode(sendCode.error) === 'UNREACHABLE';
+
+  return (
+    <>
+      <Column align="center" justify="center" style={{ flexGrow: 1 }}>
+        <TableIllustration width={isShortWindow ? 150 : 310} />
+      </Column>
+      <Column gap={4} style={{ marginBottom: isShortWindow ? 0 : 20 }}>
+        <DisplayText role="heading" size={isShortWindow ? 38 : 52} color="onHero">
+          {t`Every point counts.`}
+        </DisplayText>
+        <Text color="onHeroMuted">{t`Keep score, earn a rating and find your next opponent.`}</Text>
+      </Column>
+      <FormTextField
+        control={control}
+        name="email"
+        label={t`Email address`}
+        isLabelHidden
+        icon={Mail}
+        invalidMessage={t`Enter an email address like name@example.com.`}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={() => void submitForm()}
+      />
+      {sendCode.isError && <Banner tone="negative" message={getErrorMessage(sendCode.error)} />}
+      <Button
+        label={isUnreachable ? t`Try again` : t`Send me a code`}
+        isLoading={sendCode.isPending}
+        onPress={() => void submitForm()}
+      />
+      <ProviderSignInButtons />
+      <TermsNotice />
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import type { DeviceConnection } from '../common/deviceConnection';
+
+export function useButtonConnection(): DeviceConnection {
+  return 'none';
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function UpcomingProposalCards(): ReactNode {
+  return null;
+}

@@ -1,0 +1,92 @@
+import { useLingui } from '@lingui/react/macro';
+import { getFirstName } from '@table-tennis/contract';
+import { radii, sizes } from '@table-tennis/theme';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import type { ReactNode } from 'react';
+import { useUserRuntime } from '../../runtime/contexts';
+import {
+  Avatar,
+  Button,
+  ButtonRow,
+  CardList,
+  ScrollScreen,
+  SectionTitle,
+  SkeletonBlock,
+  TabHeader,
+  Touchable,
+} from '../../ui';
+import { UpcomingProposalCards } from '../chat/UpcomingProposalCards';
+import { HomeClubCard } from '../clubs/HomeClubCard';
+import { QueryPlaceholder } from '../common/QueryPlaceholder';
+import { UnconfirmedResultCards } from '../disputes/UnconfirmedResultCards';
+import { MatchRow } from '../matches/MatchRow';
+import { NoMatchesCard } from '../matches/NoMatchesCard';
+import { useMatchHistory } from '../matches/useMatchLists';
+import { useCurrentUserQuery, useOwnDisplayName } from '../me/useCurrentUserQuery';
+import { usePlayerSuggestions } from '../players/usePlayerSuggestions';
+import { OpenMatchCards } from './OpenMatchCards';
+import { RatingCard } from './RatingCard';
+
+const RECENT_MATCH_COUNT = 5;
+const RATING_CARD_HEIGHT = 190;
+
+export function HomeScreen(): ReactNode {
+  const { t } = useLingui();
+  const { userId, queryClient, matchStore } = useUserRuntime();
+  const userQuery = useCurrentUserQuery();
+  const displayName = useOwnDisplayName();
+  const firstName = getFirstName(displayName);
+  // Fetched here, so that New match has them later in a hall without reception.
+  usePlayerSuggestions();
+
+  const settingsButton = (
+    <Touchable aria-label={t`Settings`} onPress={() => router.push('/settings')}>
+      <Avatar userId={userId} name={displayName} size={sizes.touchTarget} />
+    </Touchable>
+  );
+
+  return (
+    <ScrollScreen
+      header={<TabHeader overline={userQuery.data?.club?.name} title={t`Hi, ${firstName}`} trailing={settingsButton} />}
+      onRefresh={() => Promise.all([matchStore.uploadPending(), queryClient.invalidateQueries()])}
+    >
+      {userQuery.data === undefined ? (
+        <QueryPlaceholder
+          query={userQuery}
+          errorTitle={t`Couldn’t load your rating`}
+          skeleton={<SkeletonBlock height={RATING_CARD_HEIGHT} radius={radii.hero} />}
+        />
+      ) : (
+        <RatingCard user={userQuery.data} />
+      )}
+      <ButtonRow>
+        <Button icon={Plus} label={t`New match`} onPress={() => router.push('/new-match')} />
+        <Button variant="outline" icon={ScanLine} label={t`Scan table`} onPress={() => router.push('/scan')} />
+      </ButtonRow>
+      <OpenMatchCards />
+      <UnconfirmedResultCards />
+      <UpcomingProposalCards />
+      <HomeClubCard />
+      <RecentMatches />
+    </ScrollScreen>
+  );
+}
+
+function RecentMatches(): ReactNode {
+  const { t } = useLingui();
+  const { matches, query } = useMatchHistory();
+  if (matches === undefined) return <QueryPlaceholder query={query} errorTitle={t`Couldn’t load your matches`} />;
+  if (matches.length === 0) return <NoMatchesCard />;
+  return (
+    <>
+      <SectionTitle title={t`Recent matches`} action={{ label: t`See all`, onPress: () => router.push('/history') }} />
+      <CardList>
+        {matches.slice(0, RECENT_MATCH_COUNT).map((match) => (
+          <MatchRow key={match.id} match={match} />
+        ))}
+      </CardList>
+    </>
+  );
+}

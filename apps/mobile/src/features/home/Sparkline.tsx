@@ -1,0 +1,56 @@
+import { useId, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Defs, LinearGradient, Polygon, Polyline, Stop } from 'react-native-svg';
+import { useColors } from '../../ui';
+
+const HEIGHT = 80;
+const MARKER_RADIUS = 5;
+const MIN_WIDTH = 48;
+
+/** The course of the latest ratings, in the width that is left beside the rating. */
+export function Sparkline({ values }: { values: number[] }): ReactNode {
+  const colors = useColors();
+  const gradientId = useId();
+  const [width, setWidth] = useState(0);
+
+  const minValue = Math.min(...values);
+  const valueRange = Math.max(Math.max(...values) - minValue, 1);
+  const points = values.map((value, index) => ({
+    x: MARKER_RADIUS + (index / (values.length - 1)) * (width - 2 * MARKER_RADIUS),
+    y: MARKER_RADIUS + (1 - (value - minValue) / valueRange) * (HEIGHT - 4 * MARKER_RADIUS),
+  }));
+  const lastPoint = points.at(-1);
+  const line = points.map(({ x, y }) => `${x},${y}`).join(' ');
+
+  return (
+    <View
+      aria-hidden
+      style={{ flex: 1, height: HEIGHT, overflow: 'hidden' }}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      {width >= MIN_WIDTH && values.length > 1 && lastPoint !== undefined && (
+        <Svg width={width} height={HEIGHT}>
+          <Defs>
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+              <Stop offset="0" stopColor={colors.primary} stopOpacity={0.35} />
+              <Stop offset="1" stopColor={colors.primary} stopOpacity={0} />
+            </LinearGradient>
+          </Defs>
+          <Polygon
+            points={`${MARKER_RADIUS},${HEIGHT} ${line} ${lastPoint.x},${HEIGHT}`}
+            fill={`url(#${gradientId})`}
+          />
+          <Polyline
+            points={line}
+            fill="none"
+            stroke={colors.primary}
+            strokeWidth={2.5}
+            strokeLinejoin="round"
+            strokeLinecap="round"
+          />
+          <Circle cx={lastPoint.x} cy={lastPoint.y} r={MARKER_RADIUS} fill={colors.accent} />
+        </Svg>
+      )}
+    </View>
+  );
+}

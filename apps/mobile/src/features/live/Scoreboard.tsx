@@ -1,0 +1,103 @@
+import type { MatchView } from '@table-tennis/client';
+import { getOpposingSide, type Side } from '@table-tennis/scoring';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUserRuntime } from '../../runtime/contexts';
+import { ScreenStatusBar, useColors } from '../../ui';
+import { findOwnSide } from '../matches/matchPlayers';
+import { HintPill } from './HintPill';
+import { IntervalPanel } from './IntervalPanel';
+import { LiveHeader } from './LiveHeader';
+import { MatchCompletePanel } from './MatchCompletePanel';
+import { MatchMenuSheet } from './MatchMenuSheet';
+import { MatchStrip } from './MatchStrip';
+import { ScoreHalf } from './ScoreHalf';
+import { ScoreConflictPanel, TakeoverButton } from './Takeover';
+import { useScoringActions } from './useScoringActions';
+
+const EDGE_MARGIN = 10;
+
+export function Scoreboard({ view }: { view: MatchView }): ReactNode {
+  const { match, state, isScoringDevice } = view;
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const { adapters, matchStore, userId } = useUserRuntime();
+  const actions = useScoringActions(match.id);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    matchStore.setCurrentMatch(match.id);
+    return adapters.display.enterScoreboardMode();
+  }, [isFocused, adapters, matchStore, match.id]);
+
+  // Sideways, the halves follow the players' ends. Upright, the user's own half stays under their thumb.
+  const isLandscape = width > height;
+  const ownSide = findOwnSide(match, userId) ?? 'A';
+  const firstSide = isLandscape ? state.leftSide : getOpposingSide(ownSide);
+  const canScore = isScoringDevice && state.winningSide === null;
+  const renderHalf = (side: Side): ReactNode => (
+    <ScoreHalf
+      key={side}
+      match={match}
+      state={state}
+      side={side}
+      onPress={canScore ? () => actions.recordInput({ type: 'point', side }) : undefined}
+    />
+  );
+
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top }]}>
+      <ScreenStatusBar />
+      <View style={{ paddingLeft: insets.left + EDGE_MARGIN, paddingRight: insets.right + EDGE_MARGIN }}>
+        <LiveHeader
+          view={view}
+          onUndo={() => actions.recordInput({ type: 'undo' })}
+          onOpenMenu={() => setIsMenuOpen(true)}
+        >
+          {isLandscape && <MatchStrip view={view} firstSide={firstSide} isInHeader />}
+          {isLandscape && !isScoringDevice && <TakeoverButton matchId={match.id} isCompact />}
+        </LiveHeader>
+      </View>
+      <View style={styles.screen}>
+        <View
+          style={[
+            styles.halves,
+            isLandscape && styles.landscapeHalves,
+            {
+              marginLeft: insets.left + EDGE_MARGIN,
+              marginRight: insets.right + EDGE_MARGIN,
+              marginBottom: Math.max(insets.bottom, EDGE_MARGIN),
+            },
+          ]}
+        >
+          {renderHalf(firstSide)}
+          {!isLandscape && <MatchStrip view={view} firstSide={ownSide} />}
+          {renderHalf(getOpposingSide(firstSide))}
+          {!isLandscape && !isScoringDevice && <TakeoverButton matchId={match.id} />}
+          <HintPill view={view} isLandscape={isLandscape} onUndo={() => actions.recordInput({ type: 'undo' })} />
+        </View>
+        {canScore && state.hint?.type === 'interval' && (
+          <IntervalPanel key={state.hint.eventId} view={view} hint={state.hint} actions={actions} />
+        )}
+        {isScoringDevice && state.winningSide !== null && (
+          <MatchCompletePanel view={view} winningSide={state.winningSide} actions={actions} />
+        )}
+        {view.ownVersionState !== null && <ScoreConflictPanel view={view} ownVersionState={view.ownVersionState} />}
+      </View>
+      {isMenuOpen && isScoringDevice && (
+        <MatchMenuSheet view={view} actions={actions} onClose={() => setIsMenuOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  halves: { flex: 1 },
+  landscapeHalves: { flexDirection: 'row', gap: 8 },
+});

@@ -1,0 +1,24 @@
+import { useLingui } from '@lingui/react/macro';
+import type { MatchView } from '@table-tennis/client';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScreenHeader, ScrollScreen, SkeletonList } from '../../ui';
+import { QueryPlaceholder } from '../common/QueryPlaceholder';
+import { useMatch } from './useMatch';
+
+/** Shows the loading or error screen for the route's `matchId` until the match is on this phone. */
+export function MatchLoader({ children }: { children: (view: MatchView) => ReactNode }): ReactNode {
+  const { t } = useLingui();
+  const { matchId } = useLocalSearchParams<{ matchId: string }>();
+  const { view, query } = useMatch(matchId);
+  if (view !== undefined) return children(view);
+  return (
+    <ScrollScreen header={<ScreenHeader />}>
+      <QueryPlaceholder
+        query={query}
+        errorTitle={t`Couldn’t load the match`}
+        skeleton={<SkeletonList rowCount={2} />}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useLingui } from '@lingui/react/macro';
+import { getSidePlayers, type Match } from '@table-tennis/contract';
+import { countGamesWon, formatScore, getOpposingSide } from '@table-tennis/scoring';
+import { router } from 'expo-router';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useUserRuntime } from '../../runtime/contexts';
+import { Avatar, Column, DisplayText, Icon, ListRow, Row } from '../../ui';
+import { joinDetails, useFormat } from '../common/useFormat';
+import { RatingChangeBadge } from '../players/RatingChangeBadge';
+import { findOwnSide, getShortSideName, getSideName } from './matchPlayers';
+
+/** An ended match, from the user's point of view. */
+export function MatchRow({ match }: { match: Match }): ReactNode {
+  const { t, i18n } = useLingui();
+  const { formatDay, formatDuration } = useFormat();
+  const { userId, matchStore } = useUserRuntime();
+  const isUnsent = useStore(matchStore.views, (views) => views.get(match.id)?.isUploaded === false);
+
+  const ownSide = findOwnSide(match, userId);
+  const opposingSide = getOpposingSide(ownSide ?? 'A');
+  const [opponent] = getSidePlayers(match, opposingSide);
+  const ratingChange = getSidePlayers(match, ownSide ?? 'A').find((player) => player.userId === userId)?.ratingChange;
+  const hasWon = ownSide !== null && match.winningSide === ownSide && !match.isReversed;
+
+  function getResultLabel(): string {
+    if (match.status === 'abandoned') return t`Abandoned`;
+    if (match.isReversed) return t`Disputed`;
+    if (ownSide === null) return t`Umpired`;
+    return hasWon ? t`Won` : t`Lost`;
+  }
+
+  const duration = match.durationSeconds ? formatDuration(match.durationSeconds) : null;
+  return (
+    <ListRow
+      leading={<Avatar userId={opponent?.userId ?? null} name={opponent?.name ?? null} />}
+      title={
+        ownSide === null
+          ? `${getShortSideName(i18n, match, 'A')} – ${getShortSideName(i18n, match, 'B')}`
+          : getSideName(i18n, match, opposingSide)
+      }
+      subtitle={joinDetails([
+        getResultLabel(),
+        formatDay(match.startedAt ?? match.createdAt),
+        isUnsent ? t`Not synced yet` : duration,
+      ])}
+      hasChevron={false}
+      onPress={() => router.push(`/matches/${match.id}`)}
+      trailing={
+        <Row gap={10}>
+          <DisplayText size={26} color={hasWon ? 'text' : 'textMuted'}>
+            {formatScore(countGamesWon(match.games), ownSide ?? 'A')}
+          </DisplayText>
+          <Column align="center" style={{ minWidth: 46 }}>
+            {isUnsent && <Icon source={CloudUpload} color="warning" size={20} />}
+            {ratingChange && !match.isReversed && (
+              <RatingChangeBadge change={ratingChange.after - ratingChange.before} />
+            )}
+          </Column>
+        </Row>
+      }
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Match } from '@table-tennis/contract';
+import { countGamesWon, getGameWinner, getSideScore, type Side } from '@table-tennis/scoring';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CardList, DisplayText, Row, Text, useColors } from '../../ui';
+import { getSideName } from './matchPlayers';
+
+type ScoreTableProps = { match: Pick<Match, 'sideA' | 'sideB' | 'games' | 'winningSide'> };
+
+export function ScoreTable({ match }: ScoreTableProps): ReactNode {
+  return (
+    <CardList>
+      <SideRow match={match} side="A" />
+      <SideRow match={match} side="B" />
+    </CardList>
+  );
+}
+
+function SideRow({ match, side }: ScoreTableProps & { side: Side }): ReactNode {
+  const { t, i18n } = useLingui();
+  const colors = useColors();
+  const name = getSideName(i18n, match, side);
+  const playedGames = match.games.filter((game) => game.a + game.b > 0);
+  const gameCount = getSideScore(countGamesWon(match.games), side);
+  const pointList = playedGames.map((game) => getSideScore(game, side)).join(', ');
+  const isWinner = match.winningSide === side;
+  const isCrowded = playedGames.length > 4;
+
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={t`${name}. Games won: ${gameCount}. Points: ${pointList}`}
+      gap={8}
+      style={styles.row}
+    >
+      <View style={[styles.sideMark, { backgroundColor: colors[`side${side}`] }]} />
+      <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+        {name}
+      </Text>
+      <Row>
+        {playedGames.map((game, gameIndex) => {
+          const hasWonGame = getGameWinner(game) === side;
+          return (
+            <DisplayText
+              key={gameIndex}
+              size={isCrowded ? 17 : 22}
+              isLight={!hasWonGame}
+              color={hasWonGame ? 'text' : 'textMuted'}
+              align="center"
+              allowFontScaling={false}
+              style={{ width: isCrowded ? 21 : 29 }}
+            >
+              {getSideScore(game, side)}
+            </DisplayText>
+          );
+        })}
+      </Row>
+      <View style={[styles.gameCount, { backgroundColor: isWinner ? colors.text : colors.surfaceMuted }]}>
+        <DisplayText size={22} color={isWinner ? 'surface' : 'text'} allowFontScaling={false}>
+          {gameCount}
+        </DisplayText>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 56, paddingVertical: 8 },
+  sideMark: { width: 5, height: 28, borderRadius: 3 },
+  name: { flex: 1 },
+  gameCount: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
+});

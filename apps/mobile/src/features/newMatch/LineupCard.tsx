@@ -1,0 +1,131 @@
+import { useLingui } from '@lingui/react/macro';
+import type { RatingOutcome } from '@table-tennis/contract';
+import type { PlayerPosition, Side } from '@table-tennis/scoring';
+import { radii } from '@table-tennis/theme';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useUserRuntime } from '../../runtime/contexts';
+import { Avatar, Card, Column, DisplayText, Icon, Row, Text, Touchable, useColors } from '../../ui';
+import { useFormat } from '../common/useFormat';
+import { HeadToHeadLine } from '../statistics/HeadToHeadLine';
+import { findEmptyPosition, getChosenLineup, getSlotPlayer, listPositions, type MatchForm } from './matchForm';
+
+type LineupCardProps = { form: MatchForm; outcomes: RatingOutcome[]; onPressSlot: (position: PlayerPosition) => void };
+
+export function LineupCard({ form, outcomes, onPressSlot }: LineupCardProps): ReactNode {
+  const { t } = useLingui();
+  const { userId } = useUserRuntime();
+  const { sideA, sideB } = getChosenLineup(form);
+  const otherPlayers = [...sideA, ...sideB].filter((player) => player.userId !== userId);
+  const isPlaying = otherPlayers.length < sideA.length + sideB.length;
+  const opponentId = form.type === 'singles' && isPlaying ? otherPlayers[0]?.userId : null;
+  const winProbability = outcomes.find((outcome) => outcome.side === 'A')?.winProbability;
+
+  const renderSide = (side: Side): ReactNode => (
+    <Column flex={1} gap={12}>
+      {listPositions(form, side).map((position) => (
+        <PlayerSlot
+          key={position.playerIndex}
+          form={form}
+          outcomes={outcomes}
+          position={position}
+          onPressSlot={onPressSlot}
+        />
+      ))}
+    </Column>
+  );
+
+  return (
+    <Card>
+      <Row gap={4} align="stretch">
+        {renderSide('A')}
+        <DisplayText size={22} color="textMuted" style={styles.versus}>
+          {t({ message: 'VS', comment: 'Short for versus' })}
+        </DisplayText>
+        {renderSide('B')}
+      </Row>
+      {winProbability !== undefined && <WinChance probabilityOfSideA={winProbability} />}
+      {typeof opponentId === 'string' && <HeadToHeadLine opponentId={opponentId} />}
+      {!isPlaying && findEmptyPosition(form) === undefined && (
+        <Text variant="caption" color="textMuted" align="center">{t`You are the umpire of this match.`}</Text>
+      )}
+    </Card>
+  );
+}
+
+function PlayerSlot({
+  form,
+  outcomes,
+  position,
+  onPressSlot,
+}: LineupCardProps & { position: PlayerPosition }): ReactNode {
+  const { t } = useLingui();
+  const colors = useColors();
+  const player = getSlotPlayer(form, position);
+  const name = player?.name ?? null;
+  const rating = outcomes.find((outcome) => outcome.userId === player?.userId)?.rating;
+  const emptyLabel = position.side === 'A' ? t`Choose partner` : t`Choose opponent`;
+
+  return (
+    <Touchable
+      aria-label={name === null ? emptyLabel : t`Change ${name}`}
+      onPress={() => onPressSlot(position)}
+      style={styles.slot}
+    >
+      <Avatar
+        userId={player?.userId ?? null}
+        name={name}
+        size={form.type === 'singles' ? 60 : 44}
+        ringColor={colors[`side${position.side}`]}
+      />
+      <Row gap={2} style={styles.name}>
+        <Text
+          variant="bodyStrong"
+          color={name === null ? 'primary' : 'text'}
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={styles.nameText}
+        >
+          {name ?? emptyLabel}
+        </Text>
+        {name !== null && <Icon source={ChevronDown} color="primary" size={18} />}
+      </Row>
+      {(rating !== undefined || player?.userId === null) && (
+        <DisplayText size={20} color="textMuted">
+          {rating ?? t`Guest`}
+        </DisplayText>
+      )}
+    </Touchable>
+  );
+}
+
+function WinChance({ probabilityOfSideA }: { probabilityOfSideA: number }): ReactNode {
+  const { t } = useLingui();
+  const colors = useColors();
+  const { formatPercent } = useFormat();
+  // Rounded first, so that the two figures add up to 100%.
+  const shareOfSideA = Math.round(probabilityOfSideA * 100) / 100;
+  return (
+    <Column accessible gap={4}>
+      <Row gap={8}>
+        <Text variant="captionStrong">{formatPercent(shareOfSideA)}</Text>
+        <Row flex={1} gap={3}>
+          <View style={[styles.bar, { flex: shareOfSideA, backgroundColor: colors.sideA }]} />
+          <View style={[styles.bar, { flex: 1 - shareOfSideA, backgroundColor: colors.sideB }]} />
+        </Row>
+        <Text variant="captionStrong">{formatPercent(1 - shareOfSideA)}</Text>
+      </Row>
+      <Text variant="caption" color="textMuted" align="center">{t`Chance to win`}</Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  versus: { alignSelf: 'center' },
+  slot: { flexGrow: 1, alignItems: 'center', gap: 2 },
+  name: { maxWidth: '100%', marginTop: 2 },
+  nameText: { flexShrink: 1 },
+  bar: { height: 6, borderRadius: radii.pill },
+});

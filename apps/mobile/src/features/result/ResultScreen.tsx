@@ -1,0 +1,70 @@
+import { useLingui } from '@lingui/react/macro';
+import type { MatchView } from '@table-tennis/client';
+import { sizes } from '@table-tennis/theme';
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useUserRuntime } from '../../runtime/contexts';
+import { Button, Column, Row, useBottomInset, useColors } from '../../ui';
+import { DisputeSection } from '../disputes/DisputeSection';
+import { OwnVersionCard } from '../matches/OwnVersionCard';
+import { RatingChanges } from '../matches/RatingChanges';
+import { RematchButton } from '../matches/RematchButton';
+import { ScoreTable } from '../matches/ScoreTable';
+import { ShareResultButton } from '../sharing/ShareResultButton';
+import { ConnectionBanner } from '../shell/ConnectionBanner';
+import { ResultHighlights } from '../statistics/ResultHighlights';
+import { ResultHero } from './ResultHero';
+
+export function ResultScreen({ view }: { view: MatchView }): ReactNode {
+  const { t } = useLingui();
+  const colors = useColors();
+  const bottomInset = useBottomInset();
+  const { match } = view;
+  useNavigationToWatchRematch();
+
+  return (
+    <Column flex={1} style={{ backgroundColor: colors.background }}>
+      <ScrollView bounces={false}>
+        <ResultHero match={match} />
+        <ConnectionBanner />
+        <Column gap={sizes.cardGap} style={{ paddingHorizontal: sizes.screenMargin, paddingBottom: 8 }}>
+          <OwnVersionCard view={view} />
+          <ScoreTable match={match} />
+          <RatingChanges view={view} isAnimated />
+          {view.isUploaded && <ResultHighlights match={match} />}
+          {view.isUploaded && <DisputeSection match={match} />}
+        </Column>
+      </ScrollView>
+      <Column
+        gap={sizes.cardGap}
+        style={{ paddingHorizontal: sizes.screenMargin, paddingTop: 8, paddingBottom: bottomInset + sizes.cardGap }}
+      >
+        <Row gap={8}>
+          <RematchButton match={match} style={{ flexGrow: 1, flexShrink: 1 }} />
+          <Button
+            variant="outline"
+            label={t`Details`}
+            style={{ flexGrow: 1 }}
+            onPress={() => router.push(`/matches/${match.id}`)}
+          />
+          <ShareResultButton match={match} placement="footer" />
+        </Row>
+        <Button label={t`Done`} onPress={() => router.dismissTo('/')} />
+      </Column>
+    </Column>
+  );
+}
+
+/** Opens a match that is created on this phone while Result is in front, as a rematch from the watch is. */
+function useNavigationToWatchRematch(): void {
+  const { matchStore } = useUserRuntime();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    return matchStore.views.subscribe((_views, previousViews) => {
+      const matchId = matchStore.getCurrentMatch()?.match.id;
+      if (matchId !== undefined && !previousViews.has(matchId)) router.setParams({ matchId });
+    });
+  }, [matchStore, isFocused]);
+}

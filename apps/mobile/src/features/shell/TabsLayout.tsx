@@ -1,0 +1,71 @@
+import { useLingui } from '@lingui/react/macro';
+import { Tabs } from 'expo-router/js-tabs';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Compass from 'lucide-react-native/icons/compass';
+import House from 'lucide-react-native/icons/house';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FONTS, HasTabBarContext, Icon, useColors } from '../../ui';
+import { useUnreadMessageCount } from '../chat/useUnreadMessageCount';
+
+const TAB_BAR_HEIGHT = 58;
+
+export function TabsLayout(): ReactNode {
+  const { t } = useLingui();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const unreadMessageCount = useUnreadMessageCount();
+  const tabs = [
+    { name: 'index', title: t`Home`, icon: House },
+    { name: 'stats', title: t`Stats`, icon: ChartLine },
+    { name: 'rankings', title: t`Rankings`, icon: Trophy },
+    { name: 'discover', title: t`Discover`, icon: Compass },
+    {
+      name: 'chats',
+      title: t`Chats`,
+      icon: MessageCircle,
+      badge: unreadMessageCount > 0 ? unreadMessageCount : undefined,
+    },
+  ];
+
+  return (
+    <HasTabBarContext value>
+      <Tabs
+        screenOptions={{
+          headerShown: false,
+          tabBarActiveTintColor: colors.primary,
+          tabBarInactiveTintColor: colors.textMuted,
+          tabBarAllowFontScaling: false,
+          tabBarLabelPosition: 'below-icon',
+          tabBarLabelStyle: { fontFamily: FONTS.strong, fontSize: 11, lineHeight: 14, maxWidth: 64 },
+          tabBarBadgeStyle: {
+            fontFamily: FONTS.strong,
+            fontSize: 11,
+            color: colors.onSide,
+            backgroundColor: colors.sideB,
+          },
+          tabBarStyle: {
+            height: TAB_BAR_HEIGHT + insets.bottom,
+            paddingTop: 2,
+            backgroundColor: colors.surface,
+            borderTopColor: colors.border,
+          },
+        }}
+      >
+        {tabs.map(({ name, title, icon, badge }) => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            options={{
+              title,
+              tabBarBadge: badge,
+              tabBarIcon: ({ focused }) => <Icon source={icon} color={focused ? 'primary' : 'textMuted'} size={24} />,
+            }}
+          />
+        ))}
+      </Tabs>
+    </HasTabBarContext>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function HeadToHeadLine(_props: { opponentId: string }): ReactNode {
+  return null;
+}

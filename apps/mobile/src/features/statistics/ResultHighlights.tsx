@@ -1,0 +1,6 @@
+import type { Match } from '@table-tennis/contract';
+import type { ReactNode } from 'react';
+
+export function ResultHighlights(_props: { match: Match }): ReactNode {
+  return null;
+}

@@ -1,0 +1,3 @@
+module.exports = async function tearDownBackend() {
+  await globalThis.stopBackend();
+};

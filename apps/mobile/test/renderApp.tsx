@@ -1,0 +1,42 @@
+import path from 'node:path';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import type { PropsWithChildren } from 'react';
+import { AppProviders } from '../src/features/shell/AppProviders';
+import { startTestRuntime, type PhoneOptions } from './testRuntime';
+
+export type RenderedApp = ReturnType<typeof renderApp>;
+
+/** Renders the app's real routes at `url`, signed in as `player` if one is given. */
+export function renderApp({ url = '/', ...phoneOptions }: PhoneOptions & { url?: string } = {}) {
+  const phone = startTestRuntime(phoneOptions);
+  const { unmount, getPathname } = renderRouter(path.join(__dirname, '../src/app'), {
+    initialUrl: url,
+    wrapper: function Providers({ children }: PropsWithChildren) {
+      // renderRouter installs fake timers just before it renders, and real requests need real ones.
+      jest.useRealTimers();
+      return <AppProviders runtime={phone.runtime}>{children}</AppProviders>;
+    },
+  });
+
+  /** Ends the app as the system would. Render again with the same `adapters` to restart it. */
+  function killApp() {
+    unmount();
+    phone.runtime.stop();
+  }
+
+  return { ...phone, getPathname, killApp };
+}
+
+/** Waits for an enabled button and presses it. */
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export async function selectOption(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export async function enterText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

@@ -1,0 +1,9 @@
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// The real server answers whenever it is ready, so React state also changes outside act().
+const reportError = console.error;
+console.error = (...args) => {
+  if (!/not wrapped in act|not configured to support act/.test(String(args[0]))) reportError(...args);
+};

@@ -1,0 +1,3 @@
+import { runExpo } from './expo';
+
+runExpo('apps/mobile/dev/browser', ['export', '--platform', 'web', '--no-minify']);

@@ -1,0 +1,12 @@
+import { execFileSync } from 'node:child_process';
+
+/** Keeps Expo's CLI from contacting the internet, so that every command also works offline. */
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+
+export function runExpo(projectDirectory: string, args: string[], environment: Record<string, string> = {}): void {
+  execFileSync('npx', ['expo', ...args], {
+    cwd: projectDirectory,
+    env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+}
