@@ -1,0 +1,61 @@
+import { createPlayer, createSessionFor } from '../../apps/server/test/backend/backendClient';
+import { test } from '../support/fixtures';
+import { getButton } from '../support/phoneActions';
+import { captureScreen, failRequests, stallRequests } from './captureScreen';
+
+test('home, history and match detail', async ({ openPhone }) => {
+  const phone = await openPhone({ player: await createSessionFor('mara@example.com') });
+  await phone.getByText('Recent matches').waitFor();
+  await captureScreen(phone, 'home/filled');
+
+  await getButton(phone, 'See all').click();
+  await captureScreen(phone, 'home/history');
+
+  await getButton(phone, /Won/).first().click();
+  await getButton(phone, 'Rematch').waitFor();
+  await captureScreen(phone, 'home/match-detail');
+});
+
+test('home of a new player', async ({ openPhone }) => {
+  const player = await createPlayer({ displayName: 'Maximiliane-Theodora Oberhuber' });
+  const phone = await openPhone({ player });
+  await phone.getByText('No matches yet').waitFor();
+  await captureScreen(phone, 'home/empty');
+
+  await player.api.auth.deleteSession();
+  await phone.getByText('Your session has ended').first().waitFor();
+  await captureScreen(phone, 'home/session-ended');
+});
+
+test('home while loading', async ({ openPhone }) => {
+  const phone = await openPhone({ player: await createSessionFor('jonas@example.com'), beforeLoad: stallRequests() });
+  await phone.getByText('Hi, Jonas').waitFor();
+  await captureScreen(phone, 'home/loading');
+});
+
+test('home without a server or a cache', async ({ openPhone }) => {
+  const phone = await openPhone({ player: await createSessionFor('jonas@example.com'), beforeLoad: failRequests() });
+  await phone.getByText('Couldn’t load your rating').waitFor();
+  await captureScreen(phone, 'home/error');
+});
+
+test('settings', async ({ openPhone }) => {
+  const phone = await openPhone({ player: await createSessionFor('mara@example.com'), path: '/settings' });
+  await phone.getByText('Bavaria').waitFor();
+  await captureScreen(phone, 'settings/list');
+
+  await getButton(phone, /^Language/).click();
+  await captureScreen(phone, 'settings/language');
+  await getButton(phone, 'Close').click();
+
+  await getButton(phone, 'Sign out').click();
+  await captureScreen(phone, 'settings/sign-out');
+  await getButton(phone, 'Close').click();
+
+  await getButton(phone, /^Mara Keller/).click();
+  await captureScreen(phone, 'settings/profile');
+
+  await phone.getByLabel('Your name').fill('Mara K.');
+  await getButton(phone, 'Back').click();
+  await captureScreen(phone, 'settings/profile-unsaved');
+});
