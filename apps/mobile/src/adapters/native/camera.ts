@@ -1,5 +1,0 @@
-import type { CameraAdapter } from '../camera';
-
-export function createNativeCamera(): CameraAdapter {
-  return {};
-}

@@ -1,0 +1,98 @@
+import { useLingui } from '@lingui/react/macro';
+import { radii } from '@table-tennis/theme';
+import { useIsFocused } from 'expo-router';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Settings from 'lucide-react-native/icons/settings';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useAdapters } from '../../runtime/contexts';
+import { Button, MessageCard, useColors } from '../../ui';
+import { useCameraPermission } from './useCameraPermission';
+
+/** A code must be out of view for this long before it is reported again. */
+const RESCAN_GAP_MS = 2_000;
+const CORNER_MARKS_PATH =
+  'M2 26V14A12 12 0 0 1 14 2h12M74 2h12a12 12 0 0 1 12 12v12M98 74v12a12 12 0 0 1-12 12H74M26 98H14A12 12 0 0 1 2 86V74';
+
+/** A square viewfinder as wide as its parent, or a card that explains why there is none. */
+export function QrScanner({ onScan }: { onScan: (text: string) => void }): ReactNode {
+  const { t } = useLingui();
+  const colors = useColors();
+  const { camera, clock, externalLinks, haptics } = useAdapters();
+  const permission = useCameraPermission();
+  const isFocused = useIsFocused();
+  const [hasFailed, setHasFailed] = useState(false);
+  const lastDetection = useRef<{ text: string; detectedAtMs: number } | null>(null);
+
+  function handleDetection(text: string): void {
+    const previous = lastDetection.current;
+    const detectedAtMs = clock.getNowMs();
+    lastDetection.current = { text, detectedAtMs };
+    if (previous?.text === text && detectedAtMs - previous.detectedAtMs < RESCAN_GAP_MS) return;
+    haptics.playFeedback('selection');
+    onScan(text);
+  }
+
+  if (permission === 'denied') {
+    return (
+      <MessageCard
+        icon={CameraOff}
+        title={t`Camera access is off`}
+        message={t`To scan QR codes, allow the camera in your phone’s settings.`}
+      >
+        <Button
+          variant="outline"
+          isCompact
+          icon={Settings}
+          label={t`Open settings`}
+          onPress={externalLinks.openSystemSettings}
+        />
+      </MessageCard>
+    );
+  }
+  if (hasFailed) {
+    return (
+      <MessageCard
+        icon={CameraOff}
+        iconColor="negative"
+        title={t`The camera didn’t start`}
+        message={t`Close other apps that use the camera and try again.`}
+      >
+        <Button variant="outline" isCompact icon={RefreshCw} label={t`Try again`} onPress={() => setHasFailed(false)} />
+      </MessageCard>
+    );
+  }
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t`Camera viewfinder`}
+      style={[styles.viewfinder, { backgroundColor: colors.hero }]}
+    >
+      {permission === 'granted' && isFocused && (
+        <camera.QrCameraView onDetect={handleDetection} onError={() => setHasFailed(true)} />
+      )}
+      <View style={styles.cornerMarks}>
+        <Svg width="100%" height="100%" viewBox="0 0 100 100">
+          <Path d={CORNER_MARKS_PATH} fill="none" stroke={colors.accent} strokeWidth={2.5} strokeLinecap="round" />
+        </Svg>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewfinder: {
+    width: '100%',
+    maxWidth: 420,
+    aspectRatio: 1,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.scoreHalf,
+    overflow: 'hidden',
+  },
+  cornerMarks: { width: '64%', aspectRatio: 1 },
+});

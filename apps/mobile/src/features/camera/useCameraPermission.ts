@@ -1,0 +1,18 @@
+import { useEffect, useState } from 'react';
+import type { CameraPermission } from '../../adapters/camera';
+import { useAdapters } from '../../runtime/contexts';
+
+/** Asks once, and checks again whenever the player returns from the system settings. Null until the first answer. */
+export function useCameraPermission(): CameraPermission | null {
+  const { camera, appState } = useAdapters();
+  const [permission, setPermission] = useState<CameraPermission | null>(null);
+
+  useEffect(() => {
+    const handleFailure = (): void => setPermission('denied');
+    camera.requestPermission().then(setPermission, handleFailure);
+    return appState.subscribe(({ isInForeground }) => {
+      if (isInForeground) camera.getPermission().then(setPermission, handleFailure);
+    });
+  }, [camera, appState]);
+  return permission;
+}
