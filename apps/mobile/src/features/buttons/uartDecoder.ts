@@ -1,0 +1,43 @@
+import type { Clock } from '@table-tennis/client';
+import * as v from 'valibot';
+import { PRESS_KINDS, type ButtonDecoder, type ButtonPress } from './buttonDecoder';
+
+const LINE_FEED = 0x0a;
+export const MAX_LINE_BYTE_COUNT = 128;
+
+const PressLineSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ buttonId: v.pipe(v.string(), v.nonEmpty()), press: v.picklist(PRESS_KINDS) }),
+);
+
+/** Decodes one JSON object `{buttonId, press}` per line. A notification may hold part of a line, or several lines. */
+export function createUartDecoder(
+  clock: Pick<Clock, 'getNowMs'>,
+  onPress: (press: ButtonPress) => void,
+): ButtonDecoder {
+  let lineBytes: number[] = [];
+
+  function endLine(): void {
+    const completeLineBytes = lineBytes;
+    lineBytes = [];
+    if (completeLineBytes.length > MAX_LINE_BYTE_COUNT) return;
+
+    // The syntax and `press` are ASCII, and the value of `buttonId` is not used, so UTF-8 needs no decoding.
+    const result = v.safeParse(PressLineSchema, String.fromCharCode(...completeLineBytes));
+    if (result.success) onPress({ kind: result.output.press, pressedAtMs: clock.getNowMs() });
+  }
+
+  return {
+    decodeNotification(bytes) {
+      for (const byte of bytes) {
+        if (byte === LINE_FEED) endLine();
+        // One byte beyond the limit is kept, which marks the line as oversized.
+        else if (lineBytes.length <= MAX_LINE_BYTE_COUNT) lineBytes.push(byte);
+      }
+    },
+    close() {
+      lineBytes = [];
+    },
+  };
+}
