@@ -1,7 +1,0 @@
-import type { MapAdapter } from '../../src/adapters/map';
-
-export type FakeMap = MapAdapter;
-
-export function createFakeMap(): FakeMap {
-  return {};
-}

@@ -1,5 +1,0 @@
-import type { MapAdapter } from '../map';
-
-export function createNativeMap(): MapAdapter {
-  return {};
-}

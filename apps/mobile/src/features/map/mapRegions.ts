@@ -1,0 +1,23 @@
+import type { Position } from '../../adapters/location';
+import type { MapRegion } from '../../adapters/map';
+
+export const METERS_PER_LATITUDE_DEGREE = 111_195;
+
+export function createRegionAround({ latitude, longitude }: Position, widthMeters: number): MapRegion {
+  const widthDegrees = widthMeters / METERS_PER_LATITUDE_DEGREE;
+  return {
+    latitude,
+    longitude,
+    // A map shows at least the region, so a low one lets the width decide the scale.
+    latitudeDelta: widthDegrees / 2,
+    longitudeDelta: Math.min(widthDegrees / getLongitudeScale(latitude), 180),
+  };
+}
+
+export function getRegionWidthMeters({ latitude, longitudeDelta }: Omit<MapRegion, 'latitudeDelta'>): number {
+  return longitudeDelta * getLongitudeScale(latitude) * METERS_PER_LATITUDE_DEGREE;
+}
+
+function getLongitudeScale(latitude: number): number {
+  return Math.cos((latitude * Math.PI) / 180);
+}
