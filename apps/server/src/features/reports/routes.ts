@@ -1,1 +1,9 @@
-export const reportsRoutes = {};
+import { playerProcedure } from '../../http/procedures';
+import { createReport } from './createReport';
+
+export const reportsRoutes = {
+  create: playerProcedure.reports.create.handler(async ({ context, input }) => {
+    await createReport(context.server, context.userId, input);
+    return {};
+  }),
+};

@@ -1,0 +1,68 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useLingui } from '@lingui/react/macro';
+import { REPORT_DETAILS_MAX_LENGTH, ReportFieldsSchema, type ReportSubject } from '@table-tennis/contract';
+import { useMutation } from '@tanstack/react-query';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { useUserRuntime } from '../../runtime/contexts';
+import { Banner, Button, CardList, FieldError, FormTextField, RadioRow, showToast, Text } from '../../ui';
+import { useErrorMessage } from '../common/errorMessages';
+import { REPORT_REASON_NAMES, REPORT_REASONS_BY_SUBJECT } from './reportTexts';
+
+export type ReportFormProps = { subject: ReportSubject; subjectId: string; onClose: () => void };
+
+/** The body of a sheet. It calls `onClose` once the report is sent. */
+export function ReportForm({ subject, subjectId, onClose }: ReportFormProps): ReactNode {
+  const { t } = useLingui();
+  const { queries } = useUserRuntime();
+  const getErrorMessage = useErrorMessage();
+  const { control, handleSubmit } = useForm({
+    resolver: valibotResolver(ReportFieldsSchema),
+    defaultValues: { details: '' },
+  });
+  const {
+    field: { value: selectedReason, onChange: selectReason },
+    fieldState: reasonState,
+  } = useController({ control, name: 'reason' });
+  const report = useMutation(
+    queries.reports.create.mutationOptions({
+      onSuccess() {
+        onClose();
+        showToast({ tone: 'positive', icon: ShieldCheck, title: t`Report sent`, message: t`Thanks for telling us.` });
+      },
+    }),
+  );
+  const submitReport = handleSubmit((fields) => report.mutate({ subject, subjectId, ...fields }));
+  const maxLength = REPORT_DETAILS_MAX_LENGTH;
+
+  return (
+    <>
+      <Text color="textMuted">{t`Only our moderators see your report.`}</Text>
+      <View role="radiogroup" aria-label={t`Reason`}>
+        <CardList>
+          {REPORT_REASONS_BY_SUBJECT[subject].map((reason) => (
+            <RadioRow
+              key={reason}
+              title={t(REPORT_REASON_NAMES[reason])}
+              isSelected={reason === selectedReason}
+              onSelect={() => selectReason(reason)}
+            />
+          ))}
+        </CardList>
+      </View>
+      <FieldError message={reasonState.invalid ? t`Choose a reason.` : undefined} />
+      <FormTextField
+        control={control}
+        name="details"
+        label={t`What happened? (optional)`}
+        invalidMessage={t`Use up to ${maxLength} characters.`}
+        multiline
+        style={{ minHeight: 76, maxHeight: 140 }}
+      />
+      {report.isError && <Banner tone="negative" message={getErrorMessage(report.error)} />}
+      <Button label={t`Send report`} isLoading={report.isPending} onPress={() => void submitReport()} />
+    </>
+  );
+}

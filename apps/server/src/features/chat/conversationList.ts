@@ -1,0 +1,70 @@
+import { LIMITS, type ConversationListEntry, type MessagePreview } from '@table-tennis/contract';
+import { sql } from 'kysely';
+import type { Database } from '../../database/connection';
+import { isConversationVisibleTo, isMessageVisibleTo } from './access';
+import { selectConversations } from './conversationQueries';
+import { countUnreadMessages } from './unreadMessages';
+
+const EXCERPT_LENGTH = 120;
+
+const PREVIEW_KIND = sql<MessagePreview['kind']>`CASE
+  WHEN is_removed THEN 'removed'
+  WHEN is_challenge THEN 'challenge'
+  WHEN kind = 'answer' THEN proposal_state::text
+  ELSE kind::text
+END`;
+
+type ConversationPage = { conversations: ConversationListEntry[]; nextCursor: string | null };
+
+/** Lists the conversations in which `userId` can see a message, latest message first. */
+export async function listConversations(db: Database, userId: string, cursor?: string): Promise<ConversationPage> {
+  let query = db
+    .selectFrom('conversationMembers')
+    .crossJoinLateral((builder) =>
+      builder
+        .selectFrom('messages')
+        .select([
+          'senderId',
+          'sentAt',
+          PREVIEW_KIND.as('kind'),
+          sql<string>`left(body, ${sql.lit(EXCERPT_LENGTH)})`.as('excerpt'),
+        ])
+        .whereRef('messages.conversationId', '=', 'conversationMembers.conversationId')
+        .where(isMessageVisibleTo(userId))
+        .orderBy('seq', 'desc')
+        .limit(1)
+        .as('lastMessage'),
+    )
+    .selectAll('lastMessage')
+    .select(['conversationId', 'lastMessageAt', countUnreadMessages(userId).as('unreadCount')])
+    .where('userId', '=', userId)
+    .where('lastMessageAt', 'is not', null)
+    .$narrowType<{ lastMessageAt: Date }>()
+    .where(isConversationVisibleTo(userId))
+    .orderBy('lastMessageAt', 'desc')
+    .orderBy('conversationId', 'desc')
+    .limit(LIMITS.pageSize + 1);
+  if (cursor !== undefined) {
+    const [timeMs, conversationId] = cursor.split('_');
+    query = query.where(
+      sql<boolean>`(last_message_at, conversation_id) < (${new Date(Number(timeMs))}, ${conversationId})`,
+    );
+  }
+
+  const rows = await query.execute();
+  const pageRows = rows.slice(0, LIMITS.pageSize);
+  const conversationIds = pageRows.map((row) => row.conversationId);
+  const conversationsById = await selectConversations(db, conversationIds, userId);
+
+  const conversations: ConversationListEntry[] = [];
+  for (const { conversationId, unreadCount, senderId, kind, excerpt, sentAt } of pageRows) {
+    const conversation = conversationsById.get(conversationId);
+    const lastMessage = { senderId, kind, excerpt, sentAt: sentAt.toISOString() };
+    if (conversation !== undefined) conversations.push({ ...conversation, lastMessage, unreadCount });
+  }
+  const cursorRow = rows.length > LIMITS.pageSize ? pageRows.at(-1) : undefined;
+  return {
+    conversations,
+    nextCursor: cursorRow === undefined ? null : `${cursorRow.lastMessageAt.getTime()}_${cursorRow.conversationId}`,
+  };
+}
