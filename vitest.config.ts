@@ -14,7 +14,7 @@ export default defineConfig({
       {
         test: {
           name: 'server',
-          include: ['apps/server/**/*.test.ts'],
+          include: ['{apps/server,e2e}/**/*.test.ts'],
           globalSetup: 'apps/server/test/templateDatabase.ts',
           testTimeout: 60_000,
           hookTimeout: 60_000,

@@ -5,6 +5,23 @@ import { loadSources, type SourceCity, type Sources } from './sources';
 const OUTPUT_DIRECTORY = new URL('../../apps/mobile/src/features/geography/', import.meta.url);
 // Unicode has no single script for these writing systems.
 const COMPOSITE_SCRIPTS: Record<string, string> = { Hans: 'Han', Hant: 'Han', Jpan: 'Han', Kore: 'Hangul' };
+const ACCENTED_LANGUAGES = [
+  ...LANGUAGES,
+  'cs',
+  'da',
+  'fi',
+  'hr',
+  'hu',
+  'nb',
+  'pl',
+  'pt',
+  'ro',
+  'sk',
+  'sl',
+  'sv',
+  'tr',
+  'vi',
+];
 // Smaller cities outside the Latin-script countries have no exonyms, only many transliterations.
 const MIN_POPULATION_FOR_EXONYMS = 300_000;
 
@@ -34,7 +51,7 @@ function buildRegionRows({ cldr, countryCodes, regions }: Sources): string[] {
 }
 
 /** Returns one spelling for each search key of the city: its name first, then aliases in Latin or the local script. */
-function selectSpellings(city: SourceCity): Map<string, string> {
+function selectSpellings(city: SourceCity, localLetters: string[]): Map<string, string> {
   const localScript = new Intl.Locale(`und-${city.countryCode}`).maximize().script ?? 'Latn';
   const localPattern = new RegExp(`^\\p{Script=${COMPOSITE_SCRIPTS[localScript] ?? localScript}}`, 'u');
   const keepsLatinAliases = localScript === 'Latn' || city.population >= MIN_POPULATION_FOR_EXONYMS;
@@ -48,8 +65,12 @@ function selectSpellings(city: SourceCity): Map<string, string> {
   const spellings = new Map([[nameKey, city.name]]);
   for (const alias of city.aliases.filter(isUseful)) {
     const key = normalizeSearchText(alias);
-    // GeoNames lists accented spellings after their plain forms, so the accented one is kept.
-    if (!nameKey.startsWith(key) && !key.endsWith(` ${nameKey}`)) spellings.set(key, alias);
+    if (nameKey.startsWith(key) || key.endsWith(` ${nameKey}`)) continue;
+    // GeoNames lists accented spellings after the plain one. München replaces Munchen, but Mílanó does not replace Milano.
+    const hasOnlyLocalLetters = Array.from(alias.toLowerCase().replace(/[a-z\p{P} ]/gu, '')).every((letter) =>
+      localLetters.includes(letter),
+    );
+    if (!spellings.has(key) || hasOnlyLocalLetters) spellings.set(key, alias);
   }
   return spellings;
 }
@@ -58,13 +79,17 @@ function selectSpellings(city: SourceCity): Map<string, string> {
  * `rows[i]` is 'regionCode|latitude|longitude|key|key…|'. `spellings[i]` is the city's name, followed by the
  * aliases that cannot be derived from their key. They are apart because Hermes stores ASCII strings in half the space.
  */
-function buildCityLists({ cities, regions }: Sources): { rows: string[]; spellings: string[] } {
+function buildCityLists({ cities, regions, cldr }: Sources): { rows: string[]; spellings: string[] } {
+  const lettersByLanguage = new Map(
+    ACCENTED_LANGUAGES.map((language) => [language, cldr.extractCharacters(language).exemplar.default]),
+  );
   const regionCodes = new Map(
     regions.map((region) => [`${region.countryCode}.${region.geonamesAdminCode}`, region.code]),
   );
   const lists: { rows: string[]; spellings: string[] } = { rows: [], spellings: [] };
   for (const city of cities) {
-    const spellings = selectSpellings(city);
+    const { language } = new Intl.Locale(`und-${city.countryCode}`).maximize();
+    const spellings = selectSpellings(city, lettersByLanguage.get(language) ?? []);
     const regionCode = regionCodes.get(`${city.countryCode}.${city.geonamesAdminCode}`) ?? city.countryCode;
     const irregularAliases = [...spellings].slice(1).filter(([key, alias]) => alias.toLowerCase() !== key);
     lists.rows.push(

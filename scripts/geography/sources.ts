@@ -33,6 +33,7 @@ export type SourceCity = {
 };
 
 type Cldr = {
+  extractCharacters: (language: string) => { exemplar: { default?: string[] } };
   extractTerritoryDisplayNames: (language: string) => Record<string, string>;
   extractSubdivisionDisplayNames: (language: string) => Record<string, string>;
 };

@@ -1,22 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { GAME_TO_A, getPointsForScore } from '@table-tennis/scoring/test';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { getLatestMail } from '../../server/test/backend/backendClient';
 import { getScoreHalf, openLiveMatch, pressPanelButton } from './liveMatch';
-import { enterText, pressButton, renderApp, selectOption } from './renderApp';
+import { enterText, pressButton, renderApp, selectOption, signInByEmail } from './renderApp';
 
 function getServingSide() {
   return ['A', 'B'].find((side) => /serve/i.test(getScoreHalf(side).props.accessibilityLabel));
 }
 
 test('acceptance check 1: a new account has 10 of 10 matches left and a rating of 1200', async () => {
-  const email = `${randomUUID()}@example.com`;
   renderApp();
 
-  await enterText('Email address', email);
-  await pressButton('Send me a code');
-  await screen.findByText('Check your email');
-  await enterText('Code', (await getLatestMail(email)).code);
+  await signInByEmail(`${randomUUID()}@example.com`);
   await enterText('Your name', 'Mara Keller');
   await pressButton(/^Region/);
   await selectOption('Bavaria');

@@ -38,6 +38,7 @@ CREATE FUNCTION append_match_events(
   OUT occupied_table_id uuid
 ) LANGUAGE plpgsql AS $$
 DECLARE
+  v_access match_access := get_match_access(p_match_id, p_caller_id);
   v_match record;
   v_event jsonb;
   v_stored_seq integer;
@@ -47,7 +48,7 @@ DECLARE
   v_is_takeover boolean;
   v_first_point_at timestamptz;
 BEGIN
-  IF get_match_access(p_match_id, p_caller_id) <> 'write' THEN
+  IF v_access = 'none' THEN
     result := 'notFound';
     RETURN;
   END IF;
@@ -70,6 +71,7 @@ BEGIN
   result := CASE
     WHEN cardinality(v_new_events) = 0 THEN 'duplicate'
     WHEN v_match.status IN ('finished', 'abandoned') THEN 'matchEnded'
+    WHEN v_access = 'read' THEN 'notFound'
     WHEN v_is_takeover AND (v_new_events[1] ->> 'afterSeq')::integer > v_match.last_seq THEN 'unknownAfterSeq'
     WHEN NOT v_is_takeover AND v_base_seq <> v_match.last_seq THEN 'seqMismatch'
     WHEN NOT v_is_takeover AND p_caller_id <> v_match.scorer_id THEN 'notScorer'

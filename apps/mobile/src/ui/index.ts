@@ -28,3 +28,4 @@ export * from './tones';
 export * from './Touchable';
 export * from './useIsMotionReduced';
 export * from './usePullToRefresh';
+export * from './useWindowClass';

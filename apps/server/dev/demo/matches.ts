@@ -16,18 +16,18 @@ const MARA_OPPONENTS: DemoPlayerKey[] = [
   'theo',
   'sofia',
   'jonas',
-  'lena',
+  'luca',
+  'ana',
   'max',
-  'chen',
-  'greta',
+  'camille',
   'yusuf',
-  'paul',
+  'emil',
+  'greta',
+  'chen',
   'nora',
   'diego',
-  'emil',
-  'camille',
-  'ana',
-  'luca',
+  'paul',
+  'lena',
 ];
 const DEMO_DEVICE_ID = 'demo-phone';
 
@@ -111,6 +111,6 @@ async function playDemoMatch(
 /** Mara plays above her initial rating, so that her rating chart rises. */
 function getStrength(side: DemoPlayerKey[]): number {
   let totalStrength = 0;
-  for (const key of side) totalStrength += DEMO_PROFILES[key].initialRating + (key === 'mara' ? 190 : 0);
+  for (const key of side) totalStrength += DEMO_PROFILES[key].initialRating + (key === 'mara' ? 250 : 0);
   return totalStrength / side.length;
 }

@@ -3,7 +3,7 @@ import type { MatchView } from '@table-tennis/client';
 import { formatCountdown, formatScore, getRemainingBreakMs, type MatchHint } from '@table-tennis/scoring';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactNode } from 'react';
-import { Button, Column, DisplayText, IconTile, Row, Text } from '../../ui';
+import { Button, Column, DisplayText, IconTile, Row, Text, useWindowClass } from '../../ui';
 import { useNowMs } from '../common/time';
 import { getShortPlayerName, getShortSideName } from '../matches/matchPlayers';
 import { PartnerChoice } from '../matches/PartnerChoice';
@@ -22,6 +22,7 @@ export function IntervalPanel({
   actions: ScoringActions;
 }): ReactNode {
   const { t, i18n } = useLingui();
+  const { isNarrow } = useWindowClass();
   const [isDismissed, setIsDismissed] = useState(false);
   const remainingMs = getRemainingBreakMs(hint, useNowMs(500));
   const lastRally = state.rallies.at(-1);
@@ -36,7 +37,7 @@ export function IntervalPanel({
   return (
     <ScoreboardPanel onSwipeDown={() => setIsDismissed(true)}>
       <Row gap={12}>
-        <IconTile source={ArrowLeftRight} size={52} />
+        {!isNarrow && <IconTile source={ArrowLeftRight} size={52} />}
         <Column flex={1}>
           <DisplayText role="heading" size={28}>{t`Change ends`}</DisplayText>
           <Text variant="caption" color="textMuted">{t`Game to ${winnerName}, ${score}`}</Text>

@@ -6,20 +6,17 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Radio from 'lucide-react-native/icons/radio';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { Badge, Button, IconButton, navigateBack, Row, Text } from '../../ui';
+import { View } from 'react-native';
+import { Badge, Button, IconButton, navigateBack, Row, Text, useWindowClass } from '../../ui';
 import { DeviceIcons } from './DeviceIcons';
 import { useScorerDescription } from './Takeover';
-
-// Below this width, the label of Undo does not fit beside three device icons.
-const NARROW_WINDOW_WIDTH = 375;
 
 type LiveHeaderProps = PropsWithChildren<{ view: MatchView; onUndo: () => void; onOpenMenu: () => void }>;
 
 /** `children` fill the middle of the header in landscape. */
 export function LiveHeader({ view, onUndo, onOpenMenu, children }: LiveHeaderProps): ReactNode {
   const { t } = useLingui();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { isNarrow } = useWindowClass();
   const scorerDescription = useScorerDescription(view.match);
   const undoProps = {
     variant: 'muted',

@@ -2,8 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { MatchView } from '@table-tennis/client';
 import { formatScore, type Side } from '@table-tennis/scoring';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { Button, Column, DisplayText, Text } from '../../ui';
+import { Button, Column, DisplayText, Text, useWindowClass } from '../../ui';
 import { getShortSideName } from '../matches/matchPlayers';
 import { ScoreTable } from '../matches/ScoreTable';
 import { ScoreboardPanel } from './ScoreboardPanel';
@@ -20,7 +19,7 @@ export function MatchCompletePanel({
   actions: ScoringActions;
 }): ReactNode {
   const { t, i18n } = useLingui();
-  const { width, height } = useWindowDimensions();
+  const { isLandscape } = useWindowClass();
   const winnerName = getShortSideName(i18n, match, winningSide);
   const score = formatScore(state.gamesWon, winningSide);
 
@@ -34,7 +33,7 @@ export function MatchCompletePanel({
             : t({ message: `${winnerName} win ${score}`, comment: 'The winners are a pair' })}
         </DisplayText>
       </Column>
-      {height > width && <ScoreTable match={{ ...match, winningSide }} />}
+      {!isLandscape && <ScoreTable match={{ ...match, winningSide }} />}
       <Button label={t`Confirm result`} onPress={() => actions.endMatch({ outcome: 'completed' })} />
       <UndoLastPointButton state={state} actions={actions} />
     </ScoreboardPanel>

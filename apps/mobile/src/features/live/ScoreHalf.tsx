@@ -5,7 +5,7 @@ import { getSideScore, type MatchState, type Side } from '@table-tennis/scoring'
 import { radii } from '@table-tennis/theme';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { DisplayText, Row, useColors } from '../../ui';
+import { DisplayText, Row, useColors, useWindowClass } from '../../ui';
 import { joinDetails } from '../common/useFormat';
 import { getShortPlayerName, getSideName } from '../matches/matchPlayers';
 import { ScoreNumeral } from './ScoreNumeral';
@@ -20,6 +20,7 @@ type ScoreHalfProps = {
 export function ScoreHalf({ match, state, side, onPress }: ScoreHalfProps): ReactNode {
   const { t, i18n } = useLingui();
   const colors = useColors();
+  const { isNarrow } = useWindowClass();
   const name = getSideName(i18n, match, side);
   const pointCount = getSideScore(state.currentGame, side);
   const gameCount = getSideScore(state.gamesWon, side);
@@ -80,7 +81,7 @@ export function ScoreHalf({ match, state, side, onPress }: ScoreHalfProps): Reac
           {isServing ? serveLabel : ''}
         </DisplayText>
         <DisplayText size={22} color={footerColor} style={pointLabel !== null && styles.pointLabel}>
-          {pointLabel ?? (isServing && isDoubles ? getServeLabel() : '')}
+          {pointLabel ?? (isServing && isDoubles && !isNarrow ? getServeLabel() : '')}
         </DisplayText>
       </Row>
     </Pressable>

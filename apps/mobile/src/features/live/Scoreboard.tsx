@@ -2,10 +2,10 @@ import type { MatchView } from '@table-tennis/client';
 import { getOpposingSide, type Side } from '@table-tennis/scoring';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUserRuntime } from '../../runtime/contexts';
-import { ScreenStatusBar, useColors } from '../../ui';
+import { ScreenStatusBar, useColors, useWindowClass } from '../../ui';
 import { findOwnSide } from '../matches/matchPlayers';
 import { HintPill } from './HintPill';
 import { IntervalPanel } from './IntervalPanel';
@@ -23,7 +23,7 @@ export function Scoreboard({ view }: { view: MatchView }): ReactNode {
   const { match, state, isScoringDevice } = view;
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { isLandscape } = useWindowClass();
   const { adapters, matchStore, userId } = useUserRuntime();
   const actions = useScoringActions(match.id);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -36,7 +36,6 @@ export function Scoreboard({ view }: { view: MatchView }): ReactNode {
   }, [isFocused, adapters, matchStore, match.id]);
 
   // Sideways, the halves follow the players' ends. Upright, the user's own half stays under their thumb.
-  const isLandscape = width > height;
   const ownSide = findOwnSide(match, userId) ?? 'A';
   const firstSide = isLandscape ? state.leftSide : getOpposingSide(ownSide);
   const canScore = isScoringDevice && state.winningSide === null;

@@ -4,9 +4,10 @@ import { countGamesWon, formatScore, getOpposingSide } from '@table-tennis/scori
 import { router } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useUserRuntime } from '../../runtime/contexts';
-import { Avatar, Column, DisplayText, Icon, ListRow, Row } from '../../ui';
+import { Avatar, Column, DisplayText, Icon, ListRow, useWindowClass } from '../../ui';
 import { joinDetails, useFormat } from '../common/useFormat';
 import { RatingChangeBadge } from '../players/RatingChangeBadge';
 import { findOwnSide, getShortSideName, getSideName } from './matchPlayers';
@@ -15,6 +16,7 @@ import { findOwnSide, getShortSideName, getSideName } from './matchPlayers';
 export function MatchRow({ match }: { match: Match }): ReactNode {
   const { t, i18n } = useLingui();
   const { formatDay, formatDuration } = useFormat();
+  const { isNarrow } = useWindowClass();
   const { userId, matchStore } = useUserRuntime();
   const isUnsent = useStore(matchStore.views, (views) => views.get(match.id)?.isUploaded === false);
 
@@ -48,7 +50,7 @@ export function MatchRow({ match }: { match: Match }): ReactNode {
       hasChevron={false}
       onPress={() => router.push(`/matches/${match.id}`)}
       trailing={
-        <Row gap={10}>
+        <View style={isNarrow ? { alignItems: 'center' } : { flexDirection: 'row', alignItems: 'center', gap: 10 }}>
           <DisplayText size={26} color={hasWon ? 'text' : 'textMuted'}>
             {formatScore(countGamesWon(match.games), ownSide ?? 'A')}
           </DisplayText>
@@ -58,7 +60,7 @@ export function MatchRow({ match }: { match: Match }): ReactNode {
               <RatingChangeBadge change={ratingChange.after - ratingChange.before} />
             )}
           </Column>
-        </Row>
+        </View>
       }
     />
   );

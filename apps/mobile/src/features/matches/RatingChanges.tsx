@@ -4,15 +4,24 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { router } from 'expo-router';
 import { useAdapters } from '../../runtime/contexts';
-import { Avatar, Banner, CardList, DisplayText, Icon, ListRow, Row, Text, useIsMotionReduced } from '../../ui';
+import {
+  Avatar,
+  Banner,
+  CardList,
+  DisplayText,
+  Icon,
+  ListRow,
+  Row,
+  Text,
+  useIsMotionReduced,
+  useWindowClass,
+} from '../../ui';
 import { RatingChangeBadge } from '../players/RatingChangeBadge';
 import { getPlayerName } from './matchPlayers';
 
 const COUNT_STEP_MS = 35;
-const NARROW_WINDOW_WIDTH = 360;
 
 /** Each player's rating change, or the reason why there is none. */
 export function RatingChanges({
@@ -23,7 +32,7 @@ export function RatingChanges({
   isAnimated?: boolean;
 }): ReactNode {
   const { t, i18n } = useLingui();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { isNarrow } = useWindowClass();
   const isMotionReduced = useIsMotionReduced();
 
   function getUnratedMessage(): string {

@@ -6,18 +6,16 @@ import Flag from 'lucide-react-native/icons/flag';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUserRuntime } from '../../runtime/contexts';
-import { ColorSchemeScope, DisplayText, Icon, ScreenStatusBar, Text, useColors } from '../../ui';
+import { ColorSchemeScope, DisplayText, Icon, ScreenStatusBar, Text, useColors, useWindowClass } from '../../ui';
 import { findOwnSide, getShortSideName } from '../matches/matchPlayers';
 import { useMatchSummary } from '../matches/useMatchTexts';
 
-const SHORT_WINDOW_HEIGHT = 700;
-
 const CONFETTI: { left: `${number}%`; top: `${number}%`; size: number; color: ColorName }[] = [
   { left: '9%', top: '30%', size: 14, color: 'accent' },
-  { left: '28%', top: '24%', size: 6, color: 'onHero' },
+  { left: '21%', top: '20%', size: 6, color: 'onHero' },
   { left: '76%', top: '23%', size: 6, color: 'primary' },
   { left: '86%', top: '32%', size: 10, color: 'onHero' },
   { left: '18%', top: '58%', size: 8, color: 'primary' },
@@ -30,7 +28,7 @@ export function ResultHero({ match }: { match: Match }): ReactNode {
   const { t, i18n } = useLingui();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { isShort: isShortWindow } = useWindowClass();
   const summary = useMatchSummary(match);
   const ownSide = findOwnSide(match, useUserRuntime().userId);
   const { winningSide } = match;

@@ -1,0 +1,117 @@
+import { createEvent, GAME_TO_A } from '@table-tennis/scoring/test';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getScoreHalf, openLiveMatch, pressPanelButton } from './liveMatch';
+import { pressButton, renderApp, selectOption } from './renderApp';
+
+test('the first React commit after a tap shows the new score, and is the only one', async () => {
+  const { tapPoints, waitForUpload, getCommitCount } = await openLiveMatch();
+  tapPoints('A');
+  await waitForUpload();
+  const commitCountBeforeTap = getCommitCount();
+
+  tapPoints('B');
+
+  expect(getScoreHalf('B')).toHaveAccessibleName(/1 point/);
+  expect(getCommitCount() - commitCountBeforeTap).toBe(1);
+});
+
+test('a point gives a haptic tap', async () => {
+  const { adapters, tapPoints } = await openLiveMatch();
+
+  tapPoints('A');
+
+  expect(adapters.haptics.playedIntents).toEqual(['point']);
+});
+
+test('the screen is kept awake only while the scoreboard is open', async () => {
+  const { adapters } = await openLiveMatch();
+  expect(adapters.display.isInScoreboardMode()).toBe(true);
+
+  await pressButton('Minimise the match');
+
+  expect(adapters.display.isInScoreboardMode()).toBe(false);
+});
+
+test('correcting the first server moves the serve', async () => {
+  await openLiveMatch();
+
+  await pressButton('Match options');
+  await pressButton('Correct the serve');
+  await selectOption('Jonas');
+  await pressButton('Done');
+
+  expect(getScoreHalf('B')).toHaveAccessibleName(/1st serve/);
+});
+
+test('a rally entered on two devices can be reduced to one point', async () => {
+  const { matchStore, matchId, tapPoints } = await openLiveMatch();
+  tapPoints('A');
+  act(
+    () =>
+      void matchStore.recordInput(
+        matchId,
+        { type: 'point', side: 'A' },
+        { sourceDevice: 'watch', deviceId: 'watch-1' },
+      ),
+  );
+  await screen.findByText('Counted twice?');
+
+  await pressButton('Undo one');
+
+  expect(getScoreHalf('A')).toHaveAccessibleName(/1 point,/);
+});
+
+test('a tap right after the last point does not confirm the result', async () => {
+  const { matchStore, matchId, tapPoints } = await openLiveMatch();
+  tapPoints(GAME_TO_A + GAME_TO_A);
+
+  fireEvent.press(screen.getByLabelText('Confirm result'));
+
+  expect(matchStore.getMatch(matchId)?.hasEnded).toBe(false);
+});
+
+test('a result confirmed offline shows the rating as pending', async () => {
+  const { adapters, tapPoints } = await openLiveMatch();
+  act(() => adapters.network.setState({ isOnline: false }));
+  tapPoints(GAME_TO_A + GAME_TO_A);
+
+  await pressPanelButton('Confirm result');
+
+  expect(screen.getByText(/Rating pending/)).toBeOnTheScreen();
+});
+
+test('Rematch starts the next match in one tap, with the other side serving', async () => {
+  await openLiveMatch();
+  await pressButton('Match options');
+  await pressButton('Retire');
+  await pressButton('Retirement by Jonas');
+
+  await pressButton('Rematch');
+
+  expect(getScoreHalf('B')).toHaveAccessibleName(/0 points.*1st serve/);
+});
+
+test('after the app is killed offline, Home leads back to the match at its score', async () => {
+  const { adapters, tapPoints, killApp } = await openLiveMatch();
+  act(() => adapters.network.setState({ isOnline: false }));
+  tapPoints('AAB');
+  killApp();
+
+  renderApp({ adapters });
+  await pressButton(/^Continue the match/);
+
+  expect(getScoreHalf('A')).toHaveAccessibleName(/2 points/);
+});
+
+test('when the opponent takes over, the screen says who is scoring', async () => {
+  const { jonas, matchId, waitForUpload } = await openLiveMatch();
+  await waitForUpload();
+
+  await jonas.api.matches.appendEvents({
+    matchId,
+    expectedSeq: 0,
+    events: [createEvent({ type: 'takeover', afterSeq: 0 })],
+  });
+
+  expect(await screen.findByText('Jonas is keeping score')).toBeOnTheScreen();
+});
