@@ -1,5 +1,144 @@
-import type { Billing } from '../billing';
+import { findPlan, getProductId, PLANS } from '@table-tennis/contract';
+import Constants from 'expo-constants';
+import * as Iap from 'expo-iap';
+import { Platform } from 'react-native';
+import * as v from 'valibot';
+import type { Billing, Offering, StoreFailure, StorePurchase, StoreResult } from '../billing';
 
+const StoreErrorSchema = v.object({ code: v.enum(Iap.ErrorCode) });
+
+const FAILURES: Partial<Record<Iap.ErrorCode, StoreFailure>> = {
+  [Iap.ErrorCode.UserCancelled]: 'cancelled',
+  [Iap.ErrorCode.DeferredPayment]: 'pending',
+  [Iap.ErrorCode.Pending]: 'pending',
+  [Iap.ErrorCode.AlreadyOwned]: 'alreadyOwned',
+  [Iap.ErrorCode.InitConnection]: 'storeUnreachable',
+  [Iap.ErrorCode.NetworkError]: 'storeUnreachable',
+  [Iap.ErrorCode.NotPrepared]: 'storeUnreachable',
+  [Iap.ErrorCode.QueryProduct]: 'storeUnreachable',
+  [Iap.ErrorCode.ServiceDisconnected]: 'storeUnreachable',
+  [Iap.ErrorCode.ServiceError]: 'storeUnreachable',
+  [Iap.ErrorCode.ServiceTimeout]: 'storeUnreachable',
+  [Iap.ErrorCode.SyncError]: 'storeUnreachable',
+};
+
+/** Every function calls `initConnection`, which returns at once when connected: Google Play drops idle connections. */
 export function createNativeBilling(): Billing {
-  return {};
+  let accountId: string | null = null;
+
+  return {
+    store: Platform.OS === 'ios' ? 'appStore' : 'googlePlay',
+    attachAccount(userId, onPurchasesChanged) {
+      accountId = userId;
+      const subscription = Iap.purchaseUpdatedListener(onPurchasesChanged);
+      return () => {
+        accountId = null;
+        subscription.remove();
+      };
+    },
+    getOfferings: async () => (await fetchSubscriptionProducts()).flatMap(convertToOfferings),
+    purchase: (tier, period) => runStoreFlow(() => requestSubscription(getProductId({ tier, period }), accountId)),
+    restore: () =>
+      runStoreFlow(async () => {
+        await Iap.initConnection();
+        await Iap.restorePurchases();
+        return Iap.getAvailablePurchases();
+      }),
+    async getUnfinishedPurchases() {
+      await Iap.initConnection();
+      if (Platform.OS === 'ios') return convertPaidPurchases(await Iap.getPendingTransactionsIOS());
+      return convertPaidPurchases((await Iap.getAvailablePurchases()).filter((purchase) => !isAcknowledged(purchase)));
+    },
+    async openSubscriptionManagement(plan) {
+      await Iap.initConnection();
+      await Iap.deepLinkToSubscriptions({
+        skuAndroid: getProductId(plan),
+        packageNameAndroid: Constants.expoConfig?.android?.package,
+      });
+    },
+  };
+}
+
+async function fetchSubscriptionProducts(): Promise<Iap.ProductSubscription[]> {
+  await Iap.initConnection();
+  const products: Iap.ProductOrSubscription[] =
+    (await Iap.fetchProducts({ skus: PLANS.map(getProductId), type: 'subs' })) ?? [];
+  return products.filter((product) => product.type === 'subs');
+}
+
+/** On Google Play, the base plan is the offer with a single pricing phase: no trial and no introductory price. */
+function findBasePlanOffer(product: Iap.ProductSubscription | undefined): Iap.SubscriptionOffer | undefined {
+  return product?.subscriptionOffers?.find((offer) => offer.pricingPhasesAndroid?.pricingPhaseList.length === 1);
+}
+
+function convertToOfferings(product: Iap.ProductSubscription): Offering[] {
+  const plan = findPlan(product.id);
+  const pricing = product.platform === 'ios' ? product : findBasePlanOffer(product);
+  if (plan === null || !pricing?.price) return [];
+  const currencyCode = pricing.currency ?? product.currency;
+  return [{ ...plan, price: pricing.price, currencyCode, formattedPrice: pricing.displayPrice }];
+}
+
+async function requestSubscription(sku: string, accountId: string | null): Promise<Iap.Purchase[]> {
+  await Iap.initConnection();
+  // The App Store replaces the current plan by itself, because all plans are in one subscription group.
+  const request =
+    Platform.OS === 'ios'
+      ? { apple: { sku, appAccountToken: accountId } }
+      : { google: await buildGooglePlayRequest(sku, accountId) };
+  return [(await Iap.requestPurchase({ type: 'subs', request })) ?? []].flat();
+}
+
+async function buildGooglePlayRequest(
+  sku: string,
+  accountId: string | null,
+): Promise<Iap.RequestSubscriptionAndroidProps> {
+  const products = await fetchSubscriptionProducts();
+  const offerToken = findBasePlanOffer(products.find(({ id }) => id === sku))?.offerTokenAndroid;
+  if (!offerToken) throw new Error(`Google Play has no base plan for productId ${sku}`);
+
+  const request = { skus: [sku], subscriptionOffers: [{ sku, offerToken }], obfuscatedAccountId: accountId };
+  const currentPurchase = (await Iap.getAvailablePurchases()).find(isPaidSubscription);
+  if (currentPurchase === undefined || currentPurchase.productId === sku) return request;
+  // Without these fields, Google Play would bill both plans.
+  return {
+    ...request,
+    purchaseToken: currentPurchase.purchaseToken,
+    subscriptionProductReplacementParams: {
+      oldProductId: currentPurchase.productId,
+      replacementMode: 'with-time-proration',
+    },
+  };
+}
+
+async function runStoreFlow(getPurchases: () => Promise<Iap.Purchase[]>): Promise<StoreResult> {
+  try {
+    const purchases = await getPurchases();
+    const paidPurchases = convertPaidPurchases(purchases);
+    const isPending = paidPurchases.length === 0 && purchases.some(({ purchaseState }) => purchaseState === 'pending');
+    return isPending ? { status: 'pending' } : { status: 'completed', purchases: paidPurchases };
+  } catch (error) {
+    const failure = v.is(StoreErrorSchema, error) ? FAILURES[error.code] : undefined;
+    if (failure === undefined) console.warn(error);
+    return { status: failure ?? 'failed' };
+  }
+}
+
+function isPaidSubscription(purchase: Iap.Purchase): boolean {
+  return purchase.purchaseState === 'purchased' && findPlan(purchase.productId) !== null;
+}
+
+function isAcknowledged(purchase: Iap.Purchase): boolean {
+  return 'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid === true;
+}
+
+function convertPaidPurchases(purchases: Iap.Purchase[]): StorePurchase[] {
+  return purchases.flatMap((purchase): StorePurchase[] => {
+    const { purchaseToken } = purchase;
+    if (!isPaidSubscription(purchase) || !purchaseToken) return [];
+    async function finishTransaction(): Promise<void> {
+      if (!isAcknowledged(purchase)) await Iap.finishTransaction({ purchase, isConsumable: false });
+    }
+    return [{ purchaseToken, finishTransaction }];
+  });
 }

@@ -1,22 +1,7 @@
 import { Trans } from '@lingui/react/macro';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { useAdapters } from '../../runtime/contexts';
+import type { ReactNode } from 'react';
 import { Text } from '../../ui';
-
-function PageLink({ path, children }: PropsWithChildren<{ path: string }>): ReactNode {
-  const { externalLinks, apiBaseUrl } = useAdapters();
-  return (
-    <Text
-      role="link"
-      variant="caption"
-      color="onHero"
-      style={{ textDecorationLine: 'underline' }}
-      onPress={() => externalLinks.openUrl(apiBaseUrl + path)}
-    >
-      {children}
-    </Text>
-  );
-}
+import { PageLink } from '../account/PageLink';
 
 export function TermsNotice(): ReactNode {
   return (

@@ -1,7 +1,75 @@
+import { coalesceCalls, type CancelTimer } from '@table-tennis/client';
+import type { Plan } from '@table-tennis/contract';
+import type { StoreFailure, StorePurchase, StoreResult } from '../../adapters/billing';
 import type { UserContext } from '../../runtime/userRuntime';
+import { deliverPurchases, type DeliveryStatus } from './purchaseDelivery';
 
-export type PurchaseSync = { stop: () => void };
+const RETRY_DELAY_MS = 60_000;
 
-export function startPurchaseSync(_context: UserContext): PurchaseSync {
-  return { stop: () => undefined };
+export type PurchaseOutcome = Exclude<DeliveryStatus, 'expired'> | StoreFailure | 'nothingToRestore';
+
+export type PurchaseSync = {
+  purchasePlan: (plan: Plan) => Promise<PurchaseOutcome>;
+  restorePurchases: () => Promise<PurchaseOutcome>;
+  stop: () => void;
+};
+
+/** Brings every purchase to the server, including renewals, late approvals and those that an outage interrupted. */
+export function startPurchaseSync(context: UserContext): PurchaseSync {
+  const { adapters, realtime, queries, queryClient, userId } = context;
+  const { billing, clock } = adapters;
+  let cancelRetry: CancelTimer | undefined;
+  let isStoreFlowRunning = false;
+  let isStopped = false;
+
+  async function deliverWithRetry(purchases: StorePurchase[]): Promise<DeliveryStatus | null> {
+    const status = await deliverPurchases(context, purchases);
+    if (status === 'unconfirmed' && !isStopped) {
+      cancelRetry?.();
+      cancelRetry = clock.setTimer(syncPurchases, RETRY_DELAY_MS);
+    }
+    return status;
+  }
+
+  const deliverUnfinishedPurchases = coalesceCalls(async () => {
+    await deliverWithRetry(await billing.getUnfinishedPurchases());
+  });
+
+  function syncPurchases(): void {
+    // A running flow delivers its own purchase.
+    if (!isStoreFlowRunning) deliverUnfinishedPurchases().catch(console.warn);
+  }
+
+  /** Returns null if the flow ended without an active subscription. */
+  async function runStoreFlow(startFlow: () => Promise<StoreResult>): Promise<PurchaseOutcome | null> {
+    isStoreFlowRunning = true;
+    try {
+      const result = await startFlow();
+      if (result.status !== 'completed') return result.status;
+      const status = await deliverWithRetry(result.purchases);
+      return status === 'expired' ? null : status;
+    } finally {
+      isStoreFlowRunning = false;
+    }
+  }
+
+  const detachAccount = billing.attachAccount(userId, syncPurchases);
+  // The channel is subscribed each time the app comes to the front or regains its connection.
+  const unsubscribe = realtime.subscribe(`user:${userId}`, {
+    onSubscribed: syncPurchases,
+    onPayload({ type }) {
+      if (type === 'currentUserUpdated') void queryClient.invalidateQueries({ queryKey: queries.billing.key() });
+    },
+  });
+
+  return {
+    purchasePlan: async ({ tier, period }) => (await runStoreFlow(() => billing.purchase(tier, period))) ?? 'failed',
+    restorePurchases: async () => (await runStoreFlow(billing.restore)) ?? 'nothingToRestore',
+    stop() {
+      isStopped = true;
+      cancelRetry?.();
+      detachAccount();
+      unsubscribe();
+    },
+  };
 }

@@ -1,3 +1,6 @@
-import type { Job, ScheduledJob } from '../../jobs/job';
+import type { ScheduledJob } from '../../jobs/job';
+import { checkDueSubscriptions } from './subscriptionChecks';
 
-export const billingJobs: (Job | ScheduledJob)[] = [];
+export const billingJobs: ScheduledJob[] = [
+  { name: 'checkDueSubscriptions', schedule: '*/5 * * * *', run: checkDueSubscriptions },
+];

@@ -1,0 +1,45 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { Banner, type Tone } from '../../ui';
+import type { PurchaseOutcome } from './purchaseSync';
+
+const NOTICES: Record<Exclude<PurchaseOutcome, 'recorded'>, { tone: Tone; message: MessageDescriptor }> = {
+  pending: {
+    tone: 'warning',
+    message: msg`Your payment is waiting for approval. Your plan starts as soon as it’s approved.`,
+  },
+  unconfirmed: {
+    tone: 'warning',
+    message: msg`We couldn’t confirm your purchase yet. We’ll keep trying, and you won’t pay twice.`,
+  },
+  cancelled: { tone: 'neutral', message: msg`Cancelled. You haven’t been charged.` },
+  nothingToRestore: {
+    tone: 'neutral',
+    message: msg`There’s no subscription to restore in this phone’s store account.`,
+  },
+  alreadyOwned: {
+    tone: 'primary',
+    message: msg`You’re already subscribed. Restore your purchases to use your plan here.`,
+  },
+  storeUnreachable: {
+    tone: 'negative',
+    message: msg`The store isn’t responding. Check your connection and try again.`,
+  },
+  failed: {
+    tone: 'negative',
+    message: msg`That didn’t go through. Check your payment method in the store and try again.`,
+  },
+  otherAccount: {
+    tone: 'negative',
+    message: msg`This subscription belongs to another account. Sign in with that account to use it.`,
+  },
+  invalid: { tone: 'negative', message: msg`The store didn’t confirm this purchase. If you were charged, contact us.` },
+};
+
+export function OutcomeBanner({ outcome }: { outcome: PurchaseOutcome | undefined }): ReactNode {
+  const { t } = useLingui();
+  if (outcome === undefined || outcome === 'recorded') return null;
+  return <Banner tone={NOTICES[outcome].tone} message={t(NOTICES[outcome].message)} />;
+}
