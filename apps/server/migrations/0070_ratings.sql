@@ -9,10 +9,12 @@ CREATE TABLE rating_changes (
   rating_after integer NOT NULL,
   -- The mean of two opponents can end in .5.
   opponent_average_rating real NOT NULL,
-  created_at timestamptz NOT NULL
+  created_at timestamptz NOT NULL,
+  UNIQUE (match_id, user_id, kind)
 );
-CREATE UNIQUE INDEX rating_changes_one_result_idx ON rating_changes (match_id, user_id) WHERE kind = 'result';
 CREATE INDEX ON rating_changes (user_id, id);
+-- INCLUDE lets trends and the rating chart scan the index alone.
+CREATE INDEX ON rating_changes (user_id, created_at) INCLUDE (id, rating_before, rating_after);
 
 CREATE FUNCTION calculate_win_probability(p_own_rating numeric, p_opponent_rating numeric) RETURNS double precision
 LANGUAGE sql IMMUTABLE AS $$
@@ -54,7 +56,16 @@ RETURNS TABLE (
   CROSS JOIN calculate_win_probability(own.rating, opponent.rating) AS probability
 $$;
 
--- Applies the result of a finished, rated match. A second call violates rating_changes_one_result_idx.
+-- Returns the number of locked players. Locking in id order prevents a deadlock between matches that share players.
+CREATE FUNCTION lock_match_players(p_match_id uuid) RETURNS bigint
+LANGUAGE sql AS $$
+  SELECT count(*) FROM (
+    SELECT FROM players WHERE id = ANY (ARRAY(SELECT user_id FROM match_players WHERE match_id = p_match_id))
+    ORDER BY id FOR NO KEY UPDATE
+  ) AS locked_players
+$$;
+
+-- Applies the result of a finished, rated match. A second call violates the unique constraint of rating_changes.
 -- A match that has lost a player to account deletion becomes unrated, like a match with a guest.
 CREATE FUNCTION apply_match_rating(p_match_id uuid, p_now timestamptz) RETURNS void
 LANGUAGE plpgsql AS $$
@@ -62,12 +73,8 @@ DECLARE
   v_side_a uuid[] := ARRAY(SELECT user_id FROM match_players WHERE match_id = p_match_id AND side = 'A');
   v_side_b uuid[] := ARRAY(SELECT user_id FROM match_players WHERE match_id = p_match_id AND side = 'B');
   v_winning_side side := (SELECT winning_side FROM matches WHERE id = p_match_id);
-  v_locked_player_count integer;
 BEGIN
-  -- Locking in id order prevents a deadlock between matches that share players.
-  PERFORM FROM players WHERE id = ANY (v_side_a || v_side_b) ORDER BY id FOR NO KEY UPDATE;
-  GET DIAGNOSTICS v_locked_player_count = ROW_COUNT;
-  IF v_locked_player_count < cardinality(v_side_a || v_side_b) THEN
+  IF lock_match_players(p_match_id) < cardinality(v_side_a || v_side_b) THEN
     UPDATE matches SET rated = false, unrated_reason = 'guest' WHERE id = p_match_id;
     RETURN;
   END IF;

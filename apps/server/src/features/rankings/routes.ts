@@ -1,1 +1,8 @@
-export const rankingsRoutes = {};
+import { playerProcedure } from '../../http/procedures';
+import { getRankingPage } from './rankings';
+
+export const rankingsRoutes = {
+  list: playerProcedure.rankings.list.handler(({ context, input }) =>
+    getRankingPage(context.server, context.userId, input),
+  ),
+};

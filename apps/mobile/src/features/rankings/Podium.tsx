@@ -1,0 +1,82 @@
+import type { RankingEntry } from '@table-tennis/contract';
+import { radii } from '@table-tennis/theme';
+import { router } from 'expo-router';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Avatar, Column, DisplayText, HeroCard, Row, Text, Touchable, useColors } from '../../ui';
+import { Trend } from './Trend';
+import { useEntryLabel } from './useEntryLabel';
+
+type Step = { rank: number; medalColor: string; height: number; avatarSize: number };
+
+const STEPS_FROM_LEFT: Step[] = [
+  { rank: 2, medalColor: '#C9D3EA', height: 70, avatarSize: 44 },
+  { rank: 1, medalColor: '#FFC94A', height: 86, avatarSize: 54 },
+  { rank: 3, medalColor: '#E5A36B', height: 58, avatarSize: 44 },
+];
+
+export const PODIUM_RANK_COUNT = STEPS_FROM_LEFT.length;
+
+/** A step stays empty if `entries` has nobody at its rank. */
+export function Podium({ entries }: { entries: RankingEntry[] }): ReactNode {
+  return (
+    <HeroCard style={styles.card}>
+      <Row gap={8} align="flex-end">
+        {STEPS_FROM_LEFT.map((step) => {
+          const entry = entries.find(({ rank }) => rank === step.rank);
+          return (
+            <Column key={step.rank} flex={1}>
+              {entry === undefined ? <PodiumStep step={step} /> : <PodiumPlayer step={step} entry={entry} />}
+            </Column>
+          );
+        })}
+      </Row>
+    </HeroCard>
+  );
+}
+
+function PodiumPlayer({ step, entry }: { step: Step; entry: RankingEntry }): ReactNode {
+  const label = useEntryLabel(entry);
+  return (
+    <Touchable aria-label={label} onPress={() => router.push(`/players/${entry.userId}`)} style={styles.player}>
+      <Column align="center">
+        <Avatar userId={entry.userId} name={entry.displayName} size={step.avatarSize} ringColor={step.medalColor} />
+      </Column>
+      <Text variant="captionStrong" color="onHero" align="center" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+        {entry.displayName}
+      </Text>
+      <PodiumStep step={step} rating={entry.rating}>
+        <Trend change={entry.trend} />
+      </PodiumStep>
+    </Touchable>
+  );
+}
+
+function PodiumStep({ step, rating, children }: PropsWithChildren<{ step: Step; rating?: number }>): ReactNode {
+  const colors = useColors();
+  return (
+    <Column
+      align="center"
+      justify="center"
+      style={[styles.step, { minHeight: step.height, backgroundColor: colors.heroOverlay }]}
+    >
+      <Row gap={8}>
+        <DisplayText size={24} style={{ color: step.medalColor }}>
+          {step.rank}
+        </DisplayText>
+        {rating !== undefined && (
+          <DisplayText size={24} color="onHero">
+            {rating}
+          </DisplayText>
+        )}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 12, paddingTop: 16, paddingBottom: 0 },
+  player: { gap: 4 },
+  step: { borderTopLeftRadius: radii.button, borderTopRightRadius: radii.button },
+});
