@@ -10,6 +10,9 @@ const EnvironmentSchema = v.object({
   MAIL_FROM: v.pipe(v.string(), v.includes('@', 'must contain an email address')),
   JWT_SECRET: v.pipe(v.string(), v.minLength(32, 'must have at least 32 characters')),
   PUBLIC_URL: v.pipe(UrlSchema, v.regex(/^https?:\/\/[^/]+\/?$/, 'must be an http or https origin without a path')),
+  OPERATOR_NAME: v.optional(v.string()),
+  OPERATOR_ADDRESS: v.optional(v.string()),
+  OPERATOR_EMAIL: v.optional(v.pipe(v.string(), v.rfcEmail('must be an email address'))),
   HOST: v.optional(v.string(), '127.0.0.1'),
   PORT: v.optional(PortSchema, '3000'),
   METRICS_PORT: v.optional(PortSchema),
@@ -29,6 +32,8 @@ export type ServerConfig = {
   jwtSecret: string;
   /** An origin, without a trailing slash. */
   publicUrl: string;
+  /** Who runs this server, as named on the legal pages. */
+  operator: { name: string | undefined; address: string | undefined; email: string | undefined };
   host: string;
   port: number;
   metricsPort: number | undefined;
@@ -63,6 +68,7 @@ export function readServerConfig(environment: Environment): ServerConfig {
     mailFrom: variables.MAIL_FROM,
     jwtSecret: variables.JWT_SECRET,
     publicUrl: new URL(variables.PUBLIC_URL).origin,
+    operator: { name: variables.OPERATOR_NAME, address: variables.OPERATOR_ADDRESS, email: variables.OPERATOR_EMAIL },
     host: variables.HOST,
     port: variables.PORT,
     metricsPort: variables.METRICS_PORT,

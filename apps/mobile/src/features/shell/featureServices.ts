@@ -22,7 +22,7 @@ export type FeatureServices = {
 export function startFeatureServices(context: UserContext): FeatureServices {
   const deviceRegistry = startDeviceRegistry(context);
   return {
-    backgroundScoring: startBackgroundScoring(context),
+    backgroundScoring: startBackgroundScoring(context, deviceRegistry),
     purchaseSync: startPurchaseSync(context),
     buttonManager: startButtonManager(context, deviceRegistry),
     chatService: startChatService(context),
