@@ -51,7 +51,7 @@ function buildRegionRows({ cldr, countryCodes, regions }: Sources): string[] {
 }
 
 /** Returns one spelling for each search key of the city: its name first, then aliases in Latin or the local script. */
-function selectSpellings(city: SourceCity, localLetters: string[]): Map<string, string> {
+function selectSpellings(city: SourceCity, localLetters: string): Map<string, string> {
   const localScript = new Intl.Locale(`und-${city.countryCode}`).maximize().script ?? 'Latn';
   const localPattern = new RegExp(`^\\p{Script=${COMPOSITE_SCRIPTS[localScript] ?? localScript}}`, 'u');
   const keepsLatinAliases = localScript === 'Latn' || city.population >= MIN_POPULATION_FOR_EXONYMS;
@@ -81,7 +81,7 @@ function selectSpellings(city: SourceCity, localLetters: string[]): Map<string, 
  */
 function buildCityLists({ cities, regions, cldr }: Sources): { rows: string[]; spellings: string[] } {
   const lettersByLanguage = new Map(
-    ACCENTED_LANGUAGES.map((language) => [language, cldr.extractCharacters(language).exemplar.default]),
+    ACCENTED_LANGUAGES.map((language) => [language, cldr.extractCharacters(language).exemplar.default?.join('')]),
   );
   const regionCodes = new Map(
     regions.map((region) => [`${region.countryCode}.${region.geonamesAdminCode}`, region.code]),
@@ -89,7 +89,7 @@ function buildCityLists({ cities, regions, cldr }: Sources): { rows: string[]; s
   const lists: { rows: string[]; spellings: string[] } = { rows: [], spellings: [] };
   for (const city of cities) {
     const { language } = new Intl.Locale(`und-${city.countryCode}`).maximize();
-    const spellings = selectSpellings(city, lettersByLanguage.get(language) ?? []);
+    const spellings = selectSpellings(city, lettersByLanguage.get(language) ?? '');
     const regionCode = regionCodes.get(`${city.countryCode}.${city.geonamesAdminCode}`) ?? city.countryCode;
     const irregularAliases = [...spellings].slice(1).filter(([key, alias]) => alias.toLowerCase() !== key);
     lists.rows.push(

@@ -17,6 +17,11 @@ const EnvironmentSchema = v.object({
   PORT: v.optional(PortSchema, '3000'),
   METRICS_PORT: v.optional(PortSchema),
   TRUSTED_PROXIES: v.optional(v.string()),
+  APPLICATION_ID: v.optional(v.string()),
+  APPLE_TEAM_ID: v.optional(v.string()),
+  ANDROID_CERTIFICATE_FINGERPRINTS: v.optional(v.string()),
+  APP_STORE_URL: v.optional(UrlSchema),
+  PLAY_STORE_URL: v.optional(UrlSchema),
   DATABASE_POOL_SIZE: v.optional(v.pipe(WholeNumberSchema, v.minValue(4, 'must be at least 4')), '10'),
   REQUESTS_PER_MINUTE: v.optional(v.pipe(WholeNumberSchema, v.minValue(1, 'must be at least 1')), '1200'),
   LOG_LEVEL: v.optional(v.picklist(['silent', 'error', 'warn', 'info', 'debug']), 'info'),
@@ -42,6 +47,15 @@ export type ServerConfig = {
   /** Per caller and server instance. */
   requestsPerMinute: number;
   logLevel: string;
+  /** What lets a link open the app. */
+  appLinks: {
+    applicationId: string | undefined;
+    appleTeamId: string | undefined;
+    /** SHA-256 fingerprints of the Android signing certificates. */
+    androidFingerprints: string[];
+    appStoreUrl: string | undefined;
+    playStoreUrl: string | undefined;
+  };
 };
 
 /** Validates environment variables, treating an empty one as unset. The error names each invalid variable. */
@@ -75,5 +89,12 @@ export function readServerConfig(environment: Environment): ServerConfig {
     trustedProxies: variables.TRUSTED_PROXIES,
     requestsPerMinute: variables.REQUESTS_PER_MINUTE,
     logLevel: variables.LOG_LEVEL,
+    appLinks: {
+      applicationId: variables.APPLICATION_ID,
+      appleTeamId: variables.APPLE_TEAM_ID,
+      androidFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS?.split(',').map((text) => text.trim()) ?? [],
+      appStoreUrl: variables.APP_STORE_URL,
+      playStoreUrl: variables.PLAY_STORE_URL,
+    },
   };
 }

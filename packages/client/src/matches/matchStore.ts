@@ -21,6 +21,8 @@ export type MatchStore = MatchCreation &
     /** The match that watch and button input goes to: the one last used here, within two hours. It may have ended. */
     getCurrentMatch: () => MatchView | undefined;
     setCurrentMatch: (matchId: string) => void;
+    /** Removes this device's copy of a match, unless the server lacks part of it. */
+    removeUploadedMatch: (matchId: string) => void;
     stop: () => void;
   };
 
@@ -72,6 +74,9 @@ export function createMatchStore(options: MatchStoreOptions): MatchStore {
     },
     setCurrentMatch: (matchId) =>
       repository.updateRecord(matchId, (record) => ({ ...record, lastUsedAtMs: clock.getNowMs() })),
+    removeUploadedMatch(matchId) {
+      if (repository.views.getState().get(matchId)?.isUploaded) repository.removeRecord(matchId);
+    },
     stop() {
       stopObservingConnection();
       uploadQueue.stop();

@@ -10,7 +10,7 @@ type PositionedPlayer = { matchId: string; side: Side; player: MatchPlayer };
 
 /**
  * Returns matches in the order of `matchIds`, as `viewerId` (a user or a screen) sees them:
- * blocked players are anonymous. It does not check access.
+ * blocked players are anonymous, and only a participant gets the table with its code. It does not check access.
  */
 export async function selectMatches(db: Database, matchIds: string[], viewerId: string): Promise<Match[]> {
   if (matchIds.length === 0) return [];
@@ -22,7 +22,9 @@ export async function selectMatches(db: Database, matchIds: string[], viewerId: 
       isBlockedWith(viewerId, 'matches.creatorId').as('isCreatorBlocked'),
       sql<MatchTable | null>`(
         SELECT json_build_object('id', t.id, 'code', matches.table_code, 'label', t.label, 'clubId', c.id, 'clubName', c.name)
-        FROM club_tables t JOIN clubs c ON c.id = t.club_id WHERE t.id = matches.table_id
+        FROM club_tables t JOIN clubs c ON c.id = t.club_id
+        WHERE t.id = matches.table_id
+          AND EXISTS (SELECT FROM match_participants WHERE match_id = matches.id AND user_id = ${viewerId})
       )`.as('table'),
       sql<MatchEvent[] | null>`CASE WHEN matches.games IS NULL THEN (
         SELECT json_agg(event ORDER BY seq) FROM match_events WHERE match_id = matches.id
