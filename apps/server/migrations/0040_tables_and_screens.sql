@@ -6,11 +6,14 @@ CREATE TABLE club_tables (
   current_match_id uuid UNIQUE REFERENCES matches ON DELETE SET NULL,
   -- The match that last released the table; its screen shows that result.
   previous_match_id uuid UNIQUE REFERENCES matches ON DELETE SET NULL,
+  -- The current match's last_seq when the inactivity job last looked, and when it last saw that change.
+  observed_seq integer NOT NULL DEFAULT 0,
+  last_activity_at timestamptz,
   is_mirrored boolean NOT NULL DEFAULT false,
   is_touch_scoring_enabled boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL
 );
-CREATE INDEX ON club_tables (club_id);
+CREATE UNIQUE INDEX club_tables_label_idx ON club_tables (club_id, lower(label));
 
 -- table_code is the code that the creator scanned. A regenerated code is not disclosed through old matches.
 ALTER TABLE matches

@@ -1,6 +1,8 @@
-import { HEARTBEAT_INTERVAL_MS } from '@table-tennis/contract';
+import { HEARTBEAT_INTERVAL_MS, type PairingTarget } from '@table-tennis/contract';
 import type { ServerContext } from '../../context';
 import { addMilliseconds } from '../../time';
+import { publishClubUpdate } from '../clubs/publishClubUpdate';
+import { publishTableUpdate } from '../tables/publishTableUpdate';
 
 // Lets the connection lapse by itself if the instance that holds the socket dies.
 const PRESENCE_DURATION_MS = 3 * HEARTBEAT_INTERVAL_MS;
@@ -14,12 +16,11 @@ export async function markScreensConnected(context: ServerContext, screenIds: st
     .set({ connectedUntil: addMilliseconds(now, PRESENCE_DURATION_MS) })
     .whereRef('previous.id', '=', 'screens.id')
     .where('screens.id', 'in', screenIds)
-    .returning(['screens.tableId', 'previous.connectedUntil as previousConnectedUntil'])
+    .returning(['screens.clubId', 'screens.tableId', 'previous.connectedUntil as previousConnectedUntil'])
     .execute();
 
-  for (const { tableId, previousConnectedUntil } of screens) {
-    const wasConnected = previousConnectedUntil !== null && previousConnectedUntil > now;
-    if (!wasConnected) publishPresenceChange(context, tableId);
+  for (const screen of screens) {
+    if (!isScreenConnected(screen.previousConnectedUntil, now)) await publishScreenChange(context, screen);
   }
 }
 
@@ -28,11 +29,17 @@ export async function markScreenDisconnected(context: ServerContext, screenId: s
     .updateTable('screens')
     .set({ connectedUntil: null })
     .where('id', '=', screenId)
-    .returning('tableId')
+    .returning(['clubId', 'tableId'])
     .executeTakeFirst();
-  if (screen !== undefined) publishPresenceChange(context, screen.tableId);
+  if (screen !== undefined) await publishScreenChange(context, screen);
 }
 
-function publishPresenceChange({ realtime }: ServerContext, tableId: string | null): void {
-  if (tableId !== null) realtime.publish([`table:${tableId}`], { type: 'tableUpdated', tableId });
+export function isScreenConnected(connectedUntil: Date | null, now: Date): boolean {
+  return connectedUntil !== null && connectedUntil > now;
+}
+
+/** A hall view has no table channel, so its changes go to the club's admins. */
+export async function publishScreenChange(context: ServerContext, { clubId, tableId }: PairingTarget): Promise<void> {
+  if (tableId === null) await publishClubUpdate(context, clubId);
+  else publishTableUpdate(context, tableId);
 }
