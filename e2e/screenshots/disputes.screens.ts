@@ -1,0 +1,27 @@
+import { createPlayer } from '../../apps/server/test/backend/backendClient';
+import { playMatch } from '../../apps/server/test/matches';
+import { test } from '../support/fixtures';
+import { getButton } from '../support/phoneActions';
+import { captureScreen } from './captureScreen';
+
+test('a result to confirm, and its dispute', async ({ openPhone }) => {
+  const player = await createPlayer({ displayName: 'Ida Sommer', ratedMatchCount: 12, regionCode: 'DE-HH' });
+  await playMatch(await createPlayer({ displayName: 'Konstantin Papadopoulos' }), player);
+  const phone = await openPhone({ player });
+  await phone.setViewportSize({ width: 320, height: 568 });
+  await getButton(phone, 'Dispute').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'disputes/home');
+
+  await getButton(phone, /^Konstantin/)
+    .first()
+    .click();
+  await phone.getByText('You can dispute it until').waitFor();
+  await captureScreen(phone, 'disputes/match-detail');
+
+  await getButton(phone, 'Dispute').click();
+  await captureScreen(phone, 'disputes/confirmation');
+
+  await getButton(phone, 'Dispute result').click();
+  await phone.getByText('Its rating changes are reversed').waitFor();
+  await captureScreen(phone, 'disputes/disputed');
+});
