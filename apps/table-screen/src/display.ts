@@ -1,0 +1,35 @@
+// Safari before 16.4 has only the prefixed full-screen API.
+declare global {
+  interface Document {
+    webkitFullscreenEnabled?: boolean;
+  }
+  interface Element {
+    webkitRequestFullscreen?: () => void;
+  }
+}
+
+/** The browser releases the wake lock whenever the page is hidden, and may grant it only after a tap. */
+export function keepDisplayAwake(): void {
+  if (!('wakeLock' in navigator)) return;
+  let wakeLock: WakeLockSentinel | undefined;
+
+  function requestWakeLock(): void {
+    if (document.hidden || wakeLock?.released === false) return;
+    navigator.wakeLock.request('screen').then((newWakeLock) => {
+      wakeLock = newWakeLock;
+    }, console.warn);
+  }
+
+  document.addEventListener('visibilitychange', requestWakeLock);
+  document.addEventListener('click', requestWakeLock);
+  requestWakeLock();
+}
+
+export function canEnterFullScreen(): boolean {
+  return document.fullscreenEnabled || document.webkitFullscreenEnabled === true;
+}
+
+export function enterFullScreen(): void {
+  if (document.fullscreenEnabled) document.documentElement.requestFullscreen().catch(console.warn);
+  else document.documentElement.webkitRequestFullscreen?.();
+}

@@ -1,0 +1,116 @@
+import {
+  coalesceCalls,
+  createStoredValue,
+  getErrorCode,
+  getRetryDelayMs,
+  type ApiClient,
+  type CancelTimer,
+  type KeyValueStorage,
+  type MatchStore,
+  type ReadonlyStore,
+  type RealtimeConnection,
+} from '@table-tennis/client';
+import { ScreenContentSchema, type ScreenContent } from '@table-tennis/contract';
+import * as v from 'valibot';
+import { createStore } from 'zustand/vanilla';
+import type { ServerClock } from './serverClock';
+import { createSubscriptionSet } from './subscriptionSet';
+
+/** Catches a missed message, a result whose display time is over, and changes to the club's top three. */
+export const CONTENT_REFRESH_INTERVAL_MS = 30_000;
+
+export type ContentState = {
+  /** The last content that the server sent, also from before a reload. */
+  content: ScreenContent | null;
+  failedRefreshCount: number;
+};
+
+type ContentSyncOptions = {
+  api: ApiClient;
+  realtime: RealtimeConnection;
+  matchStore: MatchStore;
+  storage: KeyValueStorage;
+  clock: ServerClock;
+};
+
+type ContentSync = { state: ReadonlyStore<ContentState>; stop: () => void };
+
+/** Keeps the screen's content current, and makes `matchStore` follow the matches on its boards. */
+export function startContentSync({ api, realtime, matchStore, storage, clock }: ContentSyncOptions): ContentSync {
+  const storedContent = createStoredValue(storage, 'content', { schema: ScreenContentSchema, migrations: [] });
+  const state = createStore<ContentState>(() => ({ content: storedContent.read(), failedRefreshCount: 0 }));
+  const runRefresh = coalesceCalls(refreshAndReschedule);
+  const requestRefresh = (): void => void runRefresh();
+  let cancelNextRefresh: CancelTimer | undefined;
+  let isStopped = false;
+
+  const setFollowedMatches = createSubscriptionSet(matchStore.followMatch);
+  const setFollowedTables = createSubscriptionSet((tableId) =>
+    realtime.subscribe(`table:${tableId}`, {
+      onSubscribed: requestRefresh,
+      onPayload(payload) {
+        if (payload.type !== 'matchEvents') requestRefresh();
+      },
+    }),
+  );
+
+  async function refreshContent(): Promise<void> {
+    const content = v.parse(ScreenContentSchema, await api.screens.getContent());
+    clock.synchronizeWith(content.serverTime);
+    const matchIds = content.boards.flatMap((board) => board.matchId ?? []);
+    if (isStopped) return;
+    // Following comes first, because the store may evict a match that nobody follows.
+    setFollowedMatches(matchIds);
+    const newMatchIds = matchIds.filter((matchId) => matchStore.getMatch(matchId) === undefined);
+    await Promise.all(newMatchIds.map(matchStore.refreshMatch));
+    if (isStopped) return;
+
+    storedContent.write(content);
+    state.setState({ content, failedRefreshCount: 0 });
+    setFollowedTables(content.boards.map((board) => board.tableId));
+    for (const [matchId, view] of matchStore.views.getState()) {
+      if (matchIds.includes(matchId)) continue;
+      if (view.isUploaded) matchStore.removeUploadedMatch(matchId);
+      else await resumeReleasedMatch(matchId);
+    }
+  }
+
+  /** The table was released while this screen held unsent points. They stay stored if the server refuses. */
+  async function resumeReleasedMatch(matchId: string): Promise<void> {
+    try {
+      await api.screens.resumeMatch({ matchId });
+      await matchStore.uploadPending();
+    } catch (error) {
+      if (!['TABLE_IN_USE', 'NOT_FOUND'].includes(getErrorCode(error))) throw error;
+    }
+  }
+
+  async function refreshAndReschedule(): Promise<void> {
+    cancelNextRefresh?.();
+    let delayMs = CONTENT_REFRESH_INTERVAL_MS;
+    try {
+      await refreshContent();
+    } catch {
+      const failedRefreshCount = state.getState().failedRefreshCount + 1;
+      state.setState({ failedRefreshCount });
+      delayMs = getRetryDelayMs(failedRefreshCount);
+    }
+    if (!isStopped) cancelNextRefresh = clock.setTimer(requestRefresh, delayMs);
+  }
+
+  const stopObservingSocket = realtime.status.subscribe(({ isConnected }) => {
+    if (isConnected) requestRefresh();
+  });
+  requestRefresh();
+
+  return {
+    state,
+    stop() {
+      isStopped = true;
+      cancelNextRefresh?.();
+      stopObservingSocket();
+      setFollowedTables([]);
+      setFollowedMatches([]);
+    },
+  };
+}

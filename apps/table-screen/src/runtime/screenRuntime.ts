@@ -1,0 +1,78 @@
+import {
+  createApiClient,
+  createMatchStore,
+  createRealtimeConnection,
+  type Clock,
+  type Fetch,
+  type KeyValueStorage,
+  type MatchStore,
+  type ReadonlyStore,
+  type WebSocketConstructor,
+} from '@table-tennis/client';
+import type { ScreenCredentials } from '@table-tennis/contract';
+import { startContentSync, type ContentState } from './contentSync';
+import { createServerClock } from './serverClock';
+
+export type ScreenHost = {
+  baseUrl: string;
+  fetch: Fetch;
+  WebSocket: WebSocketConstructor;
+  storage: KeyValueStorage;
+  clock: Clock;
+  generateEventId: () => string;
+};
+
+/** What exists for as long as the screen is paired. */
+export type ScreenRuntime = {
+  contentState: ReadonlyStore<ContentState>;
+  socketStatus: ReadonlyStore<{ isConnected: boolean }>;
+  matchStore: MatchStore;
+  /** Follows the server's time. */
+  clock: Clock;
+  /** Whether no board shows a match or a result. */
+  isIdle: () => boolean;
+  reconnect: () => void;
+  stop: () => void;
+};
+
+export function startScreenRuntime(
+  host: ScreenHost,
+  { screenId, screenToken }: ScreenCredentials,
+  onRevoked: () => void,
+): ScreenRuntime {
+  const { storage } = host;
+  const clock = createServerClock(host.clock);
+  const connectionOptions = { ...host, getToken: () => screenToken };
+  const api = createApiClient(connectionOptions);
+  // Only the socket's close code unpairs the screen. An HTTP 401 or 403 can also come from a hall's Wi-Fi portal.
+  const realtime = createRealtimeConnection({ ...connectionOptions, onUnauthorized: onRevoked });
+  const matchStore = createMatchStore({
+    api,
+    realtime,
+    storage,
+    clock,
+    generateId: host.generateEventId,
+    deviceId: screenId,
+    sourceDevice: 'screen',
+    userId: null,
+  });
+  const contentSync = startContentSync({ api, realtime, matchStore, storage, clock });
+  realtime.connect();
+
+  return {
+    contentState: contentSync.state,
+    socketStatus: realtime.status,
+    matchStore,
+    clock,
+    isIdle: () => contentSync.state.getState().content?.boards.every((board) => board.matchId === null) ?? true,
+    reconnect() {
+      realtime.disconnect();
+      realtime.connect();
+    },
+    stop() {
+      contentSync.stop();
+      matchStore.stop();
+      realtime.disconnect();
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import './LiveView.css';
+import type { MatchView } from '@table-tennis/client';
+import type { ScreenTable } from '@table-tennis/contract';
+import { formatElapsedTime, formatScore, getOpposingSide, type Side } from '@table-tennis/scoring';
+import type { ReactNode } from 'react';
+import { useTexts } from '../texts/TextsProvider';
+import { DelayedButton } from './DelayedButton';
+import { MatchNotice } from './MatchNotice';
+import { useIsConnected, useNowMs, useRuntime } from './runtimeHooks';
+import { ScoreHalf } from './ScoreHalf';
+
+const MAX_FULL_SIZE_GAME_COUNT = 4;
+
+export function LiveView({ table, label, view }: { table: ScreenTable; label: string; view: MatchView }): ReactNode {
+  const texts = useTexts();
+  const { matchStore } = useRuntime();
+  const { match, state } = view;
+  const leftSide = table.isMirrored ? getOpposingSide(state.leftSide) : state.leftSide;
+  const finishedGames = state.games.slice(0, -1);
+  const canScore = table.isTouchScoringEnabled && view.isScoringDevice;
+
+  // The key mounts new halves when the ends change, so a double tap on a game's last point cannot score for the other side.
+  const renderHalf = (side: Side): ReactNode => (
+    <ScoreHalf
+      key={`${side}-${leftSide}`}
+      view={view}
+      side={side}
+      onTap={canScore ? () => matchStore.recordInput(match.id, { type: 'point', side }) : undefined}
+    />
+  );
+
+  return (
+    <main className="live">
+      <div className="halves">
+        {renderHalf(leftSide)}
+        <div className="match-strip">
+          <div>
+            <h2 className="overline">{texts.games}</h2>
+            <p className="games-score">{formatScore(state.gamesWon, leftSide)}</p>
+          </div>
+          <ol className="finished-games" data-is-compact={finishedGames.length > MAX_FULL_SIZE_GAME_COUNT}>
+            {finishedGames.map((game, index) => (
+              <li key={index}>{formatScore(game, leftSide)}</li>
+            ))}
+          </ol>
+          {table.isTouchScoringEnabled && <ScoringButton view={view} />}
+          <div className="match-clock">
+            {state.firstPointAt !== null && <ElapsedTime startedAt={state.firstPointAt} />}
+            <h1 className="overline">{label}</h1>
+          </div>
+        </div>
+        {renderHalf(getOpposingSide(leftSide))}
+      </div>
+      <MatchNotice view={view} leftSide={leftSide} isTouchScoringEnabled={table.isTouchScoringEnabled} />
+    </main>
+  );
+}
+
+function ElapsedTime({ startedAt }: { startedAt: string }): ReactNode {
+  return <p className="elapsed-time">{formatElapsedTime(useNowMs() - Date.parse(startedAt))}</p>;
+}
+
+function ScoringButton({ view: { match, isScoringDevice } }: { view: MatchView }): ReactNode {
+  const texts = useTexts();
+  const { matchStore } = useRuntime();
+  const isConnected = useIsConnected();
+  if (isScoringDevice) {
+    return (
+      <DelayedButton className="button" onClick={() => matchStore.recordInput(match.id, { type: 'undo' })}>
+        {texts.undo}
+      </DelayedButton>
+    );
+  }
+  // Without a connection the score shown may be behind, and a takeover would drop the later points.
+  return (
+    <button
+      type="button"
+      className="button"
+      disabled={!isConnected}
+      onClick={() => matchStore.takeOverScoring(match.id)}
+    >
+      {texts.scoreHere}
+    </button>
+  );
+}
