@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { createNativeAdapters } from '../../src/adapters/native/createNativeAdapters';
 import { registerApp } from '../../src/registerApp';
 import { createFakeBilling } from '../fakes/billing';
+import { createFakeSignInProviders } from '../fakes/signInProviders';
 
 const metroHost = Constants.expoConfig?.hostUri?.split(':')[0];
 if (metroHost === undefined)
@@ -10,4 +11,5 @@ if (metroHost === undefined)
 registerApp({
   ...createNativeAdapters(`http://${metroHost}:${process.env.EXPO_PUBLIC_API_PORT}`),
   billing: createFakeBilling(),
+  signInProviders: createFakeSignInProviders(),
 });

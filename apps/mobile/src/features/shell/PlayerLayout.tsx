@@ -16,6 +16,7 @@ function PlayerStack(): ReactNode {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="new-match" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="subscription" options={{ animation: 'slide_from_bottom' }} />
         {/* A swipe near the edge of a score half must not close the match. */}
         <Stack.Screen
           name="matches/[matchId]/live"
