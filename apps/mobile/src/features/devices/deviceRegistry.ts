@@ -18,12 +18,14 @@ export type DeviceRegistry = {
   forgetDevice: (deviceId: string) => void;
   /** Sends the changes that the server does not have yet. It never rejects. */
   uploadChanges: () => Promise<void>;
+  /** Returns the account's devices that this phone has neither paired nor just forgotten. */
+  fetchOtherDevices: () => Promise<PairedDevice[]>;
   stop: () => void;
 };
 
 type DeviceRegistryContext = {
   storage: KeyValueStorage;
-  api: { devices: Pick<ApiClient['devices'], 'save' | 'delete'> };
+  api: Pick<ApiClient, 'devices'>;
   realtime: { status: ReadonlyStore<{ isConnected: boolean }> };
   adapters: Pick<AppAdapters, 'clock'>;
 };
@@ -93,6 +95,11 @@ export function startDeviceRegistry({ storage, api, realtime, adapters }: Device
         devices.getState().filter(({ id }) => id !== deviceId),
       ),
     uploadChanges,
+    async fetchOtherDevices() {
+      const ownIds = [...devices.getState().map(({ id }) => id), ...unsentIds.getState()];
+      const response = await api.devices.list();
+      return response.devices.filter(({ id }) => !ownIds.includes(id) && findDevice(id) === undefined);
+    },
     stop() {
       isStopped = true;
       stopObservingConnection();

@@ -1,0 +1,1 @@
+export { PairButtonScreen as default } from '../../../features/buttons/pairing/PairButtonScreen';

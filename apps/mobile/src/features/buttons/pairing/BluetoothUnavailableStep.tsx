@@ -1,0 +1,38 @@
+import { useLingui } from '@lingui/react/macro';
+import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
+import type { ReactNode } from 'react';
+import { useAdapters } from '../../../runtime/contexts';
+import { Button, MessageCard } from '../../../ui';
+import { PairingFrame } from './PairingFrame';
+
+type BluetoothUnavailableStepProps = { status: 'off' | 'denied' | 'unsupported'; onRetry: () => void };
+
+export function BluetoothUnavailableStep({ status, onRetry }: BluetoothUnavailableStepProps): ReactNode {
+  const { t } = useLingui();
+  const { externalLinks } = useAdapters();
+  const texts = {
+    off: {
+      title: t`Bluetooth is off`,
+      message: t`Turn it on in your phone’s settings. The search then starts by itself.`,
+    },
+    denied: {
+      title: t`No access to Bluetooth`,
+      message: t`Allow this app to find nearby devices. Older Android phones call this the location permission.`,
+    },
+    unsupported: {
+      title: t`This phone can’t connect to a button`,
+      message: t`It has no Bluetooth Low Energy. You can still score on its screen.`,
+    },
+  };
+  const footer = status === 'denied' && (
+    <>
+      <Button label={t`Open settings`} onPress={externalLinks.openSystemSettings} />
+      <Button variant="outline" label={t`Try again`} onPress={onRetry} />
+    </>
+  );
+  return (
+    <PairingFrame stepNumber={1} footer={footer}>
+      <MessageCard icon={BluetoothOff} iconColor="warning" {...texts[status]} />
+    </PairingFrame>
+  );
+}
