@@ -1,7 +1,60 @@
-import type { Environment } from '../config';
+import type { NotificationContent } from '@table-tennis/contract';
+import { Expo, type ExpoPushErrorReceipt, type ExpoPushMessage } from 'expo-server-sdk';
+import { Agent, type Dispatcher } from 'undici';
+import * as v from 'valibot';
+import { parseEnvironment, type Environment } from '../config';
 
-export type PushSender = object;
+// The default is five minutes, during which a push job would keep sign-in mails waiting.
+const RESPONSE_TIMEOUT_MS = 10_000;
 
-export function createExpoPushSender(_environment: Environment): PushSender {
-  return {};
+export type PushMessage = NotificationContent & { token: string };
+
+type PushFailure = { status: 'unregistered' } | { status: 'failed'; errorCode: string };
+/** The push service's immediate answer. */
+export type PushTicket = { status: 'accepted'; id: string } | PushFailure;
+/** Apple's or Google's answer, which the push service has some minutes later. */
+export type PushReceipt = { status: 'delivered' } | PushFailure;
+
+export type PushSender = {
+  /** Returns one ticket for each message, in the same order. */
+  sendPushes: (messages: PushMessage[]) => Promise<PushTicket[]>;
+  /** Returns receipts by ticket id. A receipt that is not ready is missing. */
+  getReceipts: (ticketIds: string[]) => Promise<Map<string, PushReceipt>>;
+};
+
+const EnvironmentSchema = v.object({ EXPO_ACCESS_TOKEN: v.optional(v.string()) });
+
+function convertMessage({ token, title, body, subject }: PushMessage): ExpoPushMessage {
+  return { to: token, title, body, data: subject, channelId: subject.kind, sound: 'default', priority: 'high' };
+}
+
+/** Leaves out Expo's `message`, which quotes the token. */
+function convertFailure({ details }: ExpoPushErrorReceipt): PushFailure {
+  if (details?.error === 'DeviceNotRegistered') return { status: 'unregistered' };
+  return { status: 'failed', errorCode: details?.error ?? 'Unknown' };
+}
+
+export function createExpoPushSender(
+  environment: Environment,
+  httpAgent: Dispatcher = new Agent({ headersTimeout: RESPONSE_TIMEOUT_MS, bodyTimeout: RESPONSE_TIMEOUT_MS }),
+): PushSender {
+  const expo = new Expo({ accessToken: parseEnvironment(EnvironmentSchema, environment).EXPO_ACCESS_TOKEN, httpAgent });
+  return {
+    async sendPushes(messages) {
+      const tickets: PushTicket[] = [];
+      for (const chunk of expo.chunkPushNotifications(messages.map(convertMessage))) {
+        for (const ticket of await expo.sendPushNotificationsAsync(chunk))
+          tickets.push(ticket.status === 'ok' ? { status: 'accepted', id: ticket.id } : convertFailure(ticket));
+      }
+      return tickets;
+    },
+    async getReceipts(ticketIds) {
+      const receipts = new Map<string, PushReceipt>();
+      for (const chunk of expo.chunkPushNotificationReceiptIds(ticketIds)) {
+        for (const [ticketId, receipt] of Object.entries(await expo.getPushNotificationReceiptsAsync(chunk)))
+          receipts.set(ticketId, receipt.status === 'ok' ? { status: 'delivered' } : convertFailure(receipt));
+      }
+      return receipts;
+    },
+  };
 }

@@ -1,18 +1,24 @@
 import type { ServerContext } from '../../context';
+import { enqueueJob } from '../../jobs/job';
+import type { ChatEvent } from './chatNotifications';
+import { publishNotificationsJob } from './jobs';
+import type { JoinRequestEvent } from './joinRequestNotifications';
 
-export type ChatNotification = {
-  kind: 'message' | 'proposal' | 'challenge';
-  conversationId: string;
-  messageId: string;
-  senderId: string;
-  recipientIds: string[];
-};
+export type ChatNotification = ChatEvent & { conversationId: string; senderId: string };
 
-export async function notifyOfResult(_context: ServerContext, _result: { matchId: string }): Promise<void> {}
+// Call these once per event, after its commit. Each sends an in-app notice and a push.
 
-export async function notifyOfChatMessage(_context: ServerContext, _notification: ChatNotification): Promise<void> {}
+export function notifyOfResult({ db }: ServerContext, { matchId }: { matchId: string }): Promise<void> {
+  return enqueueJob(db, publishNotificationsJob, { kind: 'result', matchId });
+}
 
-export async function notifyOfJoinRequest(
-  _context: ServerContext,
-  _request: { clubId: string; requesterId: string; adminIds: string[] },
-): Promise<void> {}
+export function notifyOfChatMessage(
+  { db }: ServerContext,
+  { kind, messageId, recipientIds }: ChatNotification,
+): Promise<void> {
+  return enqueueJob(db, publishNotificationsJob, { kind, messageId, recipientIds });
+}
+
+export function notifyOfJoinRequest({ db }: ServerContext, request: JoinRequestEvent): Promise<void> {
+  return enqueueJob(db, publishNotificationsJob, { kind: 'joinRequest', ...request });
+}
