@@ -4,8 +4,8 @@ import englishTexts from './locales/en.json';
 const NAVY = '#0A1A4A';
 const ORANGE = '#FF8A1F';
 const LANGUAGES = ['en', 'de', 'fr', 'it', 'es'];
-/** Table codes and player profiles. The server's app-link files list the same paths. */
-const LINK_PATH_PREFIXES = ['/t/', '/p/'];
+/** Table codes, player profiles and club invitations. The server's app-link files list the same paths. */
+const LINK_PATH_PREFIXES = ['/t/', '/p/', '/clubs/'];
 
 /** Libraries or the project template declare these, and the app uses none of them. */
 const UNUSED_ANDROID_PERMISSIONS = [

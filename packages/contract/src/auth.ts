@@ -19,10 +19,27 @@ export const SignInCodeSchema = v.pipe(
   v.length(SIGN_IN_CODE_LENGTH),
 );
 
+export const PROVIDER_NAMES = ['apple', 'google'] as const;
+export type ProviderName = (typeof PROVIDER_NAMES)[number];
+
+const ProviderValueSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(8_192));
+
+const ProviderCredentialsSchema = v.variant('provider', [
+  v.object({
+    provider: v.literal('apple'),
+    identityToken: ProviderValueSchema,
+    /** The random value whose SHA-256 hash, in hexadecimal, is the token's nonce claim. */
+    nonce: ProviderValueSchema,
+    authorizationCode: ProviderValueSchema,
+  }),
+  v.object({ provider: v.literal('google'), identityToken: ProviderValueSchema }),
+]);
+export type ProviderCredentials = v.InferOutput<typeof ProviderCredentialsSchema>;
+
 const CredentialsSchema = v.variant('provider', [
   v.object({ provider: v.literal('email'), email: EmailSchema, code: SignInCodeSchema }),
+  ...ProviderCredentialsSchema.options,
 ]);
-export type Credentials = v.InferOutput<typeof CredentialsSchema>;
 
 export const SessionSchema = v.object({
   token: v.string(),
@@ -33,6 +50,9 @@ export const SessionSchema = v.object({
 export type Session = v.InferOutput<typeof SessionSchema>;
 
 export const authContract = {
+  listProviders: oc
+    .route({ method: 'GET', path: '/v1/auth/providers', summary: 'List the configured sign-in providers' })
+    .output(v.object({ providers: v.array(v.picklist(PROVIDER_NAMES)) })),
   sendEmailCode: oc
     .route({ method: 'POST', path: '/v1/auth/email-codes', summary: 'Mail a sign-in code' })
     .input(v.object({ email: EmailSchema, language: v.optional(LanguageSchema) }))

@@ -1,3 +1,4 @@
-import type { Job, ScheduledJob } from '../../jobs/job';
+import type { Job } from '../../jobs/job';
+import { revokeAppleRefreshTokenJob } from '../auth/appleRefreshTokens';
 
-export const accountJobs: (Job | ScheduledJob)[] = [];
+export const accountJobs: Job[] = [revokeAppleRefreshTokenJob];

@@ -32,7 +32,7 @@ export async function signInWithEmailCode(
 
 /** Returns the user's id. The caller must have verified that the user controls `email`. */
 export async function findOrCreateUserByEmail(
-  { db, clock }: ServerContext,
+  { db, clock }: Pick<ServerContext, 'db' | 'clock'>,
   email: string,
   language: Language,
 ): Promise<string> {

@@ -8,6 +8,7 @@ export const deleteExpiredCredentialsJob: ScheduledJob = {
     const now = clock.getNow();
     await db.deleteFrom('emailCodes').where('expiresAt', '<=', now).execute();
     await db.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
+    await db.deleteFrom('usedIdentityTokens').where('expiresAt', '<=', now).execute();
     await db.deleteFrom('rateLimits').where('expire', '<=', String(now.getTime())).execute();
   },
 };

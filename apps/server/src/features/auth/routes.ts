@@ -1,16 +1,23 @@
+import { PROVIDER_NAMES } from '@table-tennis/contract';
 import { findAcceptedLanguage } from '../../http/acceptLanguage';
 import { publicProcedure, userProcedure } from '../../http/procedures';
 import { sendSignInCode, signInWithEmailCode } from './emailSignIn';
+import { signInWithProvider } from './providerSignIn';
 import { renewSession, revokeSession } from './sessions';
 
 export const authRoutes = {
+  listProviders: publicProcedure.auth.listProviders.handler(({ context }) => ({
+    providers: PROVIDER_NAMES.filter((name) => context.server.identityProviders[name] !== null),
+  })),
   sendEmailCode: publicProcedure.auth.sendEmailCode.handler(async ({ context, input }) => {
     const language = input.language ?? findAcceptedLanguage(context.acceptLanguage);
     await sendSignInCode(context.server, { email: input.email, language, ipAddress: context.ipAddress });
     return {};
   }),
   createSession: publicProcedure.auth.createSession.handler(({ context, input }) =>
-    signInWithEmailCode(context.server, { email: input.email, code: input.code, ipAddress: context.ipAddress }),
+    input.provider === 'email'
+      ? signInWithEmailCode(context.server, { email: input.email, code: input.code, ipAddress: context.ipAddress })
+      : signInWithProvider(context.server, input, findAcceptedLanguage(context.acceptLanguage) ?? 'en'),
   ),
   renewSession: userProcedure.auth.renewSession.handler(async ({ context }) => ({
     token: await renewSession(context.server, context.sessionId),

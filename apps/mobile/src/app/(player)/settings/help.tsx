@@ -1,0 +1,1 @@
+export { HelpAndLegalScreen as default } from '../../../features/account/HelpAndLegalScreen';

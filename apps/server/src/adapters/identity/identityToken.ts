@@ -1,0 +1,62 @@
+import { EmailSchema } from '@table-tennis/contract';
+import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
+import * as v from 'valibot';
+import { SECOND_MS } from '../../time';
+
+export const PROVIDER_TIMEOUT_MS = 5_000;
+
+/** jose uses its base class for a failed request for the key set. */
+const KEY_SET_ERROR_CODES = [errors.JOSEError.code, errors.JWKSTimeout.code, errors.JWKSInvalid.code];
+
+const ClaimsSchema = v.object({
+  sub: v.pipe(v.string(), v.nonEmpty()),
+  exp: v.number(),
+  nonce: v.optional(v.string()),
+});
+// Apple sends email_verified as a boolean or as a string.
+const VerifiedEmailSchema = v.object({
+  email: EmailSchema,
+  email_verified: v.union([v.literal(true), v.literal('true')]),
+});
+
+export type VerifiedIdentity = {
+  subject: string;
+  /** Null unless the provider has verified the address. */
+  verifiedEmail: string | null;
+  nonce: string | null;
+  expiresAt: Date;
+};
+
+/** Returns null for an invalid token, and throws if the provider's keys cannot be fetched. */
+export type IdentityTokenVerifier = (identityToken: string, now: Date) => Promise<VerifiedIdentity | null>;
+
+type VerifierOptions = { keySetUrl: string; issuers: string[]; audiences: string[] };
+
+export function createIdentityTokenVerifier({ keySetUrl, issuers, audiences }: VerifierOptions): IdentityTokenVerifier {
+  const keySet = createRemoteJWKSet(new URL(keySetUrl), { timeoutDuration: PROVIDER_TIMEOUT_MS });
+  return async (identityToken, now) => {
+    try {
+      const { payload } = await jwtVerify(identityToken, keySet, {
+        algorithms: ['RS256'],
+        issuer: issuers,
+        audience: audiences,
+        currentDate: now,
+      });
+      return convertClaims(payload);
+    } catch (error) {
+      if (error instanceof errors.JOSEError && !KEY_SET_ERROR_CODES.includes(error.code)) return null;
+      throw error;
+    }
+  };
+}
+
+function convertClaims(claims: unknown): VerifiedIdentity | null {
+  if (!v.is(ClaimsSchema, claims)) return null;
+  const emailClaims = v.safeParse(VerifiedEmailSchema, claims);
+  return {
+    subject: claims.sub,
+    verifiedEmail: emailClaims.success ? emailClaims.output.email : null,
+    nonce: claims.nonce ?? null,
+    expiresAt: new Date(claims.exp * SECOND_MS),
+  };
+}

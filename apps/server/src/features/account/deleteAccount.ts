@@ -1,0 +1,53 @@
+import { sql } from 'kysely';
+import type { ServerContext } from '../../context';
+import type { Database } from '../../database/connection';
+import { enqueueRefreshTokenRevocations } from '../auth/appleRefreshTokens';
+import { removeUserFromClub, selectOwnClubId } from '../clubs/membership';
+import { publishClubUpdate } from '../clubs/publishClubUpdate';
+
+type DeletedMatch = { id: string; tableId: string | null };
+
+/** Deleting the `users` row does most of the work: each foreign key either cascades or leaves an anonymous row. */
+export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
+  const { db, realtime } = context;
+  const clubId = await selectOwnClubId(db, userId);
+
+  const { sessions, deletedMatches } = await db.transaction().execute(async (transaction) => {
+    await removeUserFromClub(transaction, userId);
+    await enqueueRefreshTokenRevocations(transaction, userId);
+    const sessions = await transaction.deleteFrom('sessions').where('userId', '=', userId).returning('id').execute();
+    const matchIds = await selectOwnMatchIds(transaction, userId);
+
+    const user = await transaction.deleteFrom('users').where('id', '=', userId).returning('email').executeTakeFirst();
+    if (user?.email) await transaction.deleteFrom('emailCodes').where('email', '=', user.email).execute();
+    return { sessions, deletedMatches: await deleteUnreadableMatches(transaction, matchIds) };
+  });
+
+  realtime.revokeCredentials(sessions.map((session) => session.id));
+  for (const { id: matchId, tableId } of deletedMatches) {
+    if (tableId !== null) realtime.publish([`table:${tableId}`], { type: 'matchUpdated', matchId });
+  }
+  if (clubId !== null) await publishClubUpdate(context, clubId);
+}
+
+/** The matches that the user played or umpired, oldest first. */
+export async function selectOwnMatchIds(db: Database, userId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('matchParticipants')
+    .select('matchId')
+    .where('userId', '=', userId)
+    .orderBy('matchCreatedAt')
+    .execute();
+  return rows.map((row) => row.matchId);
+}
+
+/** Deletes those of `matchIds` that no account can open any more, and with them the names of their guests. */
+function deleteUnreadableMatches(transaction: Database, matchIds: string[]): Promise<DeletedMatch[]> {
+  return transaction
+    .deleteFrom('matches')
+    .where(sql<boolean>`id = ANY (${matchIds})`)
+    .where('conversationId', 'is', null)
+    .where(sql<boolean>`NOT EXISTS (SELECT FROM match_participants WHERE match_id = matches.id)`)
+    .returning(['id', 'tableId'])
+    .execute();
+}
