@@ -9,6 +9,7 @@ import { useUserRuntime } from '../../runtime/contexts';
 import { Button, ButtonRow, ConfirmationSheet, showToast } from '../../ui';
 import { useErrorMessage, useErrorToast } from '../common/errorMessages';
 import { invalidateMatchQueries } from '../matches/matchQueries';
+import { usePushPermissionPrompt } from '../notifications/usePushPermissionPrompt';
 
 /** Confirm and Dispute, for a result that someone else recorded. */
 export function ReviewButtons({ matchId }: { matchId: string }): ReactNode {
@@ -16,6 +17,7 @@ export function ReviewButtons({ matchId }: { matchId: string }): ReactNode {
   const { queries, queryClient } = useUserRuntime();
   const getErrorMessage = useErrorMessage();
   const showErrorToast = useErrorToast();
+  const requestPushPermission = usePushPermissionPrompt();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function applyReview(review: ResultReview): void {
@@ -25,6 +27,8 @@ export function ReviewButtons({ matchId }: { matchId: string }): ReactNode {
       (list) => list && { matches: list.matches.filter((match) => match.id !== matchId) },
     );
     invalidateMatchQueries({ queries, queryClient });
+    // Without notifications, the player could miss the deadline of the next result.
+    requestPushPermission();
   }
 
   const confirmation = useMutation(
