@@ -44,6 +44,7 @@ CREATE TABLE venues (
   CHECK ((source = 'club') = (club_id IS NOT NULL))
 );
 CREATE INDEX venues_nearby_idx ON venues USING gist (earth_point) WHERE removed_at IS NULL;
+CREATE INDEX venues_nearby_named_idx ON venues USING gist (earth_point) WHERE removed_at IS NULL AND search_text IS NOT NULL;
 CREATE INDEX venues_nearby_clubs_idx ON venues USING gist (earth_point) WHERE removed_at IS NULL AND club_id IS NOT NULL;
 CREATE INDEX venues_nearby_removed_idx ON venues USING gist (earth_point) WHERE removed_at IS NOT NULL;
 CREATE INDEX ON venues (creator_id) WHERE creator_id IS NOT NULL;

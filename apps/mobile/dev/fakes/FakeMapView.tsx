@@ -12,6 +12,7 @@ export function FakeMapView({
   targetRegion,
   markers,
   isInteractive,
+  insets = { top: 0, bottom: 0 },
   onRegionChange,
   onPress,
 }: MapViewProps): ReactNode {
@@ -20,7 +21,8 @@ export function FakeMapView({
   const [drag, setDrag] = useState<{ start: Pixel; offset: Pixel } | null>(null);
   const region = lastPan.targetRegion === targetRegion ? lastPan.region : targetRegion;
   const offset = drag?.offset ?? { x: 0, y: 0 };
-  const projection = createProjection(region, size, offset);
+  const center = { x: size.width / 2, y: (size.height + insets.top - insets.bottom) / 2 };
+  const projection = createProjection(region, size.width, { x: center.x + offset.x, y: center.y + offset.y });
 
   function moveDrag({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
     const start = drag?.start ?? { x: pageX, y: pageY };
@@ -33,7 +35,7 @@ export function FakeMapView({
       onPress?.(projection.getPosition({ x: nativeEvent.locationX, y: nativeEvent.locationY }));
       return;
     }
-    const newRegion = { ...region, ...projection.getPosition({ x: size.width / 2, y: size.height / 2 }) };
+    const newRegion = { ...region, ...projection.getPosition(center) };
     setLastPan({ targetRegion, region: newRegion });
     onRegionChange?.(newRegion);
   }

@@ -13,15 +13,12 @@ type Projection = {
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-/** A Mercator projection that fits the width of `region` into `size`, dragged by `offset`. */
-export function createProjection(region: MapRegion, size: Size, offset: Pixel): Projection {
-  const pixelsPerRadian = size.width / (region.longitudeDelta * RADIANS_PER_DEGREE);
+/** A Mercator projection in which `region` is `width` pixels wide and has its centre at `center`. */
+export function createProjection(region: MapRegion, width: number, center: Pixel): Projection {
+  const pixelsPerRadian = width / (region.longitudeDelta * RADIANS_PER_DEGREE);
   const getX = (longitude: number): number => longitude * RADIANS_PER_DEGREE * pixelsPerRadian;
   const getY = (latitude: number): number => -Math.asinh(Math.tan(latitude * RADIANS_PER_DEGREE)) * pixelsPerRadian;
-  const topLeft = {
-    x: getX(region.longitude) - size.width / 2 - offset.x,
-    y: getY(region.latitude) - size.height / 2 - offset.y,
-  };
+  const topLeft = { x: getX(region.longitude) - center.x, y: getY(region.latitude) - center.y };
 
   return {
     topLeft,

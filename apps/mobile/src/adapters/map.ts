@@ -4,6 +4,9 @@ import type { Position } from './location';
 /** A centre, and the height and width around it in degrees. */
 export type MapRegion = Position & { latitudeDelta: number; longitudeDelta: number };
 
+/** The heights that other content covers. Regions and the map provider's logo stay between them. */
+export type MapInsets = { top: number; bottom: number };
+
 export type MapMarker = {
   /** Must change whenever `content` does, because a native map draws each marker once. */
   key: string;
@@ -20,8 +23,7 @@ export type MapViewProps = {
   targetRegion: MapRegion;
   markers: readonly MapMarker[];
   isInteractive: boolean;
-  /** The height at the bottom that other content covers. The map provider's logo stays above it. */
-  bottomInset?: number;
+  insets?: MapInsets;
   /** Called when the map comes to rest. */
   onRegionChange?: (region: MapRegion) => void;
   onPress?: (position: Position) => void;

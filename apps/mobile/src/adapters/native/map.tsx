@@ -23,7 +23,7 @@ function NativeMapView({
   targetRegion,
   markers,
   isInteractive,
-  bottomInset = 0,
+  insets = { top: 0, bottom: 0 },
   onRegionChange,
   onPress,
 }: MapViewProps): ReactNode {
@@ -42,7 +42,7 @@ function NativeMapView({
       initialRegion={targetRegion}
       userInterfaceStyle={colorScheme === 'dark' ? 'dark' : 'light'}
       // Google's map accepts padding only once it is ready.
-      mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
+      mapPadding={isReady ? { ...insets, left: 0, right: 0 } : undefined}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}

@@ -12,7 +12,7 @@ const MAP_WIDTH_METERS = 1_500;
 
 type MapCardProps = {
   center: Position;
-  marker: MapMarker;
+  marker?: MapMarker;
   height: number;
   /** Without it, the map is a picture that does not move. */
   onPress?: (position: Position) => void;
@@ -29,7 +29,12 @@ export function MapCard({ center: { latitude, longitude }, marker, height, onPre
   return (
     <MapErrorBoundary>
       <View style={[styles.card, { height, borderColor: colors.border }, !isInteractive && styles.picture]}>
-        <map.MapView targetRegion={region} markers={[marker]} isInteractive={isInteractive} onPress={onPress} />
+        <map.MapView
+          targetRegion={region}
+          markers={marker === undefined ? [] : [marker]}
+          isInteractive={isInteractive}
+          onPress={onPress}
+        />
       </View>
     </MapErrorBoundary>
   );

@@ -10,16 +10,43 @@ import { MapCard } from './MapCard';
 import { IconPin } from './MapPins';
 import { useLocateMutation } from './useLocateMutation';
 
-type PositionPickerProps = { position: Position | null; onChange: (position: Position) => void };
+type PositionPickerProps = {
+  position: Position | null;
+  /** What the map shows while `position` is null. Without either, there is no map. */
+  initialCenter?: Position;
+  onChange: (position: Position) => void;
+};
 
-/** Sets a position by a tap on the map or from the phone's location. The map appears once there is a position. */
-export function PositionPicker({ position, onChange }: PositionPickerProps): ReactNode {
+/** Sets a position by a tap on the map or from the phone's location. */
+export function PositionPicker({ position, initialCenter, onChange }: PositionPickerProps): ReactNode {
   const { t } = useLingui();
   const { map } = useAdapters();
   const locate = useLocateMutation(onChange);
+  // The map stays still after a tap, and follows a position that was set in any other way.
+  const [lastTap, setLastTap] = useState<{ position: Position; center: Position } | null>(null);
+  const isSetByTap =
+    lastTap !== null &&
+    lastTap.position.latitude === position?.latitude &&
+    lastTap.position.longitude === position.longitude;
+  const center = isSetByTap ? lastTap.center : (position ?? initialCenter);
+  const pin = <IconPin icon={MapPin} isSelected />;
+
   return (
     <Column gap={8}>
-      {position !== null && map.isAvailable() && <PinMap position={position} onChange={onChange} />}
+      {center !== undefined && map.isAvailable() && (
+        <>
+          <MapCard
+            center={center}
+            height={200}
+            marker={position === null ? undefined : { key: 'pin', position, label: t`Chosen position`, content: pin }}
+            onPress={(tappedPosition) => {
+              setLastTap({ position: tappedPosition, center });
+              onChange(tappedPosition);
+            }}
+          />
+          <Text variant="caption" color="textMuted">{t`Tap the map to set the pin.`}</Text>
+        </>
+      )}
       <Button
         variant="tonal"
         isCompact
@@ -33,31 +60,5 @@ export function PositionPicker({ position, onChange }: PositionPickerProps): Rea
       )}
       <LocateFailureBanner locate={locate} />
     </Column>
-  );
-}
-
-function PinMap({ position, onChange }: PositionPickerProps & { position: Position }): ReactNode {
-  const { t } = useLingui();
-  // The map stays still after a tap, and follows a position that was set in any other way.
-  const [lastTap, setLastTap] = useState<{ position: Position; center: Position } | null>(null);
-  const isTapped =
-    lastTap?.position.latitude === position.latitude && lastTap.position.longitude === position.longitude;
-  const center = isTapped ? lastTap.center : position;
-
-  function movePin(tappedPosition: Position): void {
-    setLastTap({ position: tappedPosition, center });
-    onChange(tappedPosition);
-  }
-
-  return (
-    <>
-      <MapCard
-        center={center}
-        height={220}
-        marker={{ key: 'pin', position, label: t`Chosen position`, content: <IconPin icon={MapPin} isSelected /> }}
-        onPress={movePin}
-      />
-      <Text variant="caption" color="textMuted">{t`Tap the map to move the pin.`}</Text>
-    </>
   );
 }

@@ -1,0 +1,1 @@
+export { CoachProfileScreen as default } from '../../../features/coaches/CoachProfileScreen';

@@ -1,0 +1,1 @@
+export { ProfileCodeScreen as default } from '../../../features/profiles/ProfileCodeScreen';

@@ -1,0 +1,1 @@
+export { LocationSharingScreen as default } from '../../../features/discover/LocationSharingScreen';

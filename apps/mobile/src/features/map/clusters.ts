@@ -1,0 +1,56 @@
+import Supercluster from 'supercluster';
+import type { Position } from '../../adapters/location';
+import type { MapRegion } from '../../adapters/map';
+
+/** With a tile as wide as a phone, `radius` is in points on the screen. */
+const CLUSTER_OPTIONS = { extent: 390, radius: 52, maxZoom: 16 };
+
+/** `weight` is what the point adds to the count of its cluster. */
+export type MapPoint = Position & { id: string; weight: number };
+
+export type Cluster<Point> = {
+  position: Position;
+  points: Point[];
+  /** The closer view in which the cluster splits. Null for one point, and for points that share a position. */
+  expandedRegion: MapRegion | null;
+};
+
+export type ClusterIndex<Point> = { listClusters: (region: MapRegion) => Cluster<Point>[] };
+
+export function createClusterIndex<Point extends MapPoint>(points: readonly Point[]): ClusterIndex<Point> {
+  const index = new Supercluster<{ point: Point }, object>(CLUSTER_OPTIONS).load(
+    points.map((point) => ({
+      type: 'Feature',
+      geometry: { type: 'Point', coordinates: [point.longitude, point.latitude] },
+      properties: { point },
+    })),
+  );
+
+  function listClusters(region: MapRegion): Cluster<Point>[] {
+    // The margin covers a map that is taller than `region`, and the pins that a short drag reveals.
+    const margin = Math.max(region.latitudeDelta, region.longitudeDelta);
+    const features = index.getClusters(
+      [region.longitude - margin, region.latitude - margin, region.longitude + margin, region.latitude + margin],
+      Math.round(Math.log2(360 / region.longitudeDelta)),
+    );
+
+    return features.map(({ geometry, properties }) => {
+      if ('point' in properties)
+        return { position: properties.point, points: [properties.point], expandedRegion: null };
+
+      const [longitude = 0, latitude = 0] = geometry.coordinates;
+      const expansionZoom = index.getClusterExpansionZoom(properties.cluster_id);
+      const longitudeDelta = 360 / 2 ** expansionZoom;
+      return {
+        position: { latitude, longitude },
+        points: index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.point),
+        expandedRegion:
+          expansionZoom > CLUSTER_OPTIONS.maxZoom
+            ? null
+            : { latitude, longitude, longitudeDelta, latitudeDelta: longitudeDelta / 4 },
+      };
+    });
+  }
+
+  return { listClusters };
+}

@@ -1,0 +1,119 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { getErrorCode } from '@table-tennis/client';
+import type { Venue } from '@table-tennis/contract';
+import { radii } from '@table-tennis/theme';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { getDistance } from 'geolib';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Flag from 'lucide-react-native/icons/flag';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  Banner,
+  Button,
+  CardList,
+  Column,
+  DisplayText,
+  ListRow,
+  Row,
+  ScreenHeader,
+  ScrollScreen,
+  SkeletonBlock,
+  StatTile,
+  Text,
+} from '../../ui';
+import { getVenueProposalHref } from '../chat/links';
+import { QueryPlaceholder } from '../common/QueryPlaceholder';
+import { useFormatDistance } from '../map/useFormatDistance';
+import { useSearchOrigin } from '../map/useSearchOrigin';
+import { ReportSheet } from '../safety/ReportSheet';
+import { DirectionsRow } from './DirectionsRow';
+import { OpenStreetMapCredit } from './OpenStreetMapCredit';
+import { VenueMap } from './VenueMap';
+import { useVenue } from './venueQueries';
+import { useVenueName } from './venueTexts';
+
+const MAP_HEIGHT_RATIO = 0.28;
+
+export function VenueScreen(): ReactNode {
+  const { t } = useLingui();
+  const { venueId } = useLocalSearchParams<{ venueId: string }>();
+  const { venue, query } = useVenue(venueId);
+  const getVenueName = useVenueName();
+  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
+  const [isReportOpen, setIsReportOpen] = useState(false);
+  const header = <ScreenHeader title={t`Venue`} />;
+
+  if (venue === undefined) {
+    const skeleton = (
+      <Column accessible role="progressbar" aria-label={t`Loading`} gap={12}>
+        <SkeletonBlock height={mapHeight} radius={radii.card} />
+        <SkeletonBlock width="70%" height={30} />
+        <SkeletonBlock height={76} radius={radii.card} />
+      </Column>
+    );
+    return (
+      <ScrollScreen header={header}>
+        <QueryPlaceholder query={query} errorTitle={t`Couldn’t load the venue`} skeleton={skeleton} />
+      </ScrollScreen>
+    );
+  }
+  if (venue.clubId !== null) return <Redirect href={`/clubs/${venue.clubId}`} />;
+
+  const name = getVenueName(venue);
+  const isListed = getErrorCode(query.error) !== 'NOT_FOUND';
+  const footer = isListed && (
+    <Button
+      icon={CalendarPlus}
+      label={t`Propose a match here`}
+      onPress={() => router.push(getVenueProposalHref({ id: venue.id, name }))}
+    />
+  );
+  return (
+    <ScrollScreen header={header} footer={footer} onRefresh={query.refetch}>
+      {!isListed && <Banner tone="warning" message={t`This venue is no longer listed. It may be closed or private.`} />}
+      <VenueMap venue={venue} height={mapHeight} />
+      <Column>
+        <DisplayText role="heading" size={32}>
+          {name}
+        </DisplayText>
+        {venue.address !== null && <Text color="textMuted">{venue.address}</Text>}
+      </Column>
+      <VenueFacts venue={venue} />
+      <CardList>
+        <DirectionsRow venue={venue} />
+        {isListed && <ListRow icon={Flag} title={t`Report this venue`} onPress={() => setIsReportOpen(true)} />}
+      </CardList>
+      <OpenStreetMapCredit />
+      {isReportOpen && <ReportSheet subject="venue" subjectId={venue.id} onClose={() => setIsReportOpen(false)} />}
+    </ScrollScreen>
+  );
+}
+
+function VenueFacts({ venue }: { venue: Venue }): ReactNode {
+  const { t } = useLingui();
+  const { origin } = useSearchOrigin();
+  const formatDistance = useFormatDistance();
+  const { tableCount, isIndoor } = venue;
+  const cityName = origin?.cityName ?? null;
+
+  return (
+    <Row align="stretch" gap={8} style={styles.facts}>
+      {tableCount !== null && (
+        <StatTile value={String(tableCount)} label={t`${plural(tableCount, { one: 'Table', other: 'Tables' })}`} />
+      )}
+      {isIndoor !== null && (
+        <StatTile value={isIndoor ? t`Indoor` : t`Outdoor`} label={isIndoor ? t`In any weather` : t`In the open air`} />
+      )}
+      {origin && (
+        <StatTile
+          value={formatDistance(getDistance(origin.position, venue))}
+          label={cityName === null ? t`From you` : t`From ${cityName}`}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ facts: { flexWrap: 'wrap' } });

@@ -1,0 +1,40 @@
+import type { NewVenue, Venue } from '@table-tennis/contract';
+import { sql } from 'kysely';
+import type { ServerContext } from '../../context';
+import { createApiError } from '../../errors';
+import type { RateLimit } from '../../rateLimiter';
+import { isWithinRadius } from './earthDistance';
+import { isSameVenue, SAME_VENUE_RADIUS_METERS } from './sameVenue';
+import { getVenue, selectListedVenues } from './venueQueries';
+
+const NEW_VENUE_LIMIT: RateLimit = { name: 'newVenues', maxCount: 10, windowSeconds: 24 * 60 * 60 };
+
+export async function createVenue(
+  { db, rateLimiter }: ServerContext,
+  creatorId: string,
+  venue: NewVenue,
+): Promise<Venue> {
+  await rateLimiter.consume(NEW_VENUE_LIMIT, creatorId);
+
+  return db.transaction().execute(async (transaction) => {
+    // No constraint can express the duplicate check, so concurrent additions take turns.
+    await sql`SELECT pg_advisory_xact_lock(hashtext('createVenue'))`.execute(transaction);
+    const neighbors = await selectListedVenues(transaction)
+      .where(isWithinRadius('venues.earthPoint', venue, SAME_VENUE_RADIUS_METERS))
+      .execute();
+    const duplicate = neighbors.find((neighbor) => isSameVenue(neighbor, venue));
+    if (duplicate !== undefined)
+      throw createApiError(
+        'VENUE_EXISTS',
+        `venueId ${duplicate.id} is within ${SAME_VENUE_RADIUS_METERS} m of latitude and longitude`,
+        { venueId: duplicate.id },
+      );
+
+    const { id } = await transaction
+      .insertInto('venues')
+      .values({ ...venue, address: venue.address === '' ? null : venue.address, source: 'player', creatorId })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return getVenue(transaction, id);
+  });
+}
