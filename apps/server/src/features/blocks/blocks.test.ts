@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import { createDirectChat, createGroupChat, listTexts, openChat, sendText } from '../../../test/chat';
+import { setUpTestServer } from '../../../test/setUpTestServer';
+import { openTestSocket } from '../../../test/testSocket';
+
+const server = await setUpTestServer();
+
+describe.each([
+  ['the blocker', 'mara', 'lena'],
+  ['the blocked player', 'lena', 'mara'],
+])('%s', (_role, viewerKey, otherKey) => {
+  /** The other player has sent a message, then Mara blocks Lena. */
+  async function arrangeBlock(createChat) {
+    const chat = await createChat(server);
+    await sendText(chat[otherKey], chat.conversationId, 'Before the block');
+    await chat.mara.api.blocks.create({ userId: chat.lena.id });
+    return { ...chat, viewer: chat[viewerKey], other: chat[otherKey] };
+  }
+
+  test('no longer has the conversation in the list', async () => {
+    const { viewer } = await arrangeBlock(createDirectChat);
+
+    expect((await viewer.api.chat.listConversations({})).conversations).toEqual([]);
+  });
+
+  test('has no unread message from the other', async () => {
+    const { viewer } = await arrangeBlock(createGroupChat);
+
+    expect(await viewer.api.chat.getUnreadCount()).toEqual({ unreadCount: 0 });
+  });
+
+  test('cannot write to the other', async () => {
+    const { viewer, conversationId } = await arrangeBlock(createDirectChat);
+
+    await expect(sendText(viewer, conversationId, 'Hi')).rejects.toMatchObject({ code: 'NOT_FOUND' });
+  });
+
+  test('cannot start a group with the other', async () => {
+    const { viewer, other } = await arrangeBlock(createDirectChat);
+
+    await expect(openChat(viewer, other, await server.createPlayer())).rejects.toMatchObject({ code: 'NOT_FOUND' });
+  });
+
+  test("sees neither the other's name nor messages in a shared group", async () => {
+    const { viewer, other, jonas, conversationId } = await arrangeBlock(createGroupChat);
+    await sendText(jonas, conversationId, 'From Jonas');
+    await sendText(other, conversationId, 'After the block');
+
+    const { conversations } = await viewer.api.chat.listConversations({});
+
+    expect(conversations).toMatchObject([
+      { otherMembers: [{ userId: jonas.id }], lastMessage: { senderId: jonas.id } },
+    ]);
+    expect(await listTexts(viewer, conversationId)).toEqual(['From Jonas']);
+  });
+
+  test('is told to discard cached players, without a name', async () => {
+    const chat = await createDirectChat(server);
+    const socket = await openTestSocket(server, chat[viewerKey].token);
+    await socket.subscribeTo(`user:${chat[viewerKey].id}`);
+
+    await chat.mara.api.blocks.create({ userId: chat.lena.id });
+
+    expect(await socket.waitForPayload('visiblePlayersChanged')).toEqual({ type: 'visiblePlayersChanged' });
+  });
+});
+
+test("only the blocker's list holds the block, once", async () => {
+  const { mara, lena } = await createDirectChat(server);
+
+  await mara.api.blocks.create({ userId: lena.id });
+  await mara.api.blocks.create({ userId: lena.id });
+
+  expect((await mara.api.blocks.list()).players).toMatchObject([{ displayName: 'Lena Roth' }]);
+  expect((await lena.api.blocks.list()).players).toEqual([]);
+});
+
+test('unblocking restores the conversation', async () => {
+  const { mara, lena, conversationId } = await createDirectChat(server);
+  await sendText(lena, conversationId, 'Hi');
+  await mara.api.blocks.create({ userId: lena.id });
+
+  await mara.api.blocks.delete({ userId: lena.id });
+
+  expect(await listTexts(mara, conversationId)).toEqual(['Hi']);
+});
+
+test('the blocked player cannot lift the block', async () => {
+  const { mara, lena } = await createDirectChat(server);
+  await mara.api.blocks.create({ userId: lena.id });
+
+  await lena.api.blocks.delete({ userId: mara.id });
+
+  await expect(openChat(lena, mara)).rejects.toMatchObject({ code: 'NOT_FOUND' });
+});
+
+test('blocking oneself is refused', async () => {
+  const mara = await server.createPlayer();
+
+  await expect(mara.api.blocks.create({ userId: mara.id })).rejects.toMatchObject({ code: 'BAD_REQUEST' });
+});
+
+test('blocking an unknown user is refused', async () => {
+  const mara = await server.createPlayer();
+
+  await expect(mara.api.blocks.create({ userId: randomUUID() })).rejects.toMatchObject({ code: 'NOT_FOUND' });
+});

@@ -1,0 +1,175 @@
+import { LIMITS } from '@table-tennis/contract';
+import { describe, expect, test } from 'vitest';
+import { createDirectChat, createGroupChat, listTexts, openChat, sendText } from '../../../test/chat';
+import { setUpTestServer } from '../../../test/setUpTestServer';
+import { NEW_CONVERSATION_LIMIT } from './openConversation';
+
+const server = await setUpTestServer();
+
+async function listConversations(player) {
+  return (await player.api.chat.listConversations({})).conversations;
+}
+
+describe('opening', () => {
+  test('two players who open their conversation at the same moment get the same one', async () => {
+    const [mara, lena] = await Promise.all([server.createPlayer(), server.createPlayer()]);
+
+    const [firstId, secondId] = await Promise.all([openChat(mara, lena), openChat(lena, mara)]);
+
+    expect(firstId).toBe(secondId);
+  });
+
+  test('an added player does not see the earlier messages', async () => {
+    const { mara, lena, conversationId } = await createDirectChat(server);
+    const jonas = await server.createPlayer();
+    await sendText(mara, conversationId, 'Private');
+
+    const groupId = await openChat(mara, lena, jonas);
+
+    expect(await listTexts(jonas, groupId)).toEqual([]);
+  });
+
+  test('a conversation of five is refused', async () => {
+    const [mara, ...others] = await Promise.all(Array.from({ length: 5 }, () => server.createPlayer()));
+
+    await expect(openChat(mara, ...others)).rejects.toMatchObject({ code: 'BAD_REQUEST' });
+  });
+
+  test('a conversation with oneself is refused', async () => {
+    const mara = await server.createPlayer();
+
+    await expect(openChat(mara, mara)).rejects.toMatchObject({ code: 'BAD_REQUEST' });
+  });
+
+  test('past the limit, a new conversation is refused and an existing one still opens', async () => {
+    const { mara, lena, conversationId } = await createDirectChat(server);
+    for (let count = 1; count < NEW_CONVERSATION_LIMIT.maxCount; count++)
+      await openChat(mara, await server.createPlayer());
+
+    await expect(openChat(mara, await server.createPlayer())).rejects.toMatchObject({ code: 'TOO_MANY_REQUESTS' });
+    expect(await openChat(mara, lena)).toBe(conversationId);
+  });
+});
+
+describe('coaching requests', () => {
+  test('the coach sees the conversation marked', async () => {
+    const [mara, coach] = await Promise.all([server.createPlayer(), server.createPlayer({ tier: 'pro' })]);
+    const profile = { specialisations: ['serve'], bio: '', rateNote: '', isActive: true, latitude: 48, longitude: 11 };
+    await server.db
+      .insertInto('coachProfiles')
+      .values({ ...profile, userId: coach.id })
+      .execute();
+
+    const { id } = await mara.api.chat.openConversation({ userIds: [coach.id], isCoachingRequest: true });
+    await sendText(mara, id, 'Can you help with my serve?');
+
+    expect(await listConversations(coach)).toMatchObject([{ coachId: coach.id }]);
+  });
+
+  test('a request to a player who is no coach opens an ordinary conversation', async () => {
+    const { mara, lena } = await createDirectChat(server);
+
+    const conversation = await mara.api.chat.openConversation({ userIds: [lena.id], isCoachingRequest: true });
+
+    expect(conversation.coachId).toBeNull();
+  });
+});
+
+describe('list', () => {
+  test('a conversation without messages is not listed', async () => {
+    const { lena } = await createDirectChat(server);
+
+    expect(await listConversations(lena)).toEqual([]);
+  });
+
+  test('the conversation with the latest message comes first', async () => {
+    const { mara, lena, conversationId: groupId } = await createGroupChat(server);
+    await sendText(lena, groupId, 'Earlier');
+    server.clock.advanceBy(1_000);
+    await sendText(lena, await openChat(mara, lena), 'Later');
+
+    const conversations = await listConversations(mara);
+
+    expect(conversations.map(({ lastMessage }) => lastMessage.excerpt)).toEqual(['Later', 'Earlier']);
+  });
+
+  test('pages hold each conversation once, also if their times are equal', async () => {
+    const mara = await server.createPlayer();
+    const expectedIds = [];
+    for (let count = 0; count < LIMITS.pageSize + 2; count++) {
+      const sender = await server.createPlayer();
+      expectedIds.push((await sendText(sender, await openChat(sender, mara), 'Hi')).conversationId);
+    }
+
+    const firstPage = await mara.api.chat.listConversations({});
+    const secondPage = await mara.api.chat.listConversations({ cursor: firstPage.nextCursor });
+
+    const ids = [...firstPage.conversations, ...secondPage.conversations].map(({ id }) => id);
+    expect(ids.sort()).toEqual(expectedIds.sort());
+  });
+});
+
+describe('unread counts', () => {
+  test("others' messages count and own messages do not", async () => {
+    const { mara, lena, conversationId } = await createDirectChat(server);
+    for (const sender of [lena, mara, lena]) await sendText(sender, conversationId, 'Hi');
+
+    expect(await listConversations(mara)).toMatchObject([{ unreadCount: 2 }]);
+  });
+
+  test.each([
+    { readSeqs: [2], expectedCount: 2 },
+    { readSeqs: [3, 1], expectedCount: 1 },
+    { readSeqs: [1_000], expectedCount: 1 },
+  ])('marking $readSeqs of 3 messages, then a fourth, leaves $expectedCount', async ({ readSeqs, expectedCount }) => {
+    const { mara, lena, conversationId } = await createDirectChat(server);
+    for (const body of ['1', '2', '3']) await sendText(lena, conversationId, body);
+
+    for (const seq of readSeqs) await mara.api.chat.markRead({ conversationId, seq });
+    await sendText(lena, conversationId, '4');
+
+    expect(await mara.api.chat.getUnreadCount()).toEqual({ unreadCount: expectedCount });
+  });
+});
+
+describe('account deletion', () => {
+  const deleteUser = (player) => server.db.deleteFrom('users').where('id', '=', player.id).execute();
+
+  test("the user's messages stay, without a sender", async () => {
+    const { mara, lena, conversationId } = await createDirectChat(server);
+    await sendText(lena, conversationId, 'Goodbye');
+
+    await deleteUser(lena);
+
+    const { messages } = await mara.api.chat.listMessages({ conversationId });
+    expect(messages).toMatchObject([{ senderId: null, content: { body: 'Goodbye' } }]);
+  });
+
+  test('a message to a deleted user is refused', async () => {
+    const { mara, lena, conversationId } = await createDirectChat(server);
+
+    await deleteUser(lena);
+
+    await expect(sendText(mara, conversationId, 'Hello?')).rejects.toMatchObject({ code: 'CONVERSATION_CLOSED' });
+  });
+
+  test("a blocked user's conversation does not come back", async () => {
+    const { mara, lena, conversationId } = await createDirectChat(server);
+    await sendText(lena, conversationId, 'An insult');
+    await mara.api.blocks.create({ userId: lena.id });
+
+    await deleteUser(lena);
+
+    expect(await listConversations(mara)).toEqual([]);
+  });
+
+  test('the messages are deleted with the last member', async () => {
+    const { mara, lena, conversationId } = await createDirectChat(server);
+    const { id } = await sendText(lena, conversationId, 'Goodbye');
+
+    await deleteUser(mara);
+    await deleteUser(lena);
+
+    expect(await server.db.selectFrom('messages').select('id').where('id', '=', id).execute()).toEqual([]);
+  });
+});
