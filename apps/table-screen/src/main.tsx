@@ -1,3 +1,4 @@
+import './polyfills';
 import '@fontsource/barlow-condensed/600.css';
 import '@fontsource/barlow-condensed/700.css';
 import '@fontsource/inter/500.css';

@@ -16,8 +16,14 @@ const RESCAN_GAP_MS = 2_000;
 const CORNER_MARKS_PATH =
   'M2 26V14A12 12 0 0 1 14 2h12M74 2h12a12 12 0 0 1 12 12v12M98 74v12a12 12 0 0 1-12 12H74M26 98H14A12 12 0 0 1 2 86V74';
 
+type QrScannerProps = {
+  onScan: (text: string) => void;
+  /** The camera keeps running, but codes count as out of view. */
+  isPaused?: boolean;
+};
+
 /** A square viewfinder as wide as its parent, or a card that explains why there is none. */
-export function QrScanner({ onScan }: { onScan: (text: string) => void }): ReactNode {
+export function QrScanner({ onScan, isPaused = false }: QrScannerProps): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
   const { camera, clock, externalLinks, haptics } = useAdapters();
@@ -27,6 +33,7 @@ export function QrScanner({ onScan }: { onScan: (text: string) => void }): React
   const lastDetection = useRef<{ text: string; detectedAtMs: number } | null>(null);
 
   function handleDetection(text: string): void {
+    if (isPaused) return;
     const previous = lastDetection.current;
     const detectedAtMs = clock.getNowMs();
     lastDetection.current = { text, detectedAtMs };

@@ -1,0 +1,1 @@
+export { EditClubScreen as default } from '../../../../features/clubs/EditClubScreen';

@@ -1,0 +1,1 @@
+export { HallViewScreen as default } from '../../../../features/tables/HallViewScreen';

@@ -1,0 +1,1 @@
+export { ManageTableScreen as default } from '../../../../../features/tables/ManageTableScreen';

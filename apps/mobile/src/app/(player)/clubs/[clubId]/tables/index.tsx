@@ -1,0 +1,1 @@
+export { ManageTablesScreen as default } from '../../../../../features/tables/ManageTablesScreen';

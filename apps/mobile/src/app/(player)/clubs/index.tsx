@@ -1,0 +1,1 @@
+export { FindClubScreen as default } from '../../../features/clubs/FindClubScreen';

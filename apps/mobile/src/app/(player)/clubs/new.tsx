@@ -1,0 +1,1 @@
+export { NewClubScreen as default } from '../../../features/clubs/NewClubScreen';

@@ -1,0 +1,1 @@
+export { ScanTableScreen as default } from '../../features/tables/ScanTableScreen';

@@ -1,0 +1,1 @@
+export { TableLinkScreen as default } from '../../../features/tables/TableLinkScreen';

@@ -1,0 +1,77 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { Club } from '@table-tennis/contract';
+import { router } from 'expo-router';
+import Monitor from 'lucide-react-native/icons/monitor';
+import Share from 'lucide-react-native/icons/share';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactNode } from 'react';
+import { useAdapters } from '../../runtime/contexts';
+import { Badge, CardList, IconButton, ListRow, Row, ScreenHeader, ScrollScreen, StatTile } from '../../ui';
+import { ClubTables } from '../tables/ClubTables';
+import { countFreeTables, useTablesQuery } from '../tables/tableQueries';
+import { ClubActions } from './ClubActions';
+import { ClubHero } from './ClubHero';
+import { ClubLoader } from './ClubLoader';
+import { useClubRefresh } from './clubQueries';
+import { JoinControls } from './JoinControls';
+import { MembersPreview } from './MembersPreview';
+
+export function ClubScreen(): ReactNode {
+  return <ClubLoader>{(club) => <ClubPage club={club} />}</ClubLoader>;
+}
+
+function ClubPage({ club }: { club: Club }): ReactNode {
+  const { t } = useLingui();
+  const { sharing } = useAdapters();
+  const refreshClub = useClubRefresh();
+  const tablesQuery = useTablesQuery(club.id, { followsPoints: true });
+  const tables = tablesQuery.data?.tables;
+  const tableCount = tables?.length ?? 0;
+  const { name, url, memberCount, role } = club;
+
+  const shareButton = (
+    <IconButton
+      label={t`Share club`}
+      icon={Share}
+      onPress={() => void sharing.shareText(t`Play table tennis at ${name}: ${url}`).catch(console.warn)}
+    />
+  );
+  return (
+    <ScrollScreen
+      header={<ScreenHeader trailing={shareButton} />}
+      footer={(role === 'visitor' || role === 'applicant') && <JoinControls club={club} />}
+      onRefresh={refreshClub}
+    >
+      <ClubHero club={club} />
+      <Row gap={8} align="stretch">
+        <StatTile value={String(memberCount)} label={t`${plural(memberCount, { one: 'Member', other: 'Members' })}`} />
+        <StatTile
+          value={tables === undefined ? '–' : String(tableCount)}
+          label={t`${plural(tableCount, { one: 'Table', other: 'Tables' })}`}
+        />
+        <StatTile value={tables === undefined ? '–' : String(countFreeTables(tables))} label={t`Free now`} />
+      </Row>
+      {role === 'admin' && <AdminLinks club={club} />}
+      <ClubTables club={club} query={tablesQuery} />
+      {memberCount > 0 && <MembersPreview club={club} />}
+      <ClubActions club={club} />
+    </ScrollScreen>
+  );
+}
+
+function AdminLinks({ club: { id, joinRequestCount } }: { club: Club }): ReactNode {
+  const { t } = useLingui();
+  const badgeLabel = t`${plural(joinRequestCount, { one: '# new', other: '# new' })}`;
+  return (
+    <CardList>
+      <ListRow
+        icon={UserPlus}
+        title={t`Join requests`}
+        trailing={joinRequestCount > 0 && <Badge tone="primary" label={badgeLabel} />}
+        onPress={() => router.push(`/clubs/${id}/requests`)}
+      />
+      <ListRow icon={Monitor} title={t`Manage tables`} onPress={() => router.push(`/clubs/${id}/tables`)} />
+    </CardList>
+  );
+}

@@ -1,0 +1,99 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { LIMITS, SearchTextSchema, type ClubSummary } from '@table-tennis/contract';
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { useDebounce } from 'use-debounce';
+import * as v from 'valibot';
+import { useUserRuntime } from '../../runtime/contexts';
+import {
+  Button,
+  CardList,
+  IconTile,
+  LabeledGroup,
+  ListRow,
+  MessageCard,
+  ScreenHeader,
+  ScrollScreen,
+  SearchField,
+} from '../../ui';
+import { QueryPlaceholder } from '../common/QueryPlaceholder';
+import { joinDetails } from '../common/useFormat';
+
+const SEARCH_DEBOUNCE_MS = 200;
+
+export function FindClubScreen(): ReactNode {
+  const { t } = useLingui();
+  const [typedText, setTypedText] = useState('');
+  const [debouncedText] = useDebounce(typedText, SEARCH_DEBOUNCE_MS);
+  const searchText = v.safeParse(SearchTextSchema, debouncedText);
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title={t`Find a club`} />}
+      footer={
+        <Button variant="outline" icon={Plus} label={t`Create a club`} onPress={() => router.push('/clubs/new')} />
+      }
+    >
+      <SearchField
+        label={t`Club name or city`}
+        maxLength={LIMITS.searchTextMaxLength}
+        value={typedText}
+        onChangeText={setTypedText}
+      />
+      <ClubResults searchText={searchText.success ? searchText.output : undefined} />
+    </ScrollScreen>
+  );
+}
+
+function ClubResults({ searchText }: { searchText: string | undefined }): ReactNode {
+  const { t } = useLingui();
+  const { queries } = useUserRuntime();
+  const query = useQuery(
+    queries.clubs.search.queryOptions({ input: { query: searchText }, meta: { persistence: 'never' } }),
+  );
+  if (query.data === undefined) return <QueryPlaceholder query={query} errorTitle={t`Couldn’t load the clubs`} />;
+
+  const { clubs } = query.data;
+  if (clubs.length > 0) {
+    return (
+      <LabeledGroup label={searchText === undefined ? t`In your region` : t`Matching clubs`}>
+        <CardList>
+          {clubs.map((club) => (
+            <ClubRow key={club.id} club={club} />
+          ))}
+        </CardList>
+      </LabeledGroup>
+    );
+  }
+  if (searchText === undefined) {
+    return (
+      <MessageCard
+        title={t`No clubs in your region yet`}
+        message={t`Search by name or city, or be the first to create one.`}
+      />
+    );
+  }
+  return (
+    <MessageCard
+      icon={Search}
+      title={t`No club found`}
+      message={t`Try another spelling, or create the club yourself.`}
+    />
+  );
+}
+
+function ClubRow({ club: { id, name, city, memberCount } }: { club: ClubSummary }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <ListRow
+      leading={<IconTile source={Users} />}
+      title={name}
+      subtitle={joinDetails([city, t`${plural(memberCount, { one: '# member', other: '# members' })}`])}
+      onPress={() => router.push(`/clubs/${id}`)}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useLingui } from '@lingui/react/macro';
+import { parseTableUrl, TABLE_LIMITS, TableCodeSchema } from '@table-tennis/contract';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import * as v from 'valibot';
+import { Banner, FormTextField, IconButton, ScreenHeader, ScrollScreen, Sheet, Text } from '../../ui';
+import { QrScanner } from '../camera/QrScanner';
+import { TableProblemButtons } from './TableProblemButtons';
+import { useOpenTable } from './useOpenTable';
+
+const CodeFormSchema = v.object({ code: TableCodeSchema });
+
+export function ScanTableScreen(): ReactNode {
+  const { t } = useLingui();
+  const { openTable, isPending, problem, clearProblem } = useOpenTable();
+  const [hasScannedForeignCode, setHasScannedForeignCode] = useState(false);
+  const { control, handleSubmit } = useForm({ resolver: valibotResolver(CodeFormSchema), defaultValues: { code: '' } });
+  const submitTypedCode = handleSubmit(({ code }) => openTable(code));
+  const { codeLength } = TABLE_LIMITS;
+
+  function handleScan(text: string): void {
+    const code = parseTableUrl(text);
+    setHasScannedForeignCode(code === null);
+    if (code !== null) openTable(code);
+  }
+
+  return (
+    <ScrollScreen header={<ScreenHeader title={t`Scan table`} />}>
+      {hasScannedForeignCode ? (
+        <Banner tone="warning" icon={QrCode} message={t`That QR code doesn’t belong to a table.`} />
+      ) : (
+        <Text color="textMuted" align="center">{t`Scan the QR code at the table, or type the code under it.`}</Text>
+      )}
+      <QrScanner isPaused={isPending || problem !== null} onScan={handleScan} />
+      <FormTextField
+        control={control}
+        name="code"
+        label={t`Table code`}
+        invalidMessage={t`A table code has ${codeLength} letters and digits.`}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="go"
+        onSubmitEditing={() => void submitTypedCode()}
+        trailing={
+          <IconButton
+            variant="accent"
+            icon={ArrowRight}
+            label={t`Open table`}
+            isLoading={isPending}
+            onPress={() => void submitTypedCode()}
+          />
+        }
+      />
+      {problem !== null && (
+        <Sheet title={problem.title} onClose={clearProblem}>
+          <Text color="textMuted">{problem.message}</Text>
+          <TableProblemButtons onRetry={clearProblem} />
+        </Sheet>
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import { useLingui } from '@lingui/react/macro';
+import type { PairedScreen, PairingTarget } from '@table-tennis/contract';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useState, type ReactNode } from 'react';
+import { useUserRuntime } from '../../runtime/contexts';
+import { Button, CardList, IconTile, ListRow } from '../../ui';
+import { ConfirmedActionRow } from '../clubs/ConfirmedActionRow';
+import { PairingSheet } from './PairingSheet';
+import { getScreenStatus } from './screenStatus';
+
+/** The status of a table's or the hall's screen, with pairing and unpairing. */
+export function ScreenCard({ target, screen }: { target: PairingTarget; screen: PairedScreen | null }): ReactNode {
+  const { t } = useLingui();
+  const { api } = useUserRuntime();
+  const [isPairing, setIsPairing] = useState(false);
+  const status = getScreenStatus(screen);
+
+  function getAdvice(): string | undefined {
+    if (screen === null) return t`Any tablet or TV with a browser will do.`;
+    return screen.isConnected ? undefined : t`Check its power and Wi-Fi. It reconnects by itself.`;
+  }
+
+  return (
+    <>
+      <CardList>
+        <ListRow
+          leading={<IconTile source={status.icon} color={status.color} />}
+          title={t(status.label)}
+          subtitle={getAdvice()}
+        />
+        {screen !== null && (
+          <ListRow
+            icon={KeyRound}
+            title={t`Show pairing code`}
+            subtitle={t`Pairs another screen instead of this one`}
+            hasChevron={false}
+            onPress={() => setIsPairing(true)}
+          />
+        )}
+        {screen !== null && (
+          <ConfirmedActionRow
+            icon={Unlink}
+            isDestructive
+            label={t`Unpair screen`}
+            question={t`Unpair the screen?`}
+            consequence={t`It stops showing scores until you pair it again. Points that it hasn’t sent yet are lost.`}
+            sendRequest={() => api.screens.unpair({ screenId: screen.id })}
+          />
+        )}
+      </CardList>
+      {screen === null && <Button icon={KeyRound} label={t`Show pairing code`} onPress={() => setIsPairing(true)} />}
+      {isPairing && <PairingSheet target={target} screen={screen} onClose={() => setIsPairing(false)} />}
+    </>
+  );
+}
