@@ -1,3 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
+import { useUserRuntime } from '../../runtime/contexts';
+
 export function useUnreadMessageCount(): number {
-  return 0;
+  const { data } = useQuery(useUserRuntime().queries.chat.getUnreadCount.queryOptions());
+  return data?.unreadCount ?? 0;
 }

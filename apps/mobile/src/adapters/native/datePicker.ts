@@ -1,5 +1,0 @@
-import type { DatePickerAdapter } from '../datePicker';
-
-export function createNativeDatePicker(): DatePickerAdapter {
-  return {};
-}

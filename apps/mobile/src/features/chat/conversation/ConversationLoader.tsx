@@ -1,0 +1,33 @@
+import { useLingui } from '@lingui/react/macro';
+import { getErrorCode } from '@table-tennis/client';
+import type { Conversation } from '@table-tennis/contract';
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useUserRuntime } from '../../../runtime/contexts';
+import { ScreenHeader, ScrollScreen } from '../../../ui';
+import { QueryPlaceholder } from '../../common/QueryPlaceholder';
+import { listCachedConversations } from '../chatCache';
+import { UnavailableConversation } from './UnavailableConversation';
+
+type ConversationLoaderProps = { skeleton?: ReactNode; children: (conversation: Conversation) => ReactNode };
+
+/** Shows the loading or error screen for the route's `conversationId` until the conversation is known. */
+export function ConversationLoader({ skeleton, children }: ConversationLoaderProps): ReactNode {
+  const { t } = useLingui();
+  const user = useUserRuntime();
+  const { conversationId } = useLocalSearchParams<{ conversationId: string }>();
+  const query = useQuery(user.queries.chat.getConversation.queryOptions({ input: { conversationId }, staleTime: 0 }));
+
+  const errorCode = query.isError ? getErrorCode(query.error) : null;
+  if (errorCode === 'NOT_FOUND' || errorCode === 'BAD_REQUEST')
+    return <UnavailableConversation conversationId={conversationId} />;
+
+  const conversation = query.data ?? listCachedConversations(user).find(({ id }) => id === conversationId);
+  if (conversation !== undefined) return children(conversation);
+  return (
+    <ScrollScreen header={<ScreenHeader />}>
+      <QueryPlaceholder query={query} errorTitle={t`Couldn’t open the chat`} skeleton={skeleton} />
+    </ScrollScreen>
+  );
+}

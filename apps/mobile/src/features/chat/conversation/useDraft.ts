@@ -1,0 +1,21 @@
+import { createStoredValue } from '@table-tennis/client';
+import { useState } from 'react';
+import * as v from 'valibot';
+import { useUserRuntime } from '../../../runtime/contexts';
+import { useStorageErrorGuard } from '../../common/errorMessages';
+
+const DRAFT_FORMAT = { schema: v.string(), migrations: [] };
+
+/** The text in a conversation's composer. It is kept when the user leaves the screen or the app. */
+export function useDraft(conversationId: string): [string, (text: string) => void] {
+  const guardStorage = useStorageErrorGuard();
+  const storedDraft = createStoredValue(useUserRuntime().storage, `chat.draft.${conversationId}`, DRAFT_FORMAT);
+  const [draft, setDraft] = useState(() => storedDraft.read() ?? '');
+
+  function updateDraft(text: string): void {
+    setDraft(text);
+    guardStorage(() => (text === '' ? storedDraft.remove() : storedDraft.write(text)));
+  }
+
+  return [draft, updateDraft];
+}

@@ -1,0 +1,34 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Conversation } from '@table-tennis/contract';
+import { router } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import type { ReactNode } from 'react';
+import { Button, MessageCard } from '../../../ui';
+import { findMember, getMemberName } from '../conversationNames';
+import { getProposalHref } from '../links';
+
+export function EmptyConversation({ conversation }: { conversation: Conversation }): ReactNode {
+  const { t, i18n } = useLingui();
+  if (conversation.otherMembers.length === 0) return null;
+  if (findMember(conversation, conversation.coachId) !== undefined) {
+    const name = getMemberName(i18n, conversation, conversation.coachId);
+    return (
+      <MessageCard
+        icon={GraduationCap}
+        title={t`Ask ${name} for coaching`}
+        message={t`Say what you’d like to work on and when you can train.`}
+      />
+    );
+  }
+  return (
+    <MessageCard title={t`Say hello`} message={t`Write a message, or suggest when and where to play.`}>
+      <Button
+        isCompact
+        icon={CalendarPlus}
+        label={t`Suggest a time`}
+        onPress={() => router.push(getProposalHref(conversation.id))}
+      />
+    </MessageCard>
+  );
+}

@@ -1,0 +1,78 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Conversation } from '@table-tennis/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useUserRuntime } from '../../../runtime/contexts';
+import { Column, Text } from '../../../ui';
+import { useFormat } from '../../common/useFormat';
+import { getMemberName } from '../conversationNames';
+import { AnswerNotice } from '../proposals/AnswerNotice';
+import { ProposalCard } from '../proposals/ProposalCard';
+import { MatchCardMessage } from './MatchCardMessage';
+import { MessageStatus } from './MessageStatus';
+import { RemovedMessageBubble, TextBubble } from './TextBubble';
+import { isSenderContent, type TimelineItem } from './timeline';
+
+type MessageRowProps = {
+  item: TimelineItem;
+  conversation: Conversation;
+  /** Called when the user touches and holds another member's text or proposal. */
+  onSelect?: (item: TimelineItem) => void;
+};
+
+export function MessageRow({ item, conversation, onSelect }: MessageRowProps): ReactNode {
+  const { t, i18n } = useLingui();
+  const { formatDay } = useFormat();
+  const { content } = item;
+  const isOwn = item.senderId === useUserRuntime().userId;
+  const senderName = isOwn ? t`You` : getMemberName(i18n, conversation, item.senderId);
+  const messageKey = { conversationId: conversation.id, messageId: item.id };
+  const selectItem = isOwn ? undefined : (): void => onSelect?.(item);
+
+  function renderContent(): ReactNode {
+    switch (content.kind) {
+      case 'text':
+        return <TextBubble text={content.body} senderName={senderName} isOwn={isOwn} onLongPress={selectItem} />;
+      case 'removed':
+        return <RemovedMessageBubble />;
+      case 'proposal':
+        return (
+          <ProposalCard
+            messageKey={messageKey}
+            proposal={content}
+            isOwn={isOwn}
+            isSent={item.status === 'sent'}
+            onLongPress={selectItem}
+          />
+        );
+      case 'answer':
+        return (
+          <AnswerNotice answer={content.answer} proposalAt={content.proposalAt} name={isOwn ? null : senderName} />
+        );
+      case 'match':
+        return <MatchCardMessage messageKey={messageKey} card={content} />;
+    }
+  }
+
+  return (
+    <Column gap={4} align={isOwn ? 'flex-end' : 'flex-start'} style={{ paddingTop: item.startsGroup ? 8 : 3 }}>
+      {item.startsDay && (
+        <Text variant="caption" color="textMuted" style={styles.day}>
+          {formatDay(item.sentAt)}
+        </Text>
+      )}
+      {conversation.isGroup && !isOwn && item.startsGroup && isSenderContent(content) && (
+        <Text variant="captionStrong" color="textMuted" style={styles.senderName}>
+          {senderName}
+        </Text>
+      )}
+      {renderContent()}
+      {item.endsGroup && isSenderContent(content) && <MessageStatus item={item} isOwn={isOwn} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { alignSelf: 'center', paddingVertical: 6 },
+  senderName: { paddingHorizontal: 4 },
+});

@@ -1,0 +1,35 @@
+import { useLingui } from '@lingui/react/macro';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ConversationLoader } from '../conversation/ConversationLoader';
+import type { ProposalParams } from '../links';
+import { MemberSelectionScreen } from './MemberSelectionScreen';
+
+/** With a venue in the route, it continues to a proposal at that venue. */
+export function NewChatScreen(): ReactNode {
+  const { t } = useLingui();
+  const { venueId, venueName } = useLocalSearchParams<ProposalParams>();
+  if (venueId === undefined) return <MemberSelectionScreen title={t`New chat`} submitLabel={t`Start chat`} />;
+  return (
+    <MemberSelectionScreen
+      title={t`Who are you playing with?`}
+      submitLabel={t`Choose a time`}
+      proposalParams={{ venueId, venueName }}
+    />
+  );
+}
+
+export function AddPlayersScreen(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <ConversationLoader>
+      {({ otherMembers }) => (
+        <MemberSelectionScreen
+          title={t`Add players`}
+          submitLabel={t`Start group chat`}
+          fixedMembers={otherMembers.map(({ userId, displayName }) => ({ userId, name: displayName }))}
+        />
+      )}
+    </ConversationLoader>
+  );
+}
