@@ -1,0 +1,229 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { encodeUartPress } from '../../../dev/fakes/buttonPeripherals';
+import { OTHER_PLAYER, OWN_PLAYER, setUpButtonService } from '../../../test/buttonService';
+
+let phone;
+let button;
+let deviceId;
+beforeEach(async () => {
+  phone = setUpButtonService();
+  button = phone.bluetooth.uartButton;
+  deviceId = await phone.pairButton(button, 'own');
+});
+
+describe('scoring', () => {
+  test.each([
+    [['single'], { a: 1, b: 0 }],
+    [['double'], { a: 0, b: 1 }],
+    [['single', 'double', 'long'], { a: 1, b: 0 }],
+  ])('presses %j give %j', (kinds, expectedScore) => {
+    phone.startMatch();
+
+    phone.sendPresses(button, kinds);
+
+    expect(phone.getGames()).toEqual([expectedScore]);
+  });
+
+  test('an event names the button and the time of the press', () => {
+    phone.startMatch();
+    const capturedAt = new Date(phone.clock.getNowMs()).toISOString();
+
+    phone.sendPresses(button, ['single']);
+
+    expect(phone.matchStore.getCurrentMatch().events).toMatchObject([{ sourceDevice: 'button', deviceId, capturedAt }]);
+  });
+
+  test('the own button scores for side B when the user plays there', () => {
+    phone.startMatch({ sideA: [OTHER_PLAYER], sideB: [OWN_PLAYER] });
+
+    phone.sendPresses(button, ['single']);
+
+    expect(phone.getGames()).toEqual([{ a: 0, b: 1 }]);
+  });
+
+  test('a button stays with its side when ends change', () => {
+    phone.startMatch();
+
+    phone.sendPresses(button, Array(12).fill('single'));
+
+    expect(phone.getGames()).toEqual([
+      { a: 11, b: 0 },
+      { a: 1, b: 0 },
+    ]);
+  });
+
+  test('a press before a match is reported and does not count later', () => {
+    phone.sendPresses(button, ['single']);
+
+    phone.startMatch();
+
+    expect(phone.getGames()).toEqual([{ a: 0, b: 0 }]);
+    expect(phone.noticeTypes).toEqual(['noMatch']);
+  });
+
+  test('a press after the match has ended is reported and scores nothing', () => {
+    phone.matchStore.endMatch(phone.startMatch(), { outcome: 'abandoned' });
+
+    phone.sendPresses(button, ['single']);
+
+    expect(phone.getGames()).toEqual([{ a: 0, b: 0 }]);
+    expect(phone.noticeTypes).toEqual(['matchEnded']);
+  });
+
+  test('a press that cannot be stored is reported', () => {
+    phone.startMatch();
+    vi.spyOn(console, 'error').mockImplementation(() => undefined);
+    onTestFinished(() => void vi.restoreAllMocks());
+    phone.storage.setItem = () => {
+      throw new Error('database or disk is full');
+    };
+
+    phone.sendPresses(button, ['single']);
+
+    expect(phone.noticeTypes).toEqual(['storageError']);
+  });
+
+  test('a test press during pairing scores nothing', async () => {
+    phone.startMatch();
+    const eventTypes = [];
+    phone.service.startButtonTest(phone.bluetooth.iTag.id, ({ type }) => eventTypes.push(type));
+    await flushPromises();
+
+    phone.sendPresses(phone.bluetooth.iTag, ['single']);
+
+    expect(eventTypes).toEqual(['connected', 'press']);
+    expect(phone.getGames()).toEqual([{ a: 0, b: 0 }]);
+  });
+});
+
+describe('two buttons', () => {
+  test('clicks on two iTags at once are two single presses', async () => {
+    phone.service.forgetButton(deviceId);
+    const secondTag = phone.bluetooth.addButton({ name: 'Second iTAG', model: 'iTag' });
+    await phone.pairButton(phone.bluetooth.iTag, 'own');
+    await phone.pairButton(secondTag, 'opponent');
+    phone.startMatch();
+
+    phone.bluetooth.iTag.sendPress('single');
+    phone.sendPresses(secondTag, ['single']);
+
+    expect(phone.getGames()).toEqual([{ a: 1, b: 1 }]);
+  });
+
+  test('interleaved notifications of two buttons are two presses', async () => {
+    const secondButton = phone.bluetooth.addButton({ name: 'Second button', model: 'uart' });
+    await phone.pairButton(secondButton, 'opponent');
+    phone.startMatch();
+
+    for (const bytes of encodeUartPress('single')) {
+      button.sendBytes(bytes);
+      secondButton.sendBytes(bytes);
+    }
+
+    expect(phone.getGames()).toEqual([{ a: 1, b: 1 }]);
+  });
+
+  test('assigning a side that is taken moves the other button', async () => {
+    const secondDeviceId = await phone.pairButton(phone.bluetooth.iTag, 'opponent');
+
+    phone.service.assignSide(secondDeviceId, 'own');
+
+    expect(phone.service.pairings.getState().map(({ side }) => side)).toEqual(['opponent', 'own']);
+  });
+});
+
+describe('connection', () => {
+  async function leaveAndReenterRange() {
+    button.setIsInRange(false);
+    await flushPromises();
+    button.setIsInRange(true);
+    await flushPromises();
+  }
+
+  test('after three reconnects without any timer, a press counts once', async () => {
+    phone.startMatch();
+    for (let index = 0; index < 3; index += 1) await leaveAndReenterRange();
+
+    phone.sendPresses(button, ['single']);
+
+    expect(phone.matchStore.getCurrentMatch().events).toHaveLength(1);
+  });
+
+  test('a disconnect and the reconnect are each reported once', async () => {
+    await leaveAndReenterRange();
+
+    expect(phone.noticeTypes).toEqual(['disconnected', 'reconnected']);
+  });
+
+  test('half a line before a disconnect does not corrupt the first press after it', async () => {
+    phone.startMatch();
+    button.sendBytes(encodeUartPress('double')[0]);
+    await leaveAndReenterRange();
+
+    phone.sendPresses(button, ['single']);
+
+    expect(phone.getGames()).toEqual([{ a: 1, b: 0 }]);
+  });
+
+  test('a connection that ends before the subscription is retried after a delay', async () => {
+    button.endConnection();
+    button.endConnection();
+    await flushPromises();
+    expect(phone.service.connectedPeripheralIds.getState()).toEqual([]);
+
+    phone.clock.advanceBy(1_000);
+    await flushPromises();
+
+    expect(phone.service.connectedPeripheralIds.getState()).toEqual([button.id]);
+  });
+
+  test('the button scores again after Bluetooth was off', async () => {
+    phone.startMatch();
+    phone.bluetooth.setStatus('off');
+    phone.bluetooth.setStatus('on');
+    await flushPromises();
+
+    phone.sendPresses(button, ['single']);
+
+    expect(phone.getGames()).toEqual([{ a: 1, b: 0 }]);
+  });
+
+  test('the button scores after a restart of the app, without a notice', async () => {
+    phone.startMatch();
+    phone.service.stop();
+    phone.startService();
+    await flushPromises();
+
+    phone.sendPresses(button, ['single']);
+
+    expect(phone.getGames()).toEqual([{ a: 1, b: 0 }]);
+    expect(phone.noticeTypes).toEqual([]);
+  });
+
+  test('a forgotten button is disconnected and leaves the registry', async () => {
+    phone.service.forgetButton(deviceId);
+    await flushPromises();
+
+    expect(button.state.getState().isConnected).toBe(false);
+    expect(phone.deviceRegistry.devices.getState()).toEqual([]);
+  });
+
+  test('without a paired button Bluetooth is not started, so iOS shows no prompt', () => {
+    expect(setUpButtonService().bluetooth.status.getState()).toBe('unknown');
+  });
+});
+
+describe('battery', () => {
+  test('a level that varies around the threshold is reported as low once', () => {
+    for (const batteryPercent of [16, 15, 17, 14]) button.setBatteryPercent(batteryPercent);
+
+    expect(phone.noticeTypes).toEqual(['lowBattery']);
+  });
+
+  test('a level above 100 leaves the one read on connecting', () => {
+    button.setBatteryPercent(255);
+
+    expect(phone.deviceRegistry.devices.getState()).toMatchObject([{ batteryPercent: 84 }]);
+  });
+});

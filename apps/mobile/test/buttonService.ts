@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as flushPromises } from 'node:timers/promises';
+import { createMatchStore } from '@table-tennis/client';
+import { createManualClock, createMemoryStorage } from '@table-tennis/client/test';
+import { createStore } from 'zustand/vanilla';
+import { createFakeBluetooth } from '../dev/fakes/bluetooth';
+import { startButtonService } from '../src/features/buttons/buttonService';
+import { startDeviceRegistry } from '../src/features/devices/deviceRegistry';
+
+const RALLY_DURATION_MS = 5_000;
+
+export const OWN_PLAYER = { userId: randomUUID(), name: 'Mara' };
+export const OTHER_PLAYER = { userId: randomUUID(), name: 'Jonas' };
+
+/** The button service with a real match store, on a phone whose requests get no answer. */
+export function setUpButtonService() {
+  const respondNever = () => new Promise(() => undefined);
+  const adapters = { bluetooth: createFakeBluetooth(), clock: createManualClock(), generateId: randomUUID };
+  const context = {
+    adapters,
+    userId: OWN_PLAYER.userId,
+    storage: createMemoryStorage(),
+    api: { matches: { create: respondNever }, devices: { save: respondNever, delete: respondNever } },
+    realtime: { status: createStore(() => ({ isConnected: false })) },
+  };
+  const matchStore = createMatchStore({ ...context, ...adapters, deviceId: 'phone-1', sourceDevice: 'phone' });
+  const deviceRegistry = startDeviceRegistry(context);
+  const noticeTypes = [];
+  const startService = () =>
+    startButtonService({ ...context, matchStore, deviceRegistry, onNotice: ({ type }) => noticeTypes.push(type) });
+  const service = startService();
+
+  async function pairButton(button, side) {
+    const protocol = button === adapters.bluetooth.uartButton ? 'uart' : 'iTag';
+    service.pairButton({ peripheralId: button.id, name: button.name, protocol, side, batteryPercent: null });
+    await flushPromises();
+    return service.pairings.getState().at(-1).deviceId;
+  }
+
+  function startMatch(overrides = {}) {
+    return matchStore.createMatch({
+      type: 'singles',
+      bestOf: 3,
+      firstServingSide: 'A',
+      rated: true,
+      sideA: [OWN_PLAYER],
+      sideB: [OTHER_PLAYER],
+      table: null,
+      conversationId: null,
+      ...overrides,
+    });
+  }
+
+  /** Sends each press, one rally apart. */
+  function sendPresses(button, kinds) {
+    for (const kind of kinds) {
+      button.sendPress(kind);
+      adapters.clock.advanceBy(RALLY_DURATION_MS);
+    }
+  }
+
+  const getGames = () => matchStore.getCurrentMatch()?.state.games;
+  return {
+    ...adapters,
+    storage: context.storage,
+    matchStore,
+    deviceRegistry,
+    service,
+    noticeTypes,
+    startService,
+    pairButton,
+    startMatch,
+    sendPresses,
+    getGames,
+  };
+}
