@@ -1,4 +1,4 @@
-import type { RankingEntry } from '@table-tennis/contract';
+import { getFirstName, type RankingEntry } from '@table-tennis/contract';
 import { radii } from '@table-tennis/theme';
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -37,14 +37,27 @@ export function Podium({ entries }: { entries: RankingEntry[] }): ReactNode {
 
 function PodiumPlayer({ step, entry }: { step: Step; entry: RankingEntry }): ReactNode {
   const label = useEntryLabel(entry);
+  const firstName = getFirstName(entry.displayName);
+  const nameLines = [firstName, entry.displayName.slice(firstName.length).trim()].filter(Boolean);
   return (
     <Touchable aria-label={label} onPress={() => router.push(`/players/${entry.userId}`)} style={styles.player}>
       <Column align="center">
         <Avatar userId={entry.userId} name={entry.displayName} size={step.avatarSize} ringColor={step.medalColor} />
       </Column>
-      <Text variant="captionStrong" color="onHero" align="center" numberOfLines={2} maxFontSizeMultiplier={1.2}>
-        {entry.displayName}
-      </Text>
+      <Column>
+        {nameLines.map((line, index) => (
+          <Text
+            key={index}
+            variant="captionStrong"
+            color="onHero"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+          >
+            {line}
+          </Text>
+        ))}
+      </Column>
       <PodiumStep step={step} rating={entry.rating}>
         <Trend change={entry.trend} />
       </PodiumStep>

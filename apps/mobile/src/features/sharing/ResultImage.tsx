@@ -77,7 +77,13 @@ function SideScores({ match, side }: { match: Match; side: Side }): ReactNode {
   return (
     <Row style={styles.side}>
       <View style={[styles.winnerMark, side === match.winningSide && { backgroundColor: colors.accent }]} />
-      <Text variant="bodyStrong" color="onHero" numberOfLines={1} allowFontScaling={false} style={styles.filling}>
+      <Text
+        variant={playedGames.length > 3 ? 'captionStrong' : 'bodyStrong'}
+        color="onHero"
+        numberOfLines={2}
+        allowFontScaling={false}
+        style={styles.filling}
+      >
         {getSideName(i18n, match, side)}
       </Text>
       {playedGames.map((game, gameIndex) => (
@@ -106,7 +112,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: lightColors.heroOverlay,
   },
-  side: { height: 36 },
+  side: { height: 40 },
   winnerMark: { width: 8, height: 8, marginRight: 8, borderRadius: radii.pill },
   filling: { flex: 1 },
   points: { width: 25 },

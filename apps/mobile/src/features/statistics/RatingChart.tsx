@@ -1,9 +1,9 @@
 import type { RatingHistoryEntry } from '@table-tennis/contract';
 import { radii } from '@table-tennis/theme';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Stop } from 'react-native-svg';
-import { LineChart } from 'react-native-wagmi-charts';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { LineChart, LineChartDimensionsContext } from 'react-native-wagmi-charts';
 import { Row, Text, useColors } from '../../ui';
 import { useFormat } from '../common/useFormat';
 import { calculateRatingAxis } from './ratingAxis';
@@ -64,12 +64,12 @@ export function RatingChart({ entries, onSelect }: RatingChartProps): ReactNode 
             height={PLOT_HEIGHT + RESERVED_CHART_HEIGHT}
             yGutter={PLOT_GUTTER}
           >
-            <LineChart.Path color={colors.primary} width={2.5} pathProps={{ isTransitionEnabled: false }}>
-              <LineChart.Gradient>
-                <Stop offset="0%" stopColor={colors.primary} stopOpacity={0.28} />
-                <Stop offset="100%" stopColor={colors.primary} stopOpacity={0} />
-              </LineChart.Gradient>
-            </LineChart.Path>
+            <AreaFill color={colors.primary} />
+            <LineChart.Path
+              color={colors.primary}
+              width={2.5}
+              pathProps={{ isTransitionEnabled: false, strokeLinejoin: 'round' }}
+            />
             <LineChart.CursorCrosshair color={colors.primary} size={12} minDurationMs={CURSOR_HOLD_MS} />
           </LineChart>
         </LineChart.Provider>
@@ -78,6 +78,21 @@ export function RatingChart({ entries, onSelect }: RatingChartProps): ReactNode 
         style={[styles.endDot, { top: getY(lastEntry.ratingAfter) - END_DOT_SIZE / 2, backgroundColor: colors.accent }]}
       />
     </View>
+  );
+}
+
+function AreaFill({ color }: { color: string }): ReactNode {
+  const { area, width, height } = use(LineChartDimensionsContext);
+  return (
+    <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+      <Defs>
+        <LinearGradient id="ratingArea" x1={0} y1={0} x2={0} y2={1}>
+          <Stop offset={0} stopColor={color} stopOpacity={0.28} />
+          <Stop offset={1} stopColor={color} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Path d={area} fill="url(#ratingArea)" />
+    </Svg>
   );
 }
 

@@ -8,12 +8,14 @@ import {
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState, type ReactNode } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
 import { useAdapters } from '../../runtime/contexts';
 import { Badge, Card, DisplayText, Row, Text } from '../../ui';
 import { formatSignedNumber, joinDetails, useFormat } from '../common/useFormat';
 import { getRatingChangeTone } from '../players/RatingChangeBadge';
 import { RatingChart } from './RatingChart';
+
+const NARROW_WINDOW_WIDTH = 360;
 
 type RatingHistoryCardProps = { statistics: Statistics; period: StatisticsPeriod };
 
@@ -22,6 +24,7 @@ export function RatingHistoryCard({ statistics, period }: RatingHistoryCardProps
   const { t } = useLingui();
   const { haptics } = useAdapters();
   const { formatDay } = useFormat();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
   const { ratingHistory } = statistics;
@@ -57,11 +60,13 @@ export function RatingHistoryCard({ statistics, period }: RatingHistoryCardProps
         {joinDetails([t`Rating`, statistics.ratedMatchCount < RATED_MATCHES_TO_RANK && t`Provisional`])}
       </Text>
       <Row gap={8} justify="space-between">
-        <DisplayText size={50}>{rating}</DisplayText>
+        <DisplayText size={50} style={{ flexShrink: 0 }}>
+          {rating}
+        </DisplayText>
         <Badge
           label={changeLabel}
           tone={getRatingChangeTone(ratingChange)}
-          icon={ratingChange === 0 ? undefined : trendIcon}
+          icon={ratingChange === 0 || isNarrow ? undefined : trendIcon}
           style={{ flexShrink: 1 }}
         />
       </Row>

@@ -39,10 +39,10 @@ function WinRateRow({ label, tally }: WinRate): ReactNode {
   return (
     <Column accessible gap={4}>
       <Row gap={8} align="flex-end">
-        <Text style={styles.label}>
-          {label}
-          <Text color="textMuted">{` · ${detail}`}</Text>
-        </Text>
+        <Row flex={1} style={styles.labels}>
+          <Text>{label}</Text>
+          <Text color="textMuted">{detail}</Text>
+        </Row>
         <DisplayText size={22}>{formatWinRate(tally)}</DisplayText>
       </Row>
       <View style={[styles.bar, { backgroundColor: colors.surfaceMuted }]}>
@@ -53,6 +53,6 @@ function WinRateRow({ label, tally }: WinRate): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1, paddingBottom: 2 },
+  labels: { flexWrap: 'wrap', columnGap: 8, paddingBottom: 2 },
   bar: { height: 8, borderRadius: radii.pill },
 });
