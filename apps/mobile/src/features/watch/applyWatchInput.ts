@@ -1,5 +1,5 @@
 import { getRematchDraft, type MatchStore, type MatchView } from '@table-tennis/client';
-import type { ScoringInput } from '@table-tennis/scoring';
+import type { EventOrigin, ScoringInput } from '@table-tennis/scoring';
 import { canRematch } from './matchSnapshot';
 import type { RejectionReason, WatchInput } from './protocol';
 import { hasOtherDeviceScoredSince } from './revision';
@@ -8,7 +8,10 @@ import { hasOtherDeviceScoredSince } from './revision';
 const LATE_INPUT_THRESHOLD_MS = 5_000;
 
 export type InputDependencies = {
-  matchStore: Pick<MatchStore, 'getMatch' | 'getCurrentMatch' | 'recordInput' | 'endMatch' | 'createMatch'>;
+  matchStore: Pick<
+    MatchStore,
+    'getMatch' | 'getCurrentMatch' | 'setCurrentMatch' | 'recordInput' | 'endMatch' | 'createMatch'
+  >;
   isQuotaUsedUp: () => boolean;
   isWatchForgotten: (watchId: string) => boolean;
 };
@@ -58,12 +61,13 @@ function recordScoringInput(
   const isLate = input.waitMs === null || input.waitMs > LATE_INPUT_THRESHOLD_MS;
   if (isLate && hasOtherDeviceScoredSince(view, input.revision, input.watchId)) return 'scoreChanged';
 
-  const result = matchStore.recordInput(input.matchId, scoringInput, {
+  const origin: EventOrigin = {
     id: input.eventId,
     sourceDevice: 'watch',
     deviceId: input.watchId,
     capturedAt: new Date(input.capturedAtMs).toISOString(),
-  });
+  };
+  const result = preserveCurrentMatch(matchStore, () => matchStore.recordInput(input.matchId, scoringInput, origin));
   return result === 'recorded' || result === 'duplicate' ? null : result;
 }
 
@@ -76,7 +80,16 @@ function confirmResult(
   if (!view.isScoringDevice) return 'notScoringDevice';
   // A confirmation is final, so it applies only to the result that the watch showed, however short the wait.
   if (hasOtherDeviceScoredSince(view, input.revision, input.watchId)) return 'scoreChanged';
-  return matchStore.endMatch(input.matchId, { outcome: 'completed' }) ? null : 'scoreChanged';
+  const hasEnded = preserveCurrentMatch(matchStore, () => matchStore.endMatch(input.matchId, { outcome: 'completed' }));
+  return hasEnded ? null : 'scoreChanged';
+}
+
+/** Changing a match makes it the current one. A late input to an earlier match must not redirect the next points. */
+function preserveCurrentMatch<Result>(matchStore: InputDependencies['matchStore'], changeMatch: () => Result): Result {
+  const matchId = matchStore.getCurrentMatch()?.match.id;
+  const result = changeMatch();
+  if (matchId !== undefined && matchStore.getCurrentMatch()?.match.id !== matchId) matchStore.setCurrentMatch(matchId);
+  return result;
 }
 
 function startRematch({ matchStore, isQuotaUsedUp }: InputDependencies, view: MatchView): RejectionReason | null {

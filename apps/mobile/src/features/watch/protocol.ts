@@ -9,11 +9,13 @@ const MAX_EPOCH_MS = Date.parse('2199-12-31T00:00:00Z');
 
 const EpochMsSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_EPOCH_MS));
 
+export const WatchActionSchema = v.picklist(['pointA', 'pointB', 'undo', 'confirm', 'rematch']);
+
 const WatchInputSchema = v.object({
   eventId: OpaqueIdSchema,
   /** Counts this watch's inputs from 1, across matches. */
   localSeq: v.pipe(v.number(), v.safeInteger(), v.minValue(1)),
-  action: v.picklist(['pointA', 'pointB', 'undo', 'confirm', 'rematch']),
+  action: WatchActionSchema,
   matchId: OpaqueIdSchema,
   /** The `revision` that the watch showed at `capturedAtMs`. */
   revision: OpaqueIdSchema,
@@ -39,7 +41,7 @@ const WatchMessageSchema = v.object({
 });
 export type WatchMessage = v.InferOutput<typeof WatchMessageSchema>;
 
-const RejectionReasonSchema = v.picklist([
+export const RejectionReasonSchema = v.picklist([
   'scoreChanged',
   'matchEnded',
   'notScoringDevice',

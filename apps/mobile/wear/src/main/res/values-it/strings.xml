@@ -1,0 +1,35 @@
+<?xml version="1.0" encoding="utf-8"?>
+<resources>
+  <string name="games">Set %1$d–%2$d</string>
+  <string name="serve">Servizio</string>
+  <string name="add_point">Aggiungi un punto</string>
+  <string name="undo">Annulla</string>
+  <string name="confirm_result">Conferma risultato</string>
+  <string name="rematch">Rivincita</string>
+  <string name="ok">OK</string>
+  <string name="winner">Vittoria di %1$s</string>
+  <string name="abandoned">Partita interrotta</string>
+  <string name="rating_change">Rating %1$s</string>
+  <string name="pending_count">%1$d in attesa</string>
+  <string name="no_phone">Fuori portata</string>
+  <string name="read_only">Segna un altro dispositivo</string>
+  <string name="upload_delayed">Offline – invio in attesa</string>
+  <string name="hint_counted_twice">Contato due volte?</string>
+  <string name="hint_change_ends">Cambio campo</string>
+  <string name="hint_time_out">Time-out</string>
+  <string name="hint_match_point">Match point</string>
+  <string name="hint_game_point">Set point</string>
+  <string name="no_match">Nessuna partita</string>
+  <string name="no_match_message">Avvia una partita sul telefono, poi segna i punti qui.</string>
+  <string name="out_of_reach">Telefono fuori portata</string>
+  <string name="out_of_reach_message">Avvicinati al telefono e controlla che il Bluetooth sia attivo.</string>
+  <string name="not_counted">Tocchi non contati: %1$d</string>
+  <string name="no_rematch">Partite esaurite</string>
+  <string name="reason_score_changed">Il punteggio è cambiato su un altro dispositivo. Controllalo prima di continuare.</string>
+  <string name="reason_match_ended">La partita era già finita.</string>
+  <string name="reason_not_scoring_device">Ora tiene il punteggio un altro dispositivo.</string>
+  <string name="reason_too_many_events">Questa partita non accetta altri inserimenti. Terminala sul telefono.</string>
+  <string name="reason_quota_used_up">Hai usato le partite gratuite del mese. Passa alle illimitate sul telefono.</string>
+  <string name="reason_watch_forgotten">Abbina di nuovo questo orologio nelle impostazioni dell’app sul telefono.</string>
+  <string name="match_in_progress">Partita in corso</string>
+</resources>
