@@ -72,7 +72,17 @@ export async function createScenario(server: TestServer, seed: number) {
     for (const { id } of getEffectiveEvents(getOwnVersionEvents(record, record.ownVersion))) reportedEventIds.add(id);
   }
 
+  async function hasOccupiedTable() {
+    const { currentMatchId, previousMatchId } = await server.db
+      .selectFrom('clubTables')
+      .selectAll()
+      .where('id', '=', table.id)
+      .executeTakeFirstOrThrow();
+    return (currentMatchId ?? previousMatchId) === matchId;
+  }
+
   return {
+    hasOccupiedTable,
     server,
     random,
     creator,

@@ -42,6 +42,8 @@ async function finishWithoutFaults(scenario: Scenario) {
     device.setOnline(true);
   }
   await creatorPhone.store.uploadPending();
+  // A match that is already complete when it uploads does not occupy the table, so the screen never shows it.
+  if (!(await scenario.hasOccupiedTable())) devices.pop()?.stop();
   await Promise.all(devices.map((device) => openMatch(scenario, device)));
   await waitForConvergence(scenario);
 

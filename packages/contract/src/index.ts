@@ -28,4 +28,5 @@ export * from './screens';
 export * from './statistics';
 export * from './tables';
 export * from './text';
+export * from './venueBundle';
 export * from './venues';

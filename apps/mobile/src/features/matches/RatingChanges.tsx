@@ -58,16 +58,20 @@ export function RatingChanges({
         return (
           <ListRow
             key={player.userId}
-            leading={!isNarrow && <Avatar userId={player.userId} name={player.name} size={34} />}
+            leading={<Avatar userId={player.userId} name={player.name} size={34} />}
             title={getPlayerName(i18n, player)}
             hasChevron={false}
             onPress={() => router.push(`/players/${player.userId}`)}
             trailing={
               <Row gap={6}>
-                <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
-                  {before}
-                </Text>
-                <Icon source={ArrowRight} color="textMuted" size={14} />
+                {!isNarrow && (
+                  <>
+                    <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
+                      {before}
+                    </Text>
+                    <Icon source={ArrowRight} color="textMuted" size={14} />
+                  </>
+                )}
                 <DisplayText size={24}>
                   {isAnimated && !isMotionReduced ? <CountingNumber from={before} to={after} /> : after}
                 </DisplayText>

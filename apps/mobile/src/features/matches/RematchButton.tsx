@@ -6,7 +6,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 import { useUserRuntime } from '../../runtime/contexts';
-import { Button } from '../../ui';
+import { Button, useWindowClass } from '../../ui';
 import { useStorageErrorGuard } from '../common/errorMessages';
 import { useAllowance } from '../me/useAllowance';
 import { getNewMatchHref } from '../newMatch/preset';
@@ -14,6 +14,7 @@ import { getNewMatchHref } from '../newMatch/preset';
 export function RematchButton({ match, style }: { match: Match; style?: ViewStyle }): ReactNode {
   const { t } = useLingui();
   const { matchStore } = useUserRuntime();
+  const { isNarrow } = useWindowClass();
   const allowance = useAllowance();
   const guardStorageError = useStorageErrorGuard();
   const [hasStarted, setHasStarted] = useState(false);
@@ -33,7 +34,7 @@ export function RematchButton({ match, style }: { match: Match; style?: ViewStyl
   return (
     <Button
       variant="outline"
-      icon={Repeat}
+      icon={isNarrow ? undefined : Repeat}
       label={t`Rematch`}
       isDisabled={hasStarted}
       style={style}

@@ -3,7 +3,7 @@ import type { Match } from '@table-tennis/contract';
 import { countGamesWon, getGameWinner, getSideScore, type Side } from '@table-tennis/scoring';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CardList, DisplayText, Row, Text, useColors } from '../../ui';
+import { CardList, DisplayText, Row, Text, useColors, useWindowClass } from '../../ui';
 import { getSideName } from './matchPlayers';
 
 type ScoreTableProps = { match: Pick<Match, 'sideA' | 'sideB' | 'games' | 'winningSide'> };
@@ -25,7 +25,8 @@ function SideRow({ match, side }: ScoreTableProps & { side: Side }): ReactNode {
   const gameCount = getSideScore(countGamesWon(match.games), side);
   const pointList = playedGames.map((game) => getSideScore(game, side)).join(', ');
   const isWinner = match.winningSide === side;
-  const isCrowded = playedGames.length > 4;
+  // The name goes above the games when the two do not fit side by side.
+  const isStacked = playedGames.length > (useWindowClass().isNarrow ? 3 : 5);
 
   return (
     <Row
@@ -36,27 +37,29 @@ function SideRow({ match, side }: ScoreTableProps & { side: Side }): ReactNode {
       style={styles.row}
     >
       <View style={[styles.sideMark, { backgroundColor: colors[`side${side}`] }]} />
-      <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
-        {name}
-      </Text>
-      <Row>
-        {playedGames.map((game, gameIndex) => {
-          const hasWonGame = getGameWinner(game) === side;
-          return (
-            <DisplayText
-              key={gameIndex}
-              size={isCrowded ? 17 : 22}
-              isLight={!hasWonGame}
-              color={hasWonGame ? 'text' : 'textMuted'}
-              align="center"
-              allowFontScaling={false}
-              style={{ width: isCrowded ? 21 : 29 }}
-            >
-              {getSideScore(game, side)}
-            </DisplayText>
-          );
-        })}
-      </Row>
+      <View style={isStacked ? styles.stackedContent : styles.content}>
+        <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.3} style={!isStacked && styles.name}>
+          {name}
+        </Text>
+        <Row>
+          {playedGames.map((game, gameIndex) => {
+            const hasWonGame = getGameWinner(game) === side;
+            return (
+              <DisplayText
+                key={gameIndex}
+                size={22}
+                isLight={!hasWonGame}
+                color={hasWonGame ? 'text' : 'textMuted'}
+                align={isStacked ? undefined : 'center'}
+                allowFontScaling={false}
+                style={{ width: 28 }}
+              >
+                {getSideScore(game, side)}
+              </DisplayText>
+            );
+          })}
+        </Row>
+      </View>
       <View style={[styles.gameCount, { backgroundColor: isWinner ? colors.text : colors.surfaceMuted }]}>
         <DisplayText size={22} color={isWinner ? 'surface' : 'text'} allowFontScaling={false}>
           {gameCount}
@@ -69,6 +72,8 @@ function SideRow({ match, side }: ScoreTableProps & { side: Side }): ReactNode {
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingVertical: 8 },
   sideMark: { width: 5, height: 28, borderRadius: 3 },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  stackedContent: { flex: 1 },
   name: { flex: 1 },
   gameCount: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
 });
