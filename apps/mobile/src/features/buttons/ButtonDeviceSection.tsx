@@ -9,6 +9,7 @@ import { Banner, Button, CardList, IconTile, LabeledGroup, ListRow } from '../..
 import { useStorageErrorGuard } from '../common/errorMessages';
 import { DeviceRow } from '../devices/DeviceRow';
 import { DeviceSheet } from '../devices/DeviceSheet';
+import { SpokenScoreRow } from '../speech/SpokenScoreRow';
 import { ButtonHero } from './ButtonHero';
 import { MAX_BUTTON_COUNT } from './buttonPairings';
 import { BUTTON_SIDE_NAMES, ButtonSideField } from './ButtonSideField';
@@ -70,6 +71,9 @@ export function ButtonDeviceSection(): ReactNode {
       <LabeledGroup label={t`How to score`}>
         <GestureGuide protocol={hasOneProtocol ? firstButton.protocol : undefined} />
       </LabeledGroup>
+      <CardList>
+        <SpokenScoreRow />
+      </CardList>
       {selectedButton !== undefined && (
         <DeviceSheet
           device={selectedButton.device}

@@ -1,15 +1,35 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { DisplayText, HeroCard, Row, Text, useColors } from '../../ui';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
+import { DisplayText, HeroCard, Row, Text, useColors, type IconSource } from '../../ui';
 import { ButtonIllustration } from './ButtonIllustration';
 
-type ButtonHeroProps = PropsWithChildren<{ title: string; message: string; isBusy?: boolean }>;
+// The illustration's size, as a share of the window's height.
+const ILLUSTRATION_RATIO = 0.17;
+const FULL_HEIGHT_ILLUSTRATION_RATIO = 0.25;
 
-export function ButtonHero({ title, message, isBusy = false, children }: ButtonHeroProps): ReactNode {
+type ButtonHeroProps = PropsWithChildren<{
+  title: string;
+  message: string;
+  problemIcon?: IconSource;
+  isBusy?: boolean;
+  /** Fills a screen that has no other content. */
+  isFullHeight?: boolean;
+}>;
+
+export function ButtonHero({
+  title,
+  message,
+  problemIcon,
+  isBusy = false,
+  isFullHeight = false,
+  children,
+}: ButtonHeroProps): ReactNode {
   const colors = useColors();
+  const illustrationSize =
+    useWindowDimensions().height * (isFullHeight ? FULL_HEIGHT_ILLUSTRATION_RATIO : ILLUSTRATION_RATIO);
   return (
-    <HeroCard aria-live="polite" style={{ gap: 6 }}>
-      <ButtonIllustration size={120} />
+    <HeroCard aria-live="polite" style={{ flexGrow: isFullHeight ? 1 : 0, justifyContent: 'center', gap: 8 }}>
+      <ButtonIllustration size={illustrationSize} problemIcon={problemIcon} />
       <Row gap={10} justify="center">
         {isBusy && <ActivityIndicator aria-hidden color={colors.onHero} />}
         <DisplayText role="heading" size={28} color="onHero" align="center" style={{ flexShrink: 1 }}>

@@ -19,7 +19,7 @@ export function ButtonSettingsRow(): ReactNode {
       icon={CircleDot}
       title={t`Scoring button`}
       value={labels[connection]}
-      onPress={() => router.push('/settings/devices')}
+      onPress={() => router.push('/settings/devices?section=buttons')}
     />
   );
 }

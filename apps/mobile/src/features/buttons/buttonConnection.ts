@@ -20,7 +20,7 @@ export type ConnectionEvent =
 export type ButtonConnection = { close: () => void };
 
 /** One attempt to connect, and the connection that results from it. */
-type Attempt = { isConnected: boolean; pressUuid?: string; decoder?: ButtonDecoder };
+type Attempt = { isConnected: boolean };
 
 /** Keeps one button connected and subscribed whenever Bluetooth is on, until it is closed. */
 export function openButtonConnection(
@@ -29,12 +29,22 @@ export function openButtonConnection(
   onEvent: (event: ConnectionEvent) => void,
 ): ButtonConnection {
   let currentAttempt: Attempt | null = null;
+  let decoder: ButtonDecoder | null = null;
   let failureCount = 0;
   let cancelRetry: CancelTimer | undefined;
 
   function reportBatteryLevel(bytes: number[]): void {
     const batteryPercent = decodeBatteryPercent(bytes);
     if (batteryPercent !== null) onEvent({ type: 'battery', batteryPercent });
+  }
+
+  /** Does not wait for an attempt: when a press relaunches the app, iOS delivers it on the restored connection first. */
+  function handleNotification(uuid: string, bytes: number[]): void {
+    if (uuid === BATTERY_LEVEL.uuid) return reportBatteryLevel(bytes);
+    const protocol = Object.values(PROTOCOLS).find(({ characteristic }) => characteristic.uuid === uuid);
+    if (protocol === undefined) return;
+    decoder ??= protocol.createDecoder(clock, (press) => onEvent({ type: 'press', press }));
+    decoder.decodeNotification(bytes);
   }
 
   async function observeBatteryLevel(): Promise<void> {
@@ -58,10 +68,7 @@ export function openButtonConnection(
       throw new Error(`peripheralId ${peripheralId} has no button characteristic`);
     }
 
-    const { characteristic, createDecoder } = PROTOCOLS[protocol];
-    attempt.pressUuid = characteristic.uuid;
-    attempt.decoder = createDecoder(clock, (press) => onEvent({ type: 'press', press }));
-    await bluetooth.startNotifications(peripheralId, characteristic);
+    await bluetooth.startNotifications(peripheralId, PROTOCOLS[protocol].characteristic);
     if (attempt !== currentAttempt) return;
 
     attempt.isConnected = true;
@@ -87,16 +94,14 @@ export function openButtonConnection(
     const attempt = currentAttempt;
     currentAttempt = null;
     cancelRetry?.();
-    attempt?.decoder?.close();
+    decoder?.close();
+    decoder = null;
     if (attempt?.isConnected) onEvent({ type: 'disconnected' });
   }
 
   const stopObservingStatus = bluetooth.status.subscribe((status) => (status === 'on' ? startAttempt() : endAttempt()));
   const removeListener = bluetooth.addPeripheralListener(peripheralId, {
-    onNotification(uuid, bytes) {
-      if (uuid === currentAttempt?.pressUuid) currentAttempt.decoder?.decodeNotification(bytes);
-      else if (uuid === BATTERY_LEVEL.uuid) reportBatteryLevel(bytes);
-    },
+    onNotification: handleNotification,
     onDisconnect() {
       // An attempt in progress learns of the disconnect from its rejected operation.
       if (!currentAttempt?.isConnected) return;

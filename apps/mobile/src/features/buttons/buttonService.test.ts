@@ -201,6 +201,17 @@ describe('connection', () => {
     expect(phone.noticeTypes).toEqual([]);
   });
 
+  test('a press on a restored connection counts before the app has connected', () => {
+    phone.startMatch();
+    phone.service.stop();
+    button.state.setState({ isConnected: true, subscribedUuids: [button.characteristics[0].uuid] });
+    phone.startService();
+
+    phone.sendPresses(button, ['single']);
+
+    expect(phone.getGames()).toEqual([{ a: 1, b: 0 }]);
+  });
+
   test('a forgotten button is disconnected and leaves the registry', async () => {
     phone.service.forgetButton(deviceId);
     await flushPromises();

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUserRuntime } from '../../runtime/contexts';
 import { ScreenHeader, ScrollScreen } from '../../ui';
@@ -9,6 +10,7 @@ import { OtherDevicesSection } from './OtherDevicesSection';
 export function DevicesScreen(): ReactNode {
   const { t } = useLingui();
   const { services, queryClient, queries } = useUserRuntime();
+  const areButtonsFirst = useLocalSearchParams().section === 'buttons';
 
   async function refreshDevices(): Promise<void> {
     await services.deviceRegistry.uploadChanges();
@@ -17,8 +19,9 @@ export function DevicesScreen(): ReactNode {
 
   return (
     <ScrollScreen header={<ScreenHeader title={t`Devices`} />} onRefresh={refreshDevices}>
+      {areButtonsFirst && <ButtonDeviceSection />}
       <WatchDeviceSection />
-      <ButtonDeviceSection />
+      {!areButtonsFirst && <ButtonDeviceSection />}
       <OtherDevicesSection />
     </ScrollScreen>
   );

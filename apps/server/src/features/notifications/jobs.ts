@@ -1,4 +1,4 @@
-import { defineJob, type Job, type ScheduledJob, enqueueJob } from '../../jobs/job';
+import { defineJob, enqueueJob, type Job, type ScheduledJob } from '../../jobs/job';
 import { composeNotifications, NotificationEventSchema } from './events';
 import { checkPushReceipts } from './pushReceipts';
 import { selectPushTokens } from './pushTokens';

@@ -6,19 +6,20 @@ import type { JoinRequestEvent } from './joinRequestNotifications';
 
 export type ChatNotification = ChatEvent & { conversationId: string; senderId: string };
 
-// Call these once per event, after its commit. Each sends an in-app notice and a push.
+/** Each function sends an in-app notice and a push. If `db` is a transaction, they are sent once it commits. */
+type NotifyContext = Pick<ServerContext, 'db'>;
 
-export function notifyOfResult({ db }: ServerContext, { matchId }: { matchId: string }): Promise<void> {
+export function notifyOfResult({ db }: NotifyContext, { matchId }: { matchId: string }): Promise<void> {
   return enqueueJob(db, publishNotificationsJob, { kind: 'result', matchId });
 }
 
 export function notifyOfChatMessage(
-  { db }: ServerContext,
+  { db }: NotifyContext,
   { kind, messageId, recipientIds }: ChatNotification,
 ): Promise<void> {
   return enqueueJob(db, publishNotificationsJob, { kind, messageId, recipientIds });
 }
 
-export function notifyOfJoinRequest({ db }: ServerContext, request: JoinRequestEvent): Promise<void> {
+export function notifyOfJoinRequest({ db }: NotifyContext, request: JoinRequestEvent): Promise<void> {
   return enqueueJob(db, publishNotificationsJob, { kind: 'joinRequest', ...request });
 }

@@ -2,7 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import type { ReactNode } from 'react';
 import { useAdapters } from '../../../runtime/contexts';
-import { Button, MessageCard } from '../../../ui';
+import { Button, TextButton } from '../../../ui';
+import { ButtonHero } from '../ButtonHero';
 import { PairingFrame } from './PairingFrame';
 
 type BluetoothUnavailableStepProps = { status: 'off' | 'denied' | 'unsupported'; onRetry: () => void };
@@ -17,7 +18,7 @@ export function BluetoothUnavailableStep({ status, onRetry }: BluetoothUnavailab
     },
     denied: {
       title: t`No access to Bluetooth`,
-      message: t`Allow this app to find nearby devices. Older Android phones call this the location permission.`,
+      message: t`Allow it in the settings. Older phones need the location permission for it.`,
     },
     unsupported: {
       title: t`This phone can’t connect to a button`,
@@ -27,12 +28,12 @@ export function BluetoothUnavailableStep({ status, onRetry }: BluetoothUnavailab
   const footer = status === 'denied' && (
     <>
       <Button label={t`Open settings`} onPress={externalLinks.openSystemSettings} />
-      <Button variant="outline" label={t`Try again`} onPress={onRetry} />
+      <TextButton label={t`Try again`} onPress={onRetry} />
     </>
   );
   return (
     <PairingFrame stepNumber={1} footer={footer}>
-      <MessageCard icon={BluetoothOff} iconColor="warning" {...texts[status]} />
+      <ButtonHero isFullHeight problemIcon={BluetoothOff} {...texts[status]} />
     </PairingFrame>
   );
 }

@@ -4,7 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import type { DiscoveredPeripheral } from '../../../adapters/bluetooth';
-import { Button, CardList, IconTile, ListRow, MessageCard, SkeletonList } from '../../../ui';
+import { Button, CardList, IconTile, ListRow, SkeletonList } from '../../../ui';
 import { ButtonHero } from '../ButtonHero';
 import { PairingFrame } from './PairingFrame';
 import { useButtonScan } from './useButtonScan';
@@ -24,8 +24,9 @@ export function ScanStep({ onSelect, onScanAgain }: ScanStepProps): ReactNode {
   if (isEmpty && !isScanning) {
     return (
       <PairingFrame stepNumber={1} footer={footer}>
-        <MessageCard
-          icon={SearchX}
+        <ButtonHero
+          isFullHeight
+          problemIcon={SearchX}
           title={t`No button found`}
           message={t`Check its battery, and that it isn’t connected to another phone. To switch an iTag on, hold it until it beeps.`}
         />

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import type { DiscoveredPeripheral } from '../../../adapters/bluetooth';
-import { Button, MessageCard } from '../../../ui';
+import { Button } from '../../../ui';
 import { useHasDelayElapsed } from '../../common/time';
 import { ButtonHero } from '../ButtonHero';
 import { DetailsStep } from './DetailsStep';
@@ -30,25 +30,26 @@ export function TestStep({ peripheral, onChooseAnother }: TestStepProps): ReactN
     >
       {connection === 'connected' && (
         <ButtonHero
+          isFullHeight
           title={t`Press your button`}
           message={t`${name} is connected. Press it once to check that it’s yours.`}
         />
       )}
       {connection === 'connecting' && !hasTimedOut && (
-        <ButtonHero title={t`Connecting…`} message={t`Hold it close to your phone.`} isBusy />
+        <ButtonHero isFullHeight title={t`Connecting…`} message={t`Hold it close to your phone.`} isBusy />
       )}
       {connection === 'connecting' && hasTimedOut && (
-        <MessageCard
-          icon={TriangleAlert}
-          iconColor="warning"
+        <ButtonHero
+          isFullHeight
+          problemIcon={TriangleAlert}
           title={t`${name} isn’t responding`}
           message={t`Check that Bluetooth and the button are on, and move it closer. We keep trying.`}
         />
       )}
       {connection === 'incompatible' && (
-        <MessageCard
-          icon={TriangleAlert}
-          iconColor="negative"
+        <ButtonHero
+          isFullHeight
+          problemIcon={TriangleAlert}
           title={t`${name} can’t be used for scoring`}
           message={t`It doesn’t report presses in a way that the app understands.`}
         />
