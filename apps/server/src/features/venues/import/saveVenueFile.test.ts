@@ -1,0 +1,65 @@
+import { decodeVenueBundle } from '@table-tennis/contract';
+import { beforeEach, expect, test } from 'vitest';
+import { setUpTestServer } from '../../../../test/setUpTestServer';
+import { createVenueBundle } from '../createVenueBundle';
+import { selectListedVenues } from '../venueQueries';
+import { readVenueFile } from './readVenueFile';
+import { saveVenueFile } from './saveVenueFile';
+
+const { db } = await setUpTestServer();
+
+beforeEach(() => db.deleteFrom('venues').execute());
+
+function importRows(...rows: string[]) {
+  return saveVenueFile(db, readVenueFile(['id,lat,lon,name,tables,access', ...rows].join('\n')), new Date());
+}
+
+const listVenues = () => selectListedVenues(db).orderBy('latitude').execute();
+
+test('a second import of a file changes nothing', async () => {
+  const rows = ['node/1,47.1234567,15,Stadtpark,2', ',48.123456789,16,,'];
+  await importRows(...rows);
+
+  expect(await importRows(...rows)).toEqual({ addedCount: 0, updatedCount: 0, unchangedCount: 2, removedCount: 0 });
+});
+
+test('a changed record updates its venue', async () => {
+  await importRows('node/1,47,15,Stadtpark,2');
+
+  await importRows('node/1,47.01,15,Volksgarten,3');
+
+  expect(await listVenues()).toMatchObject([{ latitude: 47.01, name: 'Volksgarten', tableCount: 3 }]);
+});
+
+test('a record from another source only completes the venue beside it', async () => {
+  await importRows('node/1,47,15,,2');
+
+  await importRows(',47.0001,15,Stadtpark,5');
+
+  expect(await listVenues()).toMatchObject([{ latitude: 47, name: 'Stadtpark', tableCount: 2 }]);
+});
+
+test('a table that became private is removed', async () => {
+  await importRows('node/1,47,15,,1,yes');
+
+  await importRows('node/1,47,15,,1,private');
+
+  expect(await listVenues()).toEqual([]);
+});
+
+test('an import does not restore a removed venue', async () => {
+  await importRows('node/1,47,15,,1');
+  await db.updateTable('venues').set({ removedAt: new Date() }).execute();
+
+  await importRows('node/1,47,15,,2');
+
+  expect(await listVenues()).toEqual([]);
+});
+
+test('the bundle holds the listed venues with their ids', async () => {
+  await importRows('node/1,-33.86882,151.20929,Harbour Hall,2', 'node/2,47.00001,-15,,1');
+
+  const { bundle } = await createVenueBundle(db);
+
+  expect(decodeVenueBundle(bundle)).toEqual(await listVenues());
+});
