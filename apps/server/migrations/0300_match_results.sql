@@ -30,6 +30,11 @@ CREATE TABLE match_results (
   won_receive_point_count smallint NOT NULL,
   UNIQUE (match_id, user_id)
 );
-CREATE INDEX ON match_results (user_id, ended_at);
+-- A player's rows are spread over the whole table. INCLUDE lets statistics read them from adjacent index pages.
+CREATE INDEX match_results_statistics_idx ON match_results (user_id, ended_at) INCLUDE (
+  id, opponent_strength, is_win, type, is_reversed, duration_seconds,
+  deuce_game_count, won_deuce_game_count, deciding_game_count, won_deciding_game_count,
+  serve_point_count, won_serve_point_count, receive_point_count, won_receive_point_count
+);
 CREATE INDEX ON match_results (opponent_id, user_id);
 CREATE INDEX ON match_results (user_id) WHERE review_status = 'disputed';

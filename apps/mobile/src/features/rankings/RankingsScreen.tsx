@@ -66,12 +66,7 @@ function NoClubMessage(): ReactNode {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <MessageCard title={t`No club yet`} message={t`Join a club to see where you stand among its members.`}>
-        <Button
-          variant="tonal"
-          isCompact
-          label={t`Find a club`}
-          onPress={() => router.navigate('/discover?tab=venues')}
-        />
+        <Button variant="tonal" isCompact label={t`Find a club`} onPress={() => router.push('/clubs')} />
         <TextButton label={t`Create a club`} onPress={() => router.push('/clubs/new')} />
       </MessageCard>
     </ScrollView>
