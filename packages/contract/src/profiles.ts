@@ -19,5 +19,3 @@ export const profilesContract = {
     .input(v.object({ userId: UuidSchema }))
     .output(PlayerProfileSchema),
 };
-
-export * from './venueBundle';

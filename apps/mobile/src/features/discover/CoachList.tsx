@@ -22,12 +22,15 @@ export function CoachList({ query, origin, selection, filters, onFiltersChange }
 
   function renderCoach({ userId, displayName, specialisations, rateNote, location }: NearbyCoach): ReactNode {
     const topics = joinDetails(specialisations.map((specialisation) => t(SPECIALISATION_NAMES[specialisation])));
+    // The distance to a city's centre says little about a coach who works anywhere in it.
+    const cityName = location.venueId === null ? location.name : null;
+    const details = joinDetails([cityName, rateNote]);
     return (
       <ListRow
         leading={<Avatar userId={userId} name={displayName} />}
         title={displayName}
-        subtitle={rateNote === '' ? topics : `${topics}\n${rateNote}`}
-        trailing={<DistanceText distanceMeters={getDistance(origin, location)} />}
+        subtitle={details === '' ? topics : `${topics}\n${details}`}
+        trailing={cityName === null && <DistanceText distanceMeters={getDistance(origin, location)} />}
         hasChevron={false}
         onPress={() => router.push(`/players/${userId}`)}
       />

@@ -2,10 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import { radii, sizes } from '@table-tennis/theme';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, Pressable } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { Touchable, useColors } from '../../ui';
+import { useColors } from '../../ui';
 
 /** A released drag is projected this far ahead, so that a short flick is enough. */
 const FLING_SECONDS = 0.25;
@@ -54,14 +54,18 @@ export function ListPanel({
     <Animated.View style={[styles.panel, { backgroundColor: colors.background }, positionStyle]}>
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.header}>
-          <Touchable
+          {/* This Pressable is cancelled by the drag, so releasing a drag does not also press it. */}
+          <Pressable
+            role="button"
             aria-label={isExpanded ? t`Show the map` : t`Expand the list`}
             hitSlop={(sizes.touchTarget - HANDLE_HEIGHT) / 2}
             onPress={() => setIsExpanded(!isExpanded)}
             style={styles.handle}
           >
-            <View style={[styles.grip, { backgroundColor: colors.textMuted }]} />
-          </Touchable>
+            {({ pressed }) => (
+              <View style={[styles.grip, { backgroundColor: colors.textMuted, opacity: pressed ? 1 : 0.4 }]} />
+            )}
+          </Pressable>
           {header}
         </View>
       </GestureDetector>
@@ -82,5 +86,5 @@ const styles = StyleSheet.create({
   },
   header: { paddingHorizontal: sizes.screenMargin, paddingBottom: 6 },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  grip: { width: 40, height: 5, borderRadius: radii.pill, opacity: 0.4 },
+  grip: { width: 40, height: 5, borderRadius: radii.pill },
 });

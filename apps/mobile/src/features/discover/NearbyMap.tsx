@@ -10,8 +10,9 @@ import type { MapMarker } from '../../adapters/map';
 import { useAdapters } from '../../runtime/contexts';
 import { Button, Text, useColors } from '../../ui';
 import { createClusterIndex, type Cluster } from '../map/clusters';
-import { ClusterPin, IconPin, PlayerCountPin } from '../map/MapPins';
+import { ClusterPin, IconPin, OwnPositionDot, PlayerCountPin } from '../map/MapPins';
 import { getRegionWidthMeters } from '../map/mapRegions';
+import type { SearchOrigin } from '../map/useSearchOrigin';
 import { useVenueName } from '../venues/venueTexts';
 import { useMapInsets } from './MapAndListLayout';
 import type { MapViewport } from './useMapViewport';
@@ -24,7 +25,7 @@ const MIN_NEW_SEARCH_DISTANCE_METERS = 2_000;
 type NearbyMapProps = {
   tab: DiscoverTab;
   points: NearbyPoint[];
-  origin: Position;
+  origin: SearchOrigin;
   viewport: MapViewport;
   selection: PinSelection;
   onSearchAround: (position: Position) => void;
@@ -40,7 +41,8 @@ export function NearbyMap({ tab, points, origin, viewport, selection, onSearchAr
   const { visibleRegion } = viewport;
   const center = { latitude: visibleRegion.latitude, longitude: visibleRegion.longitude };
   const hasLeftOrigin =
-    getDistance(origin, center) > Math.max(getRegionWidthMeters(visibleRegion) / 4, MIN_NEW_SEARCH_DISTANCE_METERS);
+    getDistance(origin.position, center) >
+    Math.max(getRegionWidthMeters(visibleRegion) / 4, MIN_NEW_SEARCH_DISTANCE_METERS);
 
   function describeCount(count: number): string {
     if (tab === 'players') return t`${plural(count, { one: '# player', other: '# players' })} in this area`;
@@ -66,11 +68,15 @@ export function NearbyMap({ tab, points, origin, viewport, selection, onSearchAr
     };
   }
 
+  const markers = clusterIndex.listClusters(visibleRegion).map(createMarker);
+  if (origin.cityName === null)
+    markers.unshift({ key: 'origin', position: origin.position, label: t`Your position`, content: <OwnPositionDot /> });
+
   return (
     <>
       <map.MapView
         targetRegion={viewport.targetRegion}
-        markers={clusterIndex.listClusters(visibleRegion).map(createMarker)}
+        markers={markers}
         isInteractive
         insets={insets}
         onRegionChange={viewport.setVisibleRegion}

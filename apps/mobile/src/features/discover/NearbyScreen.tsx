@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import type { Position } from '../../adapters/location';
-import { SegmentedControl } from '../../ui';
+import { SegmentedControl, useWindowClass } from '../../ui';
 import { findNearestCity } from '../geography/cities';
 import type { SearchOrigin } from '../map/useSearchOrigin';
 import { CoachList } from './CoachList';
@@ -23,7 +23,9 @@ export function NearbyScreen({ origin, onOriginChange }: NearbyScreenProps): Rea
   const [tab, setTab] = useState<DiscoverTab>('players');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [pressedIds, setPressedIds] = useState<string[]>([]);
-  const [isListExpanded, setIsListExpanded] = useState(false);
+  // Null until the player moves the list.
+  const [isListExpanded, setIsListExpanded] = useState<boolean | null>(null);
+  const { isShort } = useWindowClass();
   const viewport = useMapViewport(origin.position);
   const results = useNearbyResults(tab, origin.position, filters);
   const points = useNearbyPoints(tab, results);
@@ -52,14 +54,15 @@ export function NearbyScreen({ origin, onOriginChange }: NearbyScreenProps): Rea
   };
   return (
     <MapAndListLayout
-      isListExpanded={isListExpanded}
+      // On a short screen, an empty or error state does not fit below the map.
+      isListExpanded={isListExpanded ?? (isShort && results.isEmpty)}
       onListExpandedChange={setIsListExpanded}
       searchBar={<OriginBar origin={origin} onOriginChange={moveToOrigin} />}
       map={
         <NearbyMap
           tab={tab}
           points={points}
-          origin={origin.position}
+          origin={origin}
           viewport={viewport}
           selection={selection}
           onSearchAround={(position) => void searchAround(position)}

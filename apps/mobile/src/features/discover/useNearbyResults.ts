@@ -28,6 +28,8 @@ export type NearbyResults = {
   playerCells: PlayerCell[] | undefined;
   venueResults: VenueResults;
   coachesQuery: UseInfiniteQueryResult<NearbyCoach[]>;
+  /** True if the current tab's request has ended without anything to list. */
+  isEmpty: boolean;
 };
 
 /** Loads what the map and the list show. Only `tab` sends requests. */
@@ -58,7 +60,14 @@ export function useNearbyResults(tab: DiscoverTab, origin: Position, filters: Di
       enabled: tab === 'coaches',
     }),
   );
-  return { playersQuery, playerCells: countsQuery.data?.cells, venueResults, coachesQuery };
+
+  const { data: items, isError } = {
+    players: playersQuery,
+    venues: { data: venueResults.venues, isError: venueResults.query.isError },
+    coaches: coachesQuery,
+  }[tab];
+  const isEmpty = items === undefined ? isError : items.length === 0;
+  return { playersQuery, playerCells: countsQuery.data?.cells, venueResults, coachesQuery, isEmpty };
 }
 
 /** A player whose rating or location changes between two requests can be on both pages. */

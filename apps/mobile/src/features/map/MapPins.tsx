@@ -41,6 +41,11 @@ export function PlayerCountPin({ count }: { count: number }): ReactNode {
   );
 }
 
+export function OwnPositionDot(): ReactNode {
+  const colors = useColors();
+  return <View style={[styles.pin, styles.dot, { backgroundColor: colors.sideA, borderColor: colors.onSide }]} />;
+}
+
 function Count({ count }: { count: number }): ReactNode {
   return (
     <DisplayText size={19} color="onHero" allowFontScaling={false}>
@@ -65,6 +70,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     boxShadow: '0 2px 4px rgba(4, 8, 20, 0.3)',
   },
+  dot: { width: 16, height: 16 },
   countPin: { minWidth: 36, height: 36, gap: 4, paddingHorizontal: 7 },
   halo: {
     minWidth: 76,

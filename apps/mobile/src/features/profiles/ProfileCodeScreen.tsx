@@ -34,7 +34,7 @@ export function ProfileCodeScreen(): ReactNode {
       <HeroCard style={styles.card}>
         <Row gap={12} style={styles.name}>
           <Avatar userId={userId} name={displayName} size={44} />
-          <DisplayText size={28} color="onHero" numberOfLines={2} style={styles.nameText}>
+          <DisplayText size={24} color="onHero" style={styles.nameText}>
             {displayName}
           </DisplayText>
         </Row>

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAppRuntime } from '../../runtime/contexts';
-import { Avatar, Badge, Column, DisplayText, HeroCard, Row, Text, useColors } from '../../ui';
+import { Avatar, Badge, Column, DisplayText, HeroCard, Row, Text, useColors, useWindowClass } from '../../ui';
 import { joinDetails } from '../common/useFormat';
 import { getRegionName } from '../geography/regions';
 import { LEVEL_NAMES } from '../players/levels';
@@ -13,6 +13,7 @@ import { LEVEL_NAMES } from '../players/levels';
 export function ProfileHero({ player }: { player: PlayerProfile }): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
+  const { isNarrow } = useWindowClass();
   const { language } = useStore(useAppRuntime().locale);
   const isProvisional = player.ratedMatchCount < RATED_MATCHES_TO_RANK;
 
@@ -20,7 +21,7 @@ export function ProfileHero({ player }: { player: PlayerProfile }): ReactNode {
     <HeroCard style={styles.card}>
       <Column align="center" gap={4}>
         <Avatar userId={player.userId} name={player.displayName} size={68} ringColor={colors.heroOverlay} />
-        <DisplayText role="heading" size={32} color="onHero" align="center" style={styles.fullWidth}>
+        <DisplayText role="heading" size={isNarrow ? 26 : 32} color="onHero" align="center" style={styles.fullWidth}>
           {player.displayName}
         </DisplayText>
         <Text color="onHeroMuted" align="center">

@@ -118,7 +118,7 @@ function LoadedProfile({ player, onRefresh }: { player: PlayerProfile; onRefresh
           <ListRow
             icon={Play}
             title={t`Play now`}
-            subtitle={t`You are both at the table`}
+            subtitle={t`If you are both at the table`}
             onPress={() => router.push(getNewMatchHref({ type: 'singles', sideB: [{ userId, name: displayName }] }))}
           />
         )}

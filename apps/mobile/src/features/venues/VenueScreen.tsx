@@ -4,11 +4,10 @@ import { getErrorCode } from '@table-tennis/client';
 import type { Venue } from '@table-tennis/contract';
 import { radii } from '@table-tennis/theme';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { getDistance } from 'geolib';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import {
   Banner,
   Button,
@@ -25,8 +24,6 @@ import {
 } from '../../ui';
 import { getVenueProposalHref } from '../chat/links';
 import { QueryPlaceholder } from '../common/QueryPlaceholder';
-import { useFormatDistance } from '../map/useFormatDistance';
-import { useSearchOrigin } from '../map/useSearchOrigin';
 import { ReportSheet } from '../safety/ReportSheet';
 import { DirectionsRow } from './DirectionsRow';
 import { OpenStreetMapCredit } from './OpenStreetMapCredit';
@@ -93,27 +90,17 @@ export function VenueScreen(): ReactNode {
 
 function VenueFacts({ venue }: { venue: Venue }): ReactNode {
   const { t } = useLingui();
-  const { origin } = useSearchOrigin();
-  const formatDistance = useFormatDistance();
   const { tableCount, isIndoor } = venue;
-  const cityName = origin?.cityName ?? null;
+  if (tableCount === null && isIndoor === null) return null;
 
   return (
-    <Row align="stretch" gap={8} style={styles.facts}>
+    <Row align="stretch" gap={12}>
       {tableCount !== null && (
         <StatTile value={String(tableCount)} label={t`${plural(tableCount, { one: 'Table', other: 'Tables' })}`} />
       )}
       {isIndoor !== null && (
         <StatTile value={isIndoor ? t`Indoor` : t`Outdoor`} label={isIndoor ? t`In any weather` : t`In the open air`} />
       )}
-      {origin && (
-        <StatTile
-          value={formatDistance(getDistance(origin.position, venue))}
-          label={cityName === null ? t`From you` : t`From ${cityName}`}
-        />
-      )}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ facts: { flexWrap: 'wrap' } });

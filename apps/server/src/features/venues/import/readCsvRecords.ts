@@ -7,7 +7,9 @@ const MAX_HEADER_ROW_NUMBER = 20;
 
 type Header = { delimiter: string; rowIndex: number; keys: string[] };
 
-export function readCsvRecords(text: string): SourceRecord[] {
+export function readCsvRecords(fileText: string): SourceRecord[] {
+  // Papa Parse accepts only one kind of line ending per file.
+  const text = fileText.replace(/\r\n?/g, '\n');
   const { delimiter, rowIndex: headerIndex, keys } = findHeader(text);
   const repeatedKey = keys.find((key, index) => isFieldKey(key) && keys.indexOf(key) !== index);
   if (repeatedKey !== undefined) throw new Error(`row ${headerIndex + 1}: column "${repeatedKey}" appears twice`);
@@ -37,7 +39,7 @@ function findHeader(text: string): Header {
     }
   }
   throw new Error(
-    `None of the first ${MAX_HEADER_ROW_NUMBER} rows is a header with columns "latitude" and "longitude"`,
+    `The file is not JSON, and none of its first ${MAX_HEADER_ROW_NUMBER} rows is a header with columns "latitude" and "longitude"`,
   );
 }
 

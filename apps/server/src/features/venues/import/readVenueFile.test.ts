@@ -10,6 +10,7 @@ const PITCH_TAGS = { leisure: 'pitch', sport: 'table_tennis' };
 describe('CSV', () => {
   test.each([
     ['commas', ['name,latitude,longitude', 'Stadtpark,47.07,-15.44']],
+    ['mixed line endings', ['Tables\r', 'name,lat,lon', 'Stadtpark,47.07,-15.44\r']],
     ['semicolons and decimal commas', ['Objektname;Lat;Lon', 'Stadtpark;47,07;-15,44']],
     ['tabs and another column order', ['@lon\t@lat\tname', '-15.44\t47.07\tStadtpark']],
     ['a title and empty rows', ['Tables, 2027', '', 'Name;Lat;Lng', ';;', ' Stadtpark ;47.07;−15.44']],
