@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { createPlayer, createSessionFor, runSql } from '../../apps/server/test/backend/backendClient';
 import { openChat, sendProposal, sendText } from '../../apps/server/test/chat';
-import { startMatch } from '../../apps/server/test/matches';
-import { test } from '../support/fixtures';
+import { playMatch, startMatch } from '../../apps/server/test/matches';
+import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/phoneActions';
 import { captureScreen, failRequests, stallRequests } from './captureScreen';
 
@@ -83,14 +83,37 @@ test('a challenge', async ({ openPhone }) => {
 });
 
 test('a proposal at a venue, with a past time', async ({ openPhone }) => {
-  const { player, path } = await createChat();
-  const [venue] = await runSql('SELECT id, name FROM venues WHERE name IS NOT NULL ORDER BY name LIMIT 1');
-  const phone = await openPhone({ player, path: `${path}/proposal?venueId=${venue?.id}&venueName=${venue?.name}` });
+  const { player, other } = await createChat();
+  await playMatch(player, other, { rated: false });
+  const [venue] = await runSql("SELECT id FROM venues WHERE name = 'Riverside Sports Hall'");
+  const phone = await openPhone({ player, path: `/venues/${venue?.id}` });
+  await getButton(phone, /^Propose a match/).click();
+  await getButton(phone, new RegExp(other.displayName)).click();
+  await getButton(phone, 'Choose a time').click();
   await getButton(phone, 'Date: earlier').click();
   await getButton(phone, 'Date: earlier').click();
   await getButton(phone, 'Send proposal').click();
   await phone.getByText('Choose a time in the future.').waitFor();
   await captureScreen(phone, 'chat/proposal-form-error');
+
+  await getButton(phone, 'Date: later').click();
+  await getButton(phone, 'Date: later').click();
+  await getButton(phone, 'Send proposal').click();
+  await getButton(phone, 'Call off').waitFor();
+  await captureScreen(phone, 'chat/own-proposal');
+});
+
+test('earlier pages of a long conversation', async ({ openPhone }) => {
+  const { player, other, conversationId, path } = await createChat();
+  for (let index = 1; index <= 70; index++)
+    await sendText(index % 2 === 0 ? player : other, conversationId, `Message ${index}`);
+  const phone = await openPhone({ player, path });
+  await phone.getByText('Message 70').hover();
+  await expect(async () => {
+    await phone.mouse.wheel(0, -1_500);
+    await expect(phone.getByText('Message 1', { exact: true })).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+  await captureScreen(phone, 'chat/scrolled-back');
 });
 
 test('closed proposals and a live match', async ({ openPhone }) => {
@@ -102,7 +125,7 @@ test('closed proposals and a live match', async ({ openPhone }) => {
   await sendProposal(player, conversationId, { proposalAt: getEveningInDays(4), isChallenge: true });
   await startMatch(other, player, { conversationId, points: 'AAAAAAAAAAABBABBAB' });
   const phone = await openPhone({ player, path });
-  await phone.getByText('2–5').waitFor();
+  await getButton(phone, /2–5/).waitFor();
   await captureScreen(phone, 'chat/live-match');
 
   await getButton(phone, 'Call off').click();

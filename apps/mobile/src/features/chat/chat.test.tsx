@@ -207,6 +207,30 @@ test('reporting a message creates a moderation record', async () => {
   expect(records).toMatchObject([{ subject: 'message', reporter_id: mara.id, reason: 'spam' }]);
 });
 
+test('the details of a report are kept when its sheet closes', async () => {
+  await openConversation();
+  await pressButton('Chat details: Lena Roth');
+  await pressButton('Report player');
+  await enterText('What happened? (optional)', 'A long account');
+
+  await pressButton('Close');
+  await pressButton('Report player');
+
+  expect(screen.getByDisplayValue('A long account')).toBeOnTheScreen();
+});
+
+test('a member who does not play sees the live score', async () => {
+  const { mara, lena, jonas, conversationId } = await createGroupChat(backend);
+  const match = await startMatch(lena, jonas, { conversationId, points: 'A' });
+  renderApp({ player: mara, url: `/chats/${conversationId}` });
+  await screen.findByText('1–0');
+
+  const events = createPointEvents('AB').slice(1);
+  await lena.api.matches.appendEvents({ ...match, events });
+
+  expect(await screen.findByText('1–1')).toBeOnTheScreen();
+});
+
 test("a deleted user's message is shown under 'Deleted user'", async () => {
   const { mara, lena, conversationId } = await createGroupChat(backend);
   await sendText(lena, conversationId, 'Goodbye');

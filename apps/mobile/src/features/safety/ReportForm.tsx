@@ -7,7 +7,8 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { useUserRuntime } from '../../runtime/contexts';
-import { Banner, Button, CardList, FieldError, FormTextField, RadioRow, showToast, Text } from '../../ui';
+import { Banner, Button, CardList, FieldError, RadioRow, showToast, Text, TextField } from '../../ui';
+import { useDraft } from '../chat/useDraft';
 import { useErrorMessage } from '../common/errorMessages';
 import { REPORT_REASON_NAMES, REPORT_REASONS_BY_SUBJECT } from './reportTexts';
 
@@ -18,17 +19,24 @@ export function ReportForm({ subject, subjectId, onClose }: ReportFormProps): Re
   const { t } = useLingui();
   const { queries } = useUserRuntime();
   const getErrorMessage = useErrorMessage();
+  // A tap outside the sheet closes it without asking.
+  const [draft, setDraft] = useDraft(`report.${subjectId}`);
   const { control, handleSubmit } = useForm({
     resolver: valibotResolver(ReportFieldsSchema),
-    defaultValues: { details: '' },
+    defaultValues: { details: draft },
   });
   const {
     field: { value: selectedReason, onChange: selectReason },
     fieldState: reasonState,
   } = useController({ control, name: 'reason' });
+  const {
+    field: { onChange: setDetails },
+    fieldState: detailsState,
+  } = useController({ control, name: 'details' });
   const report = useMutation(
     queries.reports.create.mutationOptions({
       onSuccess() {
+        setDraft('');
         onClose();
         showToast({ tone: 'positive', icon: ShieldCheck, title: t`Report sent`, message: t`Thanks for telling us.` });
       },
@@ -53,11 +61,14 @@ export function ReportForm({ subject, subjectId, onClose }: ReportFormProps): Re
         </CardList>
       </View>
       <FieldError message={reasonState.invalid ? t`Choose a reason.` : undefined} />
-      <FormTextField
-        control={control}
-        name="details"
+      <TextField
+        value={draft}
+        onChangeText={(text) => {
+          setDraft(text);
+          setDetails(text);
+        }}
         label={t`What happened? (optional)`}
-        invalidMessage={t`Use up to ${maxLength} characters.`}
+        errorMessage={detailsState.invalid ? t`Use up to ${maxLength} characters.` : undefined}
         multiline
         style={{ minHeight: 76, maxHeight: 140 }}
       />

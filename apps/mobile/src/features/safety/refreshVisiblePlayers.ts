@@ -1,3 +1,4 @@
+import { getErrorCode } from '@table-tennis/client';
 import type { UserContext } from '../../runtime/userRuntime';
 
 /** After a block or an unblock: replaces or discards everything cached, because any response can name the player. */
@@ -9,5 +10,7 @@ export async function refreshVisiblePlayers({ queryClient, matchStore }: UserCon
   await queryClient.resetQueries({ predicate: (query) => !query.isActive() });
   await Promise.allSettled([queryClient.invalidateQueries(), ...uploadedMatchIds.map(matchStore.refreshMatch)]);
   // A query keeps its previous data when a refetch fails, as the profile of a blocked player does.
-  await queryClient.resetQueries({ predicate: ({ state }) => state.status === 'error' && state.data !== undefined });
+  await queryClient.resetQueries({
+    predicate: ({ state }) => getErrorCode(state.error) === 'NOT_FOUND' && state.data !== undefined,
+  });
 }

@@ -36,14 +36,14 @@ export async function answerProposal(context: ServerContext, userId: string, inp
       proposalState: answer,
       sentAt: now,
     });
+    const recipientIds = otherMembers.map((member) => member.userId);
+    await notifyOfChatMessage({ db: transaction }, { ...answerKey, kind: 'message', senderId: userId, recipientIds });
     return true;
   });
 
   if (hasChanged) {
     context.realtime.publish([`conversation:${conversationId}`], { type: 'messageUpdated', conversationId, messageId });
     await publishMessageUpdate(context, answerKey);
-    const recipientIds = otherMembers.map((member) => member.userId);
-    await notifyOfChatMessage(context, { ...answerKey, kind: 'message', senderId: userId, recipientIds });
   }
   return selectMessage(context, userId, input);
 }

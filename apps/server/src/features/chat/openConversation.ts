@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import type { Conversation, OpenConversationInput } from '@table-tennis/contract';
 import type { ServerContext } from '../../context';
-import type { Database } from '../../database/connection';
 import { createApiError, createNotFoundError } from '../../errors';
 import type { RateLimit } from '../../rateLimiter';
+import { isCoachListed } from '../coaches/coachQueries';
 import { selectVisiblePlayers } from '../players/summaries';
 import { getConversation } from './conversationQueries';
 
@@ -22,7 +22,7 @@ export async function openConversation(
   for (const userId of userIds) {
     if (!visiblePlayers.some((player) => player.userId === userId)) throw createNotFoundError('userId', userId);
   }
-  const coachId = isCoachingRequest ? await findActiveCoachId(db, userIds) : undefined;
+  const coachId = isCoachingRequest ? await findListedCoachId(context, userIds) : undefined;
 
   const conversationId = await findOrCreateConversation(context, callerId, [callerId, ...userIds].sort());
   if (coachId !== undefined)
@@ -30,13 +30,13 @@ export async function openConversation(
   return getConversation(db, conversationId, callerId);
 }
 
-/** A request to a player who no longer coaches opens an ordinary conversation. */
-async function findActiveCoachId(db: Database, userIds: string[]): Promise<string | undefined> {
+/** A request to a player who is not listed as a coach opens an ordinary conversation. */
+async function findListedCoachId({ db, clock }: ServerContext, userIds: string[]): Promise<string | undefined> {
   const coach = await db
     .selectFrom('coachProfiles')
     .select('userId')
     .where('userId', 'in', userIds)
-    .where('isActive', '=', true)
+    .where(isCoachListed(clock.getNow()))
     .executeTakeFirst();
   return coach?.userId;
 }

@@ -19,7 +19,7 @@ export async function sendMessage(
   senderId: string,
   input: SendMessageInput,
 ): Promise<ChatMessage> {
-  const { conversationId, messageId, content } = input;
+  const { conversationId, content } = input;
   if (await isMessageStored(context.db, senderId, input)) return selectMessage(context, senderId, input);
 
   const { otherMembers } = await getConversation(context.db, conversationId, senderId);
@@ -31,16 +31,8 @@ export async function sendMessage(
   }
   await context.rateLimiter.consume(MESSAGE_LIMIT, senderId);
 
-  if (await insertMessage(context, senderId, input)) {
-    await publishMessageUpdate(context, input);
-    await notifyOfChatMessage(context, {
-      kind: getNotificationKind(content),
-      conversationId,
-      messageId,
-      senderId,
-      recipientIds: otherMembers.map((member) => member.userId),
-    });
-  }
+  const recipientIds = otherMembers.map((member) => member.userId);
+  if (await storeMessage(context, senderId, recipientIds, input)) await publishMessageUpdate(context, input);
   return selectMessage(context, senderId, input);
 }
 
@@ -79,24 +71,27 @@ async function requireVenue(db: Database, venueId: string): Promise<void> {
     .executeTakeFirstOrThrow(() => createApiError('PROPOSAL_VENUE_NOT_FOUND', `venueId ${venueId} was not found`));
 }
 
-/** Returns false if a concurrent repeat of the request stored the message first. */
-async function insertMessage(
+/** Commits the message together with its notification. Returns false if a concurrent repeat stored it first. */
+async function storeMessage(
   { db, clock }: ServerContext,
   senderId: string,
+  recipientIds: string[],
   input: SendMessageInput,
 ): Promise<boolean> {
   const { conversationId, messageId, content } = input;
   try {
-    await db.transaction().execute((transaction) =>
-      appendMessage(transaction, {
+    await db.transaction().execute(async (transaction) => {
+      await appendMessage(transaction, {
         ...content,
         id: messageId,
         conversationId,
         senderId,
         proposalState: content.kind === 'proposal' ? 'open' : null,
         sentAt: clock.getNow(),
-      }),
-    );
+      });
+      const kind = getNotificationKind(content);
+      await notifyOfChatMessage({ db: transaction }, { kind, conversationId, messageId, senderId, recipientIds });
+    });
     return true;
   } catch (error) {
     if (isConstraintViolation(error, 'messages_pkey') && (await isMessageStored(db, senderId, input))) return false;

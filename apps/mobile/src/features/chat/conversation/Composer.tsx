@@ -21,8 +21,8 @@ import {
 import { useStorageErrorGuard } from '../../common/errorMessages';
 import { usePushPermissionPrompt } from '../../notifications/usePushPermissionPrompt';
 import { getProposalHref } from '../links';
+import { useDraft } from '../useDraft';
 import { useOutbox } from '../useOutbox';
-import { useDraft } from './useDraft';
 
 export function Composer({ conversationId, onSend }: { conversationId: string; onSend: () => void }): ReactNode {
   const { t } = useLingui();
@@ -31,7 +31,7 @@ export function Composer({ conversationId, onSend }: { conversationId: string; o
   const outbox = useOutbox();
   const guardStorage = useStorageErrorGuard();
   const requestPushPermission = usePushPermissionPrompt();
-  const [draft, setDraft] = useDraft(conversationId);
+  const [draft, setDraft] = useDraft(`message.${conversationId}`);
   const canSend = v.safeParse(MessageBodySchema, draft).success;
 
   function sendDraft(): void {

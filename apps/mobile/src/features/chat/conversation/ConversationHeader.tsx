@@ -8,19 +8,20 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Button, Column, Icon, IconButton, navigateBack, Row, Text, Touchable } from '../../../ui';
+import { Button, Column, Icon, IconButton, navigateBack, Row, Text, Touchable, useWindowClass } from '../../../ui';
 import { joinDetails } from '../../common/useFormat';
 import { LEVEL_NAMES } from '../../players/levels';
 import { ConversationAvatar } from '../ConversationAvatar';
 import { getConversationTitle } from '../conversationNames';
 import { useStartMatch } from './useStartMatch';
 
-// On a narrower screen, the label of Start match would leave no room for the name.
-const MIN_WIDTH_FOR_BUTTON_LABEL = 375;
+// With larger text, the label of Start match would leave no room for the name.
+const MAX_FONT_SCALE_FOR_BUTTON_LABEL = 1.15;
 
 export function ConversationHeader({ conversation }: { conversation: Conversation }): ReactNode {
   const { t, i18n } = useLingui();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const { isNarrow } = useWindowClass();
   const startMatch = useStartMatch(conversation);
   const title = getConversationTitle(i18n, conversation);
   const [member] = conversation.otherMembers;
@@ -35,7 +36,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   }
 
   const subtitle = getSubtitle();
-  const hasRoomForLabel = width / fontScale >= MIN_WIDTH_FOR_BUTTON_LABEL;
+  const hasRoomForLabel = !isNarrow && fontScale <= MAX_FONT_SCALE_FOR_BUTTON_LABEL;
   return (
     <Row gap={8} style={styles.header}>
       <IconButton label={t`Back`} icon={ChevronLeft} onPress={navigateBack} />

@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { CHAT_LIMITS, type ConversationListEntry, type MessagePreview } from '@table-tennis/contract';
 import { radii } from '@table-tennis/theme';
 import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -25,7 +26,7 @@ function convertToPreview({ content, createdAt }: OutboxEntry, senderId: string)
 
 export function ConversationRow({ conversation }: { conversation: ConversationListEntry }): ReactNode {
   const { t, i18n } = useLingui();
-  const { formatDay, formatTime } = useFormat();
+  const { formatDate, formatDay, formatTime } = useFormat();
   const { userId, adapters } = useUserRuntime();
   const unsentEntries = useOutboxEntries(conversation.id);
   const unsentEntry = unsentEntries.at(-1);
@@ -41,9 +42,15 @@ export function ConversationRow({ conversation }: { conversation: ConversationLi
     return conversation.isGroup ? t`${name}: ${text}` : text;
   }
 
+  function formatSentAt(sentAt: string): string {
+    const nowMs = adapters.clock.getNowMs();
+    if (isSameDay(sentAt, nowMs)) return formatTime(sentAt);
+    if (isSameYear(sentAt, nowMs)) return formatDay(sentAt);
+    return formatDate(sentAt, { day: 'numeric', month: 'numeric', year: '2-digit' });
+  }
+
   const title = getConversationTitle(i18n, conversation);
-  const isToday = isSameDay(preview.sentAt, adapters.clock.getNowMs());
-  const time = isToday ? formatTime(preview.sentAt) : formatDay(preview.sentAt);
+  const time = formatSentAt(preview.sentAt);
   const coachingLabel = conversation.coachId === null ? null : t`Coaching request`;
   const unreadLabel = t`${plural(unreadCount, { one: '# unread message', other: '# unread messages' })}`;
 

@@ -3,9 +3,9 @@ import type { Conversation } from '@table-tennis/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUserRuntime } from '../../../runtime/contexts';
-import { Column, Text } from '../../../ui';
+import { Avatar, Column, Row, Text } from '../../../ui';
 import { useFormat } from '../../common/useFormat';
-import { getMemberName } from '../conversationNames';
+import { findMember, getMemberName } from '../conversationNames';
 import { AnswerNotice } from '../proposals/AnswerNotice';
 import { ProposalCard } from '../proposals/ProposalCard';
 import { MatchCardMessage } from './MatchCardMessage';
@@ -22,10 +22,11 @@ type MessageRowProps = {
 
 export function MessageRow({ item, conversation, onSelect }: MessageRowProps): ReactNode {
   const { t, i18n } = useLingui();
-  const { formatDay } = useFormat();
+  const { formatDay, formatTime } = useFormat();
   const { content } = item;
   const isOwn = item.senderId === useUserRuntime().userId;
   const senderName = isOwn ? t`You` : getMemberName(i18n, conversation, item.senderId);
+  const hasSenderLine = conversation.isGroup && !isOwn;
   const messageKey = { conversationId: conversation.id, messageId: item.id };
   const selectItem = isOwn ? undefined : (): void => onSelect?.(item);
 
@@ -41,7 +42,7 @@ export function MessageRow({ item, conversation, onSelect }: MessageRowProps): R
             messageKey={messageKey}
             proposal={content}
             isOwn={isOwn}
-            isSent={item.status === 'sent'}
+            canBeAnswered={item.status === 'sent' && conversation.otherMembers.length > 0}
             onLongPress={selectItem}
           />
         );
@@ -61,18 +62,29 @@ export function MessageRow({ item, conversation, onSelect }: MessageRowProps): R
           {formatDay(item.sentAt)}
         </Text>
       )}
-      {conversation.isGroup && !isOwn && item.startsGroup && isSenderContent(content) && (
-        <Text variant="captionStrong" color="textMuted" style={styles.senderName}>
-          {senderName}
-        </Text>
+      {isSenderContent(content) && hasSenderLine && item.startsGroup && (
+        <Row gap={6} style={styles.senderLine}>
+          <Avatar
+            userId={item.senderId}
+            name={findMember(conversation, item.senderId)?.displayName ?? null}
+            size={24}
+          />
+          <Text variant="captionStrong" numberOfLines={1} style={styles.senderName}>
+            {senderName}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {formatTime(item.sentAt)}
+          </Text>
+        </Row>
       )}
       {renderContent()}
-      {item.endsGroup && isSenderContent(content) && <MessageStatus item={item} isOwn={isOwn} />}
+      {isSenderContent(content) && !hasSenderLine && item.endsGroup && <MessageStatus item={item} isOwn={isOwn} />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   day: { alignSelf: 'center', paddingVertical: 6 },
-  senderName: { paddingHorizontal: 4 },
+  senderLine: { maxWidth: '100%', paddingTop: 4 },
+  senderName: { flexShrink: 1 },
 });

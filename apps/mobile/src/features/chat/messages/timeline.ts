@@ -9,7 +9,7 @@ type TimelineMessage = Pick<ChatMessage, 'id' | 'senderId' | 'sentAt' | 'content
   refusalCode: string | null;
 };
 
-/** A group is a run of one sender's messages. The name is shown at its start and the time at its end. */
+/** A group is a run of one sender's messages. It shows the name and the time once. */
 export type TimelineItem = TimelineMessage & { startsDay: boolean; startsGroup: boolean; endsGroup: boolean };
 
 /** Returns the server's messages followed by the unsent ones, oldest first. */

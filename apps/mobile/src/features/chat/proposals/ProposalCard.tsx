@@ -15,11 +15,17 @@ type ProposalCardProps = {
   messageKey: MessageKey;
   proposal: Proposal;
   isOwn: boolean;
-  isSent: boolean;
+  canBeAnswered: boolean;
   onLongPress?: () => void;
 };
 
-export function ProposalCard({ messageKey, proposal, isOwn, isSent, onLongPress }: ProposalCardProps): ReactNode {
+export function ProposalCard({
+  messageKey,
+  proposal,
+  isOwn,
+  canBeAnswered,
+  onLongPress,
+}: ProposalCardProps): ReactNode {
   const nowMs = useNowMs(EXPIRY_CHECK_INTERVAL_MS);
   const state = getProposalState(proposal, nowMs);
   const isUpcoming = Date.parse(proposal.proposalAt) > nowMs;
@@ -34,7 +40,7 @@ export function ProposalCard({ messageKey, proposal, isOwn, isSent, onLongPress 
         <ProposalSummary proposal={{ ...proposal, state }} />
         {proposal.body !== '' && <Text>{proposal.body}</Text>}
       </LongPressArea>
-      {isSent && isUpcoming && (state === 'open' || state === 'accepted') && (
+      {canBeAnswered && isUpcoming && (state === 'open' || state === 'accepted') && (
         <ProposalActions messageKey={messageKey} canAccept={state === 'open' && !isOwn} />
       )}
     </Card>

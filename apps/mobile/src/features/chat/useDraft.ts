@@ -1,15 +1,15 @@
 import { createStoredValue } from '@table-tennis/client';
 import { useState } from 'react';
 import * as v from 'valibot';
-import { useUserRuntime } from '../../../runtime/contexts';
-import { useStorageErrorGuard } from '../../common/errorMessages';
+import { useUserRuntime } from '../../runtime/contexts';
+import { useStorageErrorGuard } from '../common/errorMessages';
 
 const DRAFT_FORMAT = { schema: v.string(), migrations: [] };
 
-/** The text in a conversation's composer. It is kept when the user leaves the screen or the app. */
-export function useDraft(conversationId: string): [string, (text: string) => void] {
+/** The state of a text field that is kept when the user leaves the screen or the app. */
+export function useDraft(draftId: string): [string, (text: string) => void] {
   const guardStorage = useStorageErrorGuard();
-  const storedDraft = createStoredValue(useUserRuntime().storage, `chat.draft.${conversationId}`, DRAFT_FORMAT);
+  const storedDraft = createStoredValue(useUserRuntime().storage, `chat.draft.${draftId}`, DRAFT_FORMAT);
   const [draft, setDraft] = useState(() => storedDraft.read() ?? '');
 
   function updateDraft(text: string): void {
