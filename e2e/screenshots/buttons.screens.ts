@@ -102,6 +102,7 @@ test('devices', async ({ openPhone }) => {
   await phone.evaluate(() => window.preview.adapters.bluetooth.uartButton.setBatteryPercent(9));
   await setBluetoothStatus(phone, 'off');
   await phone.getByText('iTAG disconnected').waitFor({ state: 'hidden' });
+  await phone.getByText('Scoring buttons').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'devices/bluetooth-off');
   await setBluetoothStatus(phone, 'denied');
   await captureScreen(phone, 'devices/denied');

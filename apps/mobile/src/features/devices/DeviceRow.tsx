@@ -8,7 +8,7 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Column, Icon, IconTile, Row, Text, Touchable } from '../../ui';
+import { Badge, Column, Icon, IconTile, Text, Touchable } from '../../ui';
 import { useFormat } from '../common/useFormat';
 import { isBatteryLow } from './battery';
 
@@ -36,10 +36,10 @@ export function DeviceRow({ device, isConnected, detail, onPress }: DeviceRowPro
         <Text variant="caption" color={statusColor}>
           {isConnected ? t`Connected` : t`Last seen: ${day}, ${time}`}
         </Text>
-        <Row style={styles.badges}>
+        <View style={styles.badges}>
           {detail !== undefined && <Badge tone="primary" label={detail} style={styles.badge} />}
           {device.batteryPercent !== null && <BatteryBadge batteryPercent={device.batteryPercent} />}
-        </Row>
+        </View>
       </Column>
       <Icon source={ChevronRight} color="textMuted" size={20} />
     </Touchable>
@@ -60,6 +60,6 @@ function BatteryBadge({ batteryPercent }: { batteryPercent: number }): ReactNode
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
-  badges: { flexWrap: 'wrap', columnGap: 6 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   badge: { maxWidth: '100%', marginTop: 6 },
 });
