@@ -106,6 +106,10 @@ test('devices', async ({ openPhone }) => {
   await captureScreen(phone, 'devices/bluetooth-off');
   await setBluetoothStatus(phone, 'denied');
   await captureScreen(phone, 'devices/denied');
+
+  await getButton(phone, 'Back').click();
+  await getButton(phone, 'Settings').click();
+  await captureScreen(phone, 'devices/settings-rows');
 });
 
 test('button notices on Live scoring', async ({ openPhone }) => {
