@@ -32,6 +32,8 @@ export async function startServer(
 
   async function stopServer(): Promise<void> {
     await socketServer.stop();
+    // Otherwise the connection of a request in flight would delay the close by the whole keep-alive timeout.
+    app.server.keepAliveTimeout = 1;
     await app.close();
     await Promise.all([metricsServer?.close(), jobRunner.stop(), peerListener.stop()]);
     await closeServerContext(context);

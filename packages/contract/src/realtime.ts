@@ -12,9 +12,10 @@ export const REALTIME_PATH = '/v1/realtime';
 export const HEARTBEAT_INTERVAL_MS = 15_000;
 export const UNAUTHORIZED_CLOSE_CODE = 4401;
 
-export type Channel = `${'match' | 'conversation' | 'user' | 'table'}:${string}`;
+export const CHANNEL_KINDS = ['match', 'conversation', 'user', 'table'] as const;
+export type Channel = `${(typeof CHANNEL_KINDS)[number]}:${string}`;
 
-const CHANNEL_PATTERN = /^(match|conversation|user|table):[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const CHANNEL_PATTERN = new RegExp(`^(${CHANNEL_KINDS.join('|')}):[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$`);
 export const ChannelSchema = v.custom<Channel>(
   (value) => typeof value === 'string' && CHANNEL_PATTERN.test(value),
   'must be match, conversation, user or table, a colon and a lower-case UUID',

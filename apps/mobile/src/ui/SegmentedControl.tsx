@@ -36,7 +36,8 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            // A label with a space can wrap between words, so it gives up its width first.
+            style={[styles.target, option.label.includes(' ') && { flexShrink: 10_000 }]}
           >
             <View
               style={[styles.segment, isSelected && [styles.selected, { backgroundColor: colors.surfaceSelected }]]}
@@ -62,7 +63,7 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', paddingHorizontal: 3, borderRadius: 14 },
-  target: { flexGrow: 1, flexShrink: 1, minWidth: 56, minHeight: sizes.touchTarget + 2, paddingVertical: 3 },
+  target: { flexGrow: 1, flexShrink: 1, minWidth: 35, minHeight: sizes.touchTarget + 2, paddingVertical: 3 },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -26,13 +26,13 @@ function NoticeCard({ title, message, tone = 'primary', icon = Info, onPress }: 
   }
 
   return (
-    <Card style={styles.card}>
+    // A toast without an action lets taps through, because it can cover Undo or a score half.
+    <Card style={[styles.card, onPress === undefined && styles.untouchable]}>
       <ListRow
         title={title}
         subtitle={message}
         leading={<Icon source={icon} color={TONES[tone].foreground} />}
-        onPress={handlePress}
-        hasChevron={onPress !== undefined}
+        onPress={onPress && handlePress}
       />
     </Card>
   );
@@ -50,6 +50,7 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'none' },
   card: {
     alignSelf: 'stretch',
     marginHorizontal: sizes.screenMargin,

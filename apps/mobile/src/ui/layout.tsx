@@ -8,12 +8,12 @@ type StackProps = ViewProps & {
   flex?: number;
 };
 
-export function Row({ gap = 0, align = 'center', justify, flex, style, ...props }: StackProps): ReactNode {
+export function Row({ gap, align = 'center', justify, flex, style, ...props }: StackProps): ReactNode {
   return (
     <View {...props} style={[{ flexDirection: 'row', gap, alignItems: align, justifyContent: justify, flex }, style]} />
   );
 }
 
-export function Column({ gap = 0, align, justify, flex, style, ...props }: StackProps): ReactNode {
+export function Column({ gap, align, justify, flex, style, ...props }: StackProps): ReactNode {
   return <View {...props} style={[{ gap, alignItems: align, justifyContent: justify, flex }, style]} />;
 }

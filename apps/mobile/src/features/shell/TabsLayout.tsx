@@ -60,6 +60,8 @@ export function TabsLayout(): ReactNode {
             name={name}
             options={{
               title,
+              // The default label on iOS is in English.
+              tabBarAccessibilityLabel: badge === undefined ? title : `${title}, ${badge}`,
               tabBarBadge: badge,
               tabBarIcon: ({ focused }) => <Icon source={icon} color={focused ? 'primary' : 'textMuted'} size={24} />,
             }}

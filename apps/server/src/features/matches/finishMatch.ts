@@ -36,7 +36,7 @@ export async function finishMatch(
   const { matchId, expectedSeq } = input;
   const access = await requireMatchAccess(context.db, matchId, caller.id);
 
-  const hasEndedNow = await context.db.transaction().execute(async (transaction) => {
+  await context.db.transaction().execute(async (transaction) => {
     const match = await transaction
       .selectFrom('matches')
       .selectAll()
@@ -44,7 +44,7 @@ export async function finishMatch(
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow();
     if (hasMatchEnded(match)) {
-      if (isRepeatedRequest(match, input)) return false;
+      if (isRepeatedRequest(match, input)) return;
       throw createApiError('MATCH_ENDED', `matchId ${matchId} has already ended with another result`, {
         lastSeq: match.lastSeq,
       });
@@ -56,11 +56,9 @@ export async function finishMatch(
       endedByUserId: caller.kind === 'user' ? caller.id : null,
       endedAt: context.clock.getNow(),
     });
-    return true;
   });
 
   await publishMatchUpdate(context, matchId);
-  if (hasEndedNow && input.outcome !== 'abandoned') await notifyOfResult(context, { matchId });
   return selectMatch(context.db, matchId, caller.id);
 }
 
@@ -106,4 +104,5 @@ async function endMatch(
   if (winningSide === null) return;
   if (rated) await applyMatchRating(transaction, match.id, ending.endedAt);
   await recordMatchResults(transaction, { matchId: match.id, setup, state });
+  await notifyOfResult({ db: transaction }, { matchId: match.id });
 }
