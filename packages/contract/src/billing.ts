@@ -72,7 +72,9 @@ export const billingContract = {
       path: '/v1/store-notifications/google-play',
       summary: 'Real-time developer notifications, pushed by Pub/Sub',
     })
-    .input(v.object({ message: v.object({ data: v.pipe(v.string(), v.maxLength(MAX_STORE_TOKEN_LENGTH)) }) }))
+    .input(
+      v.object({ message: v.object({ data: v.pipe(v.string(), v.maxLength(MAX_STORE_TOKEN_LENGTH), v.base64()) }) }),
+    )
     .output(EmptyResponseSchema),
 };
 

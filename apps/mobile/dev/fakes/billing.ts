@@ -2,10 +2,10 @@ import { getProductId, type Plan } from '@table-tennis/contract';
 import type { Billing, Offering, StoreFailure, StorePurchase, StoreResult } from '../../src/adapters/billing';
 
 const OFFERINGS: Offering[] = [
-  { tier: 'plus', period: 'monthly', price: 2.99, currencyCode: 'EUR', formattedPrice: '€2.99' },
-  { tier: 'plus', period: 'annual', price: 24.99, currencyCode: 'EUR', formattedPrice: '€24.99' },
-  { tier: 'pro', period: 'monthly', price: 5.99, currencyCode: 'EUR', formattedPrice: '€5.99' },
-  { tier: 'pro', period: 'annual', price: 49.99, currencyCode: 'EUR', formattedPrice: '€49.99' },
+  { tier: 'plus', period: 'monthly', price: 2.99, currencyCode: 'EUR' },
+  { tier: 'plus', period: 'annual', price: 24.99, currencyCode: 'EUR' },
+  { tier: 'pro', period: 'monthly', price: 5.99, currencyCode: 'EUR' },
+  { tier: 'pro', period: 'annual', price: 49.99, currencyCode: 'EUR' },
 ];
 
 export type FakeBilling = Billing & {

@@ -1,7 +1,7 @@
 import type { BillingPeriod, PaidTier, Plan, Store } from '@table-tennis/contract';
 
 /** A plan at the price that the store bills each period. */
-export type Offering = Plan & { price: number; currencyCode: string; formattedPrice: string };
+export type Offering = Plan & { price: number; currencyCode: string };
 
 export type StorePurchase = {
   /** What the server verifies with the store. */

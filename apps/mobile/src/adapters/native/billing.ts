@@ -75,8 +75,7 @@ function convertToOfferings(product: Iap.ProductSubscription): Offering[] {
   const plan = findPlan(product.id);
   const pricing = product.platform === 'ios' ? product : findBasePlanOffer(product);
   if (plan === null || !pricing?.price) return [];
-  const currencyCode = pricing.currency ?? product.currency;
-  return [{ ...plan, price: pricing.price, currencyCode, formattedPrice: pricing.displayPrice }];
+  return [{ ...plan, price: pricing.price, currencyCode: pricing.currency ?? product.currency }];
 }
 
 async function requestSubscription(sku: string, accountId: string | null): Promise<Iap.Purchase[]> {

@@ -16,9 +16,13 @@ import { PlanPicker, PlanPickerSkeleton } from './PlanPicker';
 import { PurchaseButton } from './PurchaseButton';
 import { useStoreFlowMutation } from './useStoreFlowMutation';
 
+function isProRequired(reason: PaywallReason | undefined): boolean {
+  return reason === 'statistics' || reason === 'coach';
+}
+
 function getDefaultPlan(reason: PaywallReason | undefined, subscription: Subscription | null): Plan {
   const plan = subscription?.renewalPlan ?? subscription?.plan ?? { tier: 'plus', period: 'annual' };
-  return reason === 'statistics' || reason === 'coach' ? { ...plan, tier: 'pro' } : plan;
+  return isProRequired(reason) ? { ...plan, tier: 'pro' } : plan;
 }
 
 /** Without a `reason`, it is the Subscription screen of Settings. */
@@ -39,6 +43,9 @@ export function Paywall({ reason, onSubscribed }: { reason?: PaywallReason; onSu
   const isSelectedPlanOwned =
     subscription !== null && isSamePlan(selectedPlan, subscription.renewalPlan ?? subscription.plan);
   const offeringToBuy = isSelectedPlanOwned ? undefined : findOffering(offerings ?? [], selectedPlan);
+
+  // A pending or unconfirmed purchase can go through while this screen is open.
+  const hasPurchaseArrived = isSelectedPlanOwned && storeFlow.variables !== 'restore';
 
   function startStoreFlow(request: Plan | 'restore'): void {
     storeFlow.mutate(request, {
@@ -93,6 +100,7 @@ export function Paywall({ reason, onSubscribed }: { reason?: PaywallReason; onSu
     return (
       <PlanPicker
         offerings={offerings}
+        tiers={isProRequired(reason) ? ['pro', 'plus'] : ['plus', 'pro']}
         selectedPlan={selectedPlan}
         currentPlan={subscription?.plan}
         onSelect={setChosenPlan}
@@ -110,7 +118,7 @@ export function Paywall({ reason, onSubscribed }: { reason?: PaywallReason; onSu
   );
   const footer = (
     <>
-      <OutcomeBanner outcome={storeFlow.data} />
+      {!hasPurchaseArrived && <OutcomeBanner outcome={storeFlow.data} />}
       {offeringToBuy === undefined ? (
         subscription !== null && <ManageSubscriptionButton subscription={subscription} />
       ) : (

@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { FREE_MATCHES_PER_MONTH, isSamePlan, type Subscription } from '@table-tennis/contract';
 import type { ReactNode } from 'react';
-import { Column, DisplayText, Text } from '../../ui';
+import { useWindowDimensions } from 'react-native';
+import { Column, DisplayText, TableIllustration, Text } from '../../ui';
 import { useFormat } from '../common/useFormat';
 import { useAllowance } from '../me/useAllowance';
 import { useCurrentUserQuery } from '../me/useCurrentUserQuery';
@@ -10,12 +11,16 @@ import { PAID_TIER_NAMES } from './offerings';
 export const PAYWALL_REASONS = ['quota', 'statistics', 'coach'] as const;
 export type PaywallReason = (typeof PAYWALL_REASONS)[number];
 
+/** In a lower window, the illustration would push the plans under the button. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 900;
+
 type PaywallIntroProps = { reason: PaywallReason | undefined; subscription: Subscription | null };
 
 export function PaywallIntro({ reason, subscription }: PaywallIntroProps): ReactNode {
   const { t } = useLingui();
   const { formatDate } = useFormat();
-  const tier = useAllowance()?.tier ?? 'free';
+  const { tier = 'free', remainingMatchCount } = useAllowance() ?? {};
+  const hasRoomForIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   const { data: user } = useCurrentUserQuery();
 
   function describeRenewal({ plan, renewalPlan, expiresAt }: Subscription): string {
@@ -40,19 +45,24 @@ export function PaywallIntro({ reason, subscription }: PaywallIntroProps): React
         message: subscription === null ? t`Play as many matches as you like.` : describeRenewal(subscription),
       };
     }
-    if (reason === 'quota' && user !== undefined) {
+    if (remainingMatchCount === 0 && user !== undefined) {
       const date = formatDate(user.quotaResetsAt, { day: 'numeric', month: 'long', timeZone: user.timeZone });
       return {
         title: t`Keep playing.`,
         message: t`You’ve used this month’s ${FREE_MATCHES_PER_MONTH} free matches. You get ${FREE_MATCHES_PER_MONTH} more on ${date}.`,
       };
     }
-    return { title: t`Play without limits.`, message: t`Play as many matches as you like.` };
+    return { title: t`Play without limits.`, message: t`Score every match, however often you play.` };
   }
 
   const { title, message } = getTexts();
   return (
     <Column gap={2}>
+      {hasRoomForIllustration && (
+        <Column align="center">
+          <TableIllustration width={200} />
+        </Column>
+      )}
       <DisplayText role="heading" size={40}>
         {title}
       </DisplayText>

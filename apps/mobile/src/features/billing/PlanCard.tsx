@@ -16,7 +16,8 @@ export function PlanCard({ offering, isSelected, isCurrent, onSelect }: PlanCard
   const { t } = useLingui();
   const colors = useColors();
   const { formatNumber } = useFormat();
-  const { tier, period, formattedPrice: price, currencyCode } = offering;
+  const { tier, period, currencyCode } = offering;
+  const price = formatNumber(offering.price, { style: 'currency', currency: currencyCode });
   const monthlyPrice = formatNumber(offering.price / MONTHS_PER_YEAR, { style: 'currency', currency: currencyCode });
   const benefits =
     tier === 'plus'

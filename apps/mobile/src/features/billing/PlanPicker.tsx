@@ -1,5 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { FREE_MATCHES_PER_MONTH, isSamePlan, PAID_TIERS, type BillingPeriod, type Plan } from '@table-tennis/contract';
+import {
+  FREE_MATCHES_PER_MONTH,
+  isSamePlan,
+  type BillingPeriod,
+  type PaidTier,
+  type Plan,
+} from '@table-tennis/contract';
 import { radii, sizes } from '@table-tennis/theme';
 import type { ReactNode } from 'react';
 import type { Offering } from '../../adapters/billing';
@@ -11,18 +17,20 @@ import { PlanCard } from './PlanCard';
 
 type PlanPickerProps = {
   offerings: Offering[];
+  /** In the order of their cards. */
+  tiers: PaidTier[];
   selectedPlan: Plan;
   currentPlan: Plan | undefined;
   onSelect: (plan: Plan) => void;
 };
 
-export function PlanPicker({ offerings, selectedPlan, currentPlan, onSelect }: PlanPickerProps): ReactNode {
+export function PlanPicker({ offerings, tiers, selectedPlan, currentPlan, onSelect }: PlanPickerProps): ReactNode {
   const { t } = useLingui();
   const { formatPercent } = useFormat();
   const isOnFreeTier = useAllowance()?.tier === 'free';
   const savingPercent = calculateAnnualSavingPercent(offerings, selectedPlan.tier);
   const saving = formatPercent(savingPercent / 100);
-  const periodOfferings = PAID_TIERS.flatMap((tier) => findOffering(offerings, { ...selectedPlan, tier }) ?? []);
+  const periodOfferings = tiers.flatMap((tier) => findOffering(offerings, { ...selectedPlan, tier }) ?? []);
 
   return (
     <>

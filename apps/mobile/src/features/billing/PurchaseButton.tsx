@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { Offering } from '../../adapters/billing';
 import { Button, Text } from '../../ui';
 import { PageLink } from '../account/PageLink';
+import { useFormat } from '../common/useFormat';
 import { PAID_TIER_NAMES } from './offerings';
 
 type PurchaseButtonProps = { offering: Offering; isPlanChange: boolean; isLoading: boolean; onPress: () => void };
@@ -10,8 +11,9 @@ type PurchaseButtonProps = { offering: Offering; isPlanChange: boolean; isLoadin
 /** The button with the billed amount, and the terms that the stores require beside it. */
 export function PurchaseButton({ offering, isPlanChange, isLoading, onPress }: PurchaseButtonProps): ReactNode {
   const { t } = useLingui();
+  const { formatNumber } = useFormat();
   const tierName = PAID_TIER_NAMES[offering.tier];
-  const price = offering.formattedPrice;
+  const price = formatNumber(offering.price, { style: 'currency', currency: offering.currencyCode });
   const isAnnual = offering.period === 'annual';
 
   return (

@@ -14,11 +14,12 @@ const LanguageQuerySchema = v.object({ language: LanguageSchema });
 const PAGE_CSS = `
   header { display: flex; align-items: center; gap: 8px; margin-bottom: 24px; font-weight: 600; }
   header::before { content: ''; width: 16px; height: 16px; border-radius: 50%; background: var(--accent); }
-  h1 { font-size: clamp(24px, 7.5vw, 32px); }
+  h1 { font-size: min(6.8vw, 32px); }
   h2 { margin: 28px 0 4px; font-size: 19px; }
   p { margin: 0 0 16px; }
   address { display: grid; justify-items: start; gap: 2px; font-style: normal; }
   form { display: grid; gap: 12px; margin-bottom: 16px; }
+  button { padding: 8px 14px; }
   form p { margin: 0; }
   label { display: grid; gap: 6px; font-weight: 600; }
   input {

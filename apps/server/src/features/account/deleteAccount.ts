@@ -13,10 +13,13 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
   const clubId = await selectOwnClubId(db, userId);
 
   const { sessions, deletedMatches } = await db.transaction().execute(async (transaction) => {
+    const matchIds = await selectOwnMatchIds(transaction, userId);
+    // A finish or a dispute locks its match before its players, so the other order would deadlock.
+    await sql`SELECT FROM matches WHERE id = ANY (${matchIds}) ORDER BY id FOR NO KEY UPDATE`.execute(transaction);
+
     await removeUserFromClub(transaction, userId);
     await enqueueRefreshTokenRevocations(transaction, userId);
     const sessions = await transaction.deleteFrom('sessions').where('userId', '=', userId).returning('id').execute();
-    const matchIds = await selectOwnMatchIds(transaction, userId);
 
     const user = await transaction.deleteFrom('users').where('id', '=', userId).returning('email').executeTakeFirst();
     if (user?.email) await transaction.deleteFrom('emailCodes').where('email', '=', user.email).execute();

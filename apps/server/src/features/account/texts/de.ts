@@ -54,8 +54,8 @@ export const de: PageTexts = {
         text: 'Mit deiner Erlaubnis nutzt die App deinen ungefähren Standort für die Suche in deiner Nähe. Gespeichert wird er nur, wenn du für Spieler in der Nähe sichtbar sein möchtest, und dann nur als Gebiet von etwa 5 km. Andere sehen eine grobe Entfernung, nie einen Punkt. Mit dem Ausschalten widerrufst du deine Einwilligung, und das Gebiet wird gelöscht.',
       },
       {
-        heading: 'Kamera und Bluetooth',
-        text: 'Die Kamera scannt nur QR-Codes, und kein Bild verlässt dein Handy. Bluetooth wird nur für deine Zählknöpfe und deine Uhr genutzt.',
+        heading: 'Kamera, Bluetooth und Uhr',
+        text: 'Die Kamera scannt nur QR-Codes, und kein Bild verlässt dein Handy. Bluetooth wird nur für deine Zählknöpfe und deine Uhr genutzt. Mit deiner Erlaubnis speichert eine Apple Watch Spiele als Training in Apple Health; wir erhalten keine Gesundheitsdaten.',
       },
       {
         heading: 'Wer noch Daten erhält',

@@ -54,8 +54,8 @@ export const en: PageTexts = {
         text: 'With your permission, the app uses your approximate location to search near you. It is stored only if you choose to be shown to nearby players, and then only as an area of about 5 km. Others see a rough distance, never a point. Switching this off withdraws your consent and deletes the area.',
       },
       {
-        heading: 'Camera and Bluetooth',
-        text: 'The camera only scans QR codes, and no picture leaves your phone. Bluetooth is used only for your scoring buttons and your watch.',
+        heading: 'Camera, Bluetooth and watch',
+        text: 'The camera only scans QR codes, and no picture leaves your phone. Bluetooth is used only for your scoring buttons and your watch. With your permission, an Apple Watch saves matches to Apple Health as workouts; we receive no health data.',
       },
       {
         heading: 'Who else receives data',

@@ -53,8 +53,8 @@ export const es: PageTexts = {
         text: 'Con tu permiso, la app usa tu ubicación aproximada para buscar cerca de ti. Solo se guarda si eliges ser visible para los jugadores cercanos, y únicamente como una zona de unos 5 km. Los demás ven una distancia aproximada, nunca un punto. Al desactivarlo retiras tu consentimiento y la zona se elimina.',
       },
       {
-        heading: 'Cámara y Bluetooth',
-        text: 'La cámara solo escanea códigos QR y ninguna imagen sale de tu móvil. El Bluetooth solo se usa para tus botones marcadores y tu reloj.',
+        heading: 'Cámara, Bluetooth y reloj',
+        text: 'La cámara solo escanea códigos QR y ninguna imagen sale de tu móvil. El Bluetooth solo se usa para tus botones marcadores y tu reloj. Con tu permiso, un Apple Watch guarda los partidos como entrenos en la app Salud; no recibimos datos de salud.',
       },
       {
         heading: 'Quién más recibe datos',

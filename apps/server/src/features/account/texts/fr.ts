@@ -54,8 +54,8 @@ export const fr: PageTexts = {
         text: 'Avec ton autorisation, l’app utilise ta position approximative pour chercher autour de toi. Elle n’est conservée que si tu choisis d’être visible par les joueurs proches, et seulement sous la forme d’une zone d’environ 5 km. Les autres voient une distance approximative, jamais un point. Désactiver cette option retire ton consentement et supprime la zone.',
       },
       {
-        heading: 'Appareil photo et Bluetooth',
-        text: 'L’appareil photo ne sert qu’à scanner des codes QR, et aucune image ne quitte ton téléphone. Le Bluetooth ne sert qu’à tes boutons de score et à ta montre.',
+        heading: 'Appareil photo, Bluetooth et montre',
+        text: 'L’appareil photo ne sert qu’à scanner des codes QR, et aucune image ne quitte ton téléphone. Le Bluetooth ne sert qu’à tes boutons de score et à ta montre. Avec ton autorisation, une Apple Watch enregistre les matchs comme exercices dans l’app Santé ; nous ne recevons aucune donnée de santé.',
       },
       {
         heading: 'Autres destinataires',

@@ -54,8 +54,8 @@ export const it: PageTexts = {
         text: 'Con il tuo permesso, l’app usa la tua posizione approssimativa per cercare vicino a te. Viene conservata solo se scegli di essere visibile ai giocatori vicini, e solo come area di circa 5 km. Gli altri vedono una distanza indicativa, mai un punto. Disattivando l’opzione revochi il consenso e l’area viene eliminata.',
       },
       {
-        heading: 'Fotocamera e Bluetooth',
-        text: 'La fotocamera scansiona solo codici QR e nessuna immagine lascia il telefono. Il Bluetooth serve solo per i pulsanti segnapunti e l’orologio.',
+        heading: 'Fotocamera, Bluetooth e orologio',
+        text: 'La fotocamera scansiona solo codici QR e nessuna immagine lascia il telefono. Il Bluetooth serve solo per i pulsanti segnapunti e l’orologio. Con il tuo permesso, un Apple Watch salva le partite come allenamenti nell’app Salute; noi non riceviamo dati sanitari.',
       },
       {
         heading: 'Chi altro riceve dati',

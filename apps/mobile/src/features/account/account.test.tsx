@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createPlayer } from '../../../../server/test/backend/backendClient';
+import { createInMemoryAdapters } from '../../../test/inMemoryBackend';
+import { pressButton, renderApp } from '../../../test/renderApp';
+
+describe('sign-in with a provider', () => {
+  test('Apple opens the account that has the same address', async () => {
+    const { email } = await createPlayer({ displayName: 'Mara Keller' });
+    renderApp().adapters.signInProviders.setResponse({ email });
+
+    await pressButton('Sign in with Apple');
+
+    expect(await screen.findByText('Hi, Mara')).toBeOnTheScreen();
+  });
+
+  test('Google leads a new user to Onboarding', async () => {
+    renderApp().adapters.signInProviders.setResponse({ email: `${randomUUID()}@example.com` });
+
+    await pressButton('Sign in with Google');
+
+    expect(await screen.findByLabelText('Your name')).toBeOnTheScreen();
+  });
+
+  test("a failure in the provider's sheet suggests the email address", async () => {
+    renderApp().adapters.signInProviders.setResponse('failed');
+
+    await pressButton('Sign in with Apple');
+
+    expect(await screen.findByText(/That sign-in didn’t work/)).toBeOnTheScreen();
+  });
+
+  test('a provider that the server is not configured for has no button', async () => {
+    renderApp({ adapters: createInMemoryAdapters({ auth: { listProviders: () => ({ providers: ['google'] }) } }) });
+
+    await screen.findByText('Sign in with Google');
+
+    expect(screen.queryAllByText('Sign in with Apple').length).toBe(0);
+  });
+});
+
+test("Export my data shares the user's data as a JSON file", async () => {
+  const player = await createPlayer();
+  const { sharedItems } = renderApp({ player, url: '/settings' }).adapters.sharing;
+
+  await pressButton('Export my data');
+
+  await waitFor(() => expect(sharedItems).toHaveLength(1));
+  expect(JSON.parse(sharedItems[0].content).sections.account).toMatchObject([{ email: player.email }]);
+});
+
+test('deleting the account signs out and leaves none of its data on the phone', async () => {
+  const player = await createPlayer();
+  const { adapters, getUser } = renderApp({ player, url: '/settings' });
+  getUser().storage.setItem('draft', 'See you at seven');
+
+  await pressButton('Delete account');
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
+
+  await screen.findByText('Every point counts.');
+  expect(adapters.storage.getAllKeys().filter((key) => key.includes(player.id))).toEqual([]);
+});
+
+test('a deletion that does not reach the server says so and keeps the session', async () => {
+  const { adapters, runtime } = renderApp({ player: await createPlayer(), url: '/settings/delete-account' });
+  await pressButton('Delete my account');
+  act(() => adapters.network.setState({ isOnline: false }));
+
+  await pressButton('Delete for good');
+
+  await screen.findByText('Check your connection and try again.');
+  expect(runtime.user.getState()).not.toBeNull();
+});

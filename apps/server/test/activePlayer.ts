@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import { playMatch } from './matches';
+import type { TestServer } from './testServer';
+
+const CLUB_FIELDS = {
+  name: 'TTC Nord',
+  city: 'Munich',
+  regionCode: 'DE-BY',
+  latitude: 48.1,
+  longitude: 11.5,
+  language: 'en',
+} as const;
+
+export function createClub(admin) {
+  return admin.api.clubs.create(CLUB_FIELDS);
+}
+
+/** Creates a player who has used every feature. `privateValues` and `tokens` occur in nobody else's data. */
+export async function createActivePlayer(server: TestServer) {
+  const uniqueText = randomUUID().slice(0, 8).replaceAll(/[ae]/g, 'z');
+  const nameWord = `quirin${uniqueText}`;
+  const geohash = `u${uniqueText.slice(0, 3)}y`;
+  const cityName = `City ${randomUUID()}`;
+  const guestName = `Guest of ${nameWord}`;
+  const player = await server.createPlayer({ displayName: `Dr ${nameWord}`, ratedMatchCount: 5 });
+  const opponent = await server.createPlayer({ ratedMatchCount: 5 });
+  const { api, id: userId, email } = player;
+
+  const match = await playMatch(player, opponent);
+  await playMatch(player, opponent, { sideB: [{ guestName }] });
+
+  const { id: clubId } = await createClub(player);
+  await opponent.api.clubs.requestToJoin({ clubId });
+  await api.clubs.answerJoinRequest({ clubId, userId: opponent.id, isApproved: true });
+
+  const { id: conversationId } = await api.chat.openConversation({ userIds: [opponent.id] });
+  const messageId = randomUUID();
+  await api.chat.sendMessage({ conversationId, messageId, content: { kind: 'text', body: 'Rematch on Friday?' } });
+  await opponent.api.reports.create({ subject: 'message', subjectId: messageId, reason: 'spam' });
+  await opponent.api.reports.create({ subject: 'user', subjectId: userId, reason: 'spam' });
+  await api.reports.create({ subject: 'user', subjectId: opponent.id, reason: 'other' });
+  await api.blocks.create({ userId: (await server.createPlayer()).id });
+
+  const pushToken = `ExponentPushToken[${randomUUID()}]`;
+  await api.notifications.savePushToken({ token: pushToken });
+  await api.notifications.saveSetting({ kind: 'result', isMuted: true });
+  await opponent.api.chat.sendMessage({
+    conversationId,
+    messageId: randomUUID(),
+    content: { kind: 'text', body: 'Yes' },
+  });
+  await api.devices.save({
+    id: 'watch-1',
+    kind: 'watch',
+    name: `Watch of ${nameWord}`,
+    lastSeenAt: '2027-01-15T19:00:00Z',
+    batteryPercent: 80,
+  });
+
+  const purchaseToken = `fake:pro_annual:${userId}`;
+  const authorizationCode = randomUUID();
+  await api.billing.recordPurchase({ store: 'googlePlay', purchaseToken });
+  await server.anonymousApi.auth.createSession({
+    provider: 'apple',
+    identityToken: `fake.${randomUUID()}.${email}`,
+    nonce: 'nonce',
+    authorizationCode,
+  });
+  await server.anonymousApi.auth.sendEmailCode({ email });
+
+  const position = { latitude: 48.2, longitude: 11.6 };
+  await server.db.updateTable('players').set({ geohash }).where('id', '=', userId).execute();
+  await server.db
+    .insertInto('venues')
+    .values({ ...position, source: 'player', creatorId: userId })
+    .execute();
+  await server.db
+    .insertInto('coachProfiles')
+    .values({ ...position, userId, cityName, specialisations: ['serve'], bio: nameWord, rateNote: '', isActive: true })
+    .execute();
+  await server.waitForJobs();
+
+  const refreshToken = `refresh-token-for-${authorizationCode}`;
+  return {
+    player,
+    opponent,
+    match,
+    clubId,
+    conversationId,
+    refreshToken,
+    privateValues: [email, nameWord, geohash, cityName],
+    tokens: [pushToken, purchaseToken, refreshToken],
+  };
+}
