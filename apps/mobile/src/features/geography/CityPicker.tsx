@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAppRuntime } from '../../runtime/contexts';
 import { ListRow, MessageCard, PagedList, PickerModal, SearchField } from '../../ui';
-import type { City } from './cities';
+import { MIN_CITY_SEARCH_LENGTH, type City } from './cities';
 import { getRegionName } from './regions';
 import { useCitySearchQuery } from './useCitySearchQuery';
 
@@ -52,7 +52,7 @@ export function CityResults({
         />
       )}
       emptyState={
-        searchText.trim() === '' || isFetching ? (
+        searchText.trim().length < MIN_CITY_SEARCH_LENGTH || isFetching ? (
           <MessageCard
             icon={MapPin}
             title={t`Where do you play?`}

@@ -1,56 +1,53 @@
 import { normalizeSearchText } from '@table-tennis/contract';
 import { getDistance } from 'geolib';
 import type { Position } from '../../adapters/location';
+import { getCityCount, getCityLocation, getCityName, listCandidateSpellings, type CityList } from './cityList';
 import type { RegionSelection } from './regions';
 
+export const MIN_CITY_SEARCH_LENGTH = 2;
 const MAX_RESULT_COUNT = 20;
+const METERS_PER_DEGREE_OF_LATITUDE = 111_000;
 
 /** `name` is the spelling that matched the search. */
 export type City = Position & RegionSelection & { id: number; name: string };
 
-type CityLists = { rows: string[]; spellings: string[] };
-
-/** The lists are large, so they are evaluated on first use and not at app start. */
-async function loadCityLists(): Promise<CityLists> {
+/** The list is large, so it is evaluated on first use and not at app start. Its cities are in order of population. */
+async function loadCityList(): Promise<CityList> {
   return (await import('./cities.generated.json')).default;
+}
+
+function getCity(list: CityList, cityIndex: number, name: string): City {
+  const location = getCityLocation(list, cityIndex);
+  return { ...location, id: cityIndex, name, countryCode: location.regionCode.slice(0, 2) };
 }
 
 /** Finds cities by the start of any of their spellings: exact matches first, then by population. */
 export async function searchCities(searchText: string): Promise<City[]> {
-  const prefix = normalizeSearchText(searchText.replace(/[|\d]/g, ''));
-  if (prefix === '') return [];
+  const searchKey = normalizeSearchText(searchText);
+  if (searchKey.length < MIN_CITY_SEARCH_LENGTH) return [];
 
-  const lists = await loadCityLists();
-  const exactIndexes: number[] = [];
-  const prefixIndexes: number[] = [];
-  lists.rows.forEach((row, index) => {
-    if (row.includes(`|${prefix}|`)) exactIndexes.push(index);
-    else if (row.includes(`|${prefix}`)) prefixIndexes.push(index);
-  });
-  return [...exactIndexes, ...prefixIndexes].slice(0, MAX_RESULT_COUNT).map((index) => parseCity(lists, index, prefix));
+  const list = await loadCityList();
+  const spellings = listCandidateSpellings(list, searchKey)
+    .map((spelling) => ({ ...spelling, key: normalizeSearchText(spelling.text) }))
+    .filter(({ key }) => key.startsWith(searchKey))
+    .sort((first, second) => first.cityIndex - second.cityIndex || Number(first.isAlias) - Number(second.isAlias));
+
+  const nameByCityIndex = new Map<number, string>();
+  for (const { cityIndex, text } of [...spellings.filter(({ key }) => key === searchKey), ...spellings]) {
+    if (!nameByCityIndex.has(cityIndex)) nameByCityIndex.set(cityIndex, text);
+  }
+  return [...nameByCityIndex].slice(0, MAX_RESULT_COUNT).map(([cityIndex, name]) => getCity(list, cityIndex, name));
 }
 
 export async function findNearestCity(position: Position): Promise<City> {
-  const lists = await loadCityLists();
-  let nearest = { index: 0, distanceMeters: Infinity };
-  lists.rows.forEach((row, index) => {
-    const [, latitude, longitude] = row.split('|', 3);
-    const distanceMeters = getDistance(position, { latitude: Number(latitude), longitude: Number(longitude) });
-    if (distanceMeters < nearest.distanceMeters) nearest = { index, distanceMeters };
-  });
-  return parseCity(lists, nearest.index, '');
-}
-
-function parseCity({ rows, spellings }: CityLists, index: number, prefix: string): City {
-  const [regionCode = '', latitude, longitude, ...keys] = (rows[index] ?? '').split('|').slice(0, -1);
-  const matchedKey = keys.includes(prefix) ? prefix : (keys.find((key) => key.startsWith(prefix)) ?? '');
-  const storedSpelling = spellings[index]?.split('|').find((spelling) => normalizeSearchText(spelling) === matchedKey);
-  return {
-    id: index,
-    name: storedSpelling ?? matchedKey.replace(/(^| )\S/g, (initial) => initial.toUpperCase()),
-    countryCode: regionCode.slice(0, 2),
-    regionCode,
-    latitude: Number(latitude),
-    longitude: Number(longitude),
-  };
+  const list = await loadCityList();
+  let nearest = { cityIndex: 0, distanceMeters: Infinity };
+  for (let cityIndex = 0; cityIndex < getCityCount(list); cityIndex += 1) {
+    const location = getCityLocation(list, cityIndex);
+    const minDistanceMeters = Math.abs(location.latitude - position.latitude) * METERS_PER_DEGREE_OF_LATITUDE;
+    if (minDistanceMeters > nearest.distanceMeters) continue;
+    const distanceMeters = getDistance(position, location);
+    if (distanceMeters < nearest.distanceMeters) nearest = { cityIndex, distanceMeters };
+  }
+  return getCity(list, nearest.cityIndex, getCityName(list, nearest.cityIndex));
 }

@@ -12,6 +12,10 @@ describe('city search', () => {
     ['Koln', 'Köln', 'DE-NW'],
     ['saint etienne', 'Saint-Étienne', 'FR-ARA'],
     ['Ajaccio', 'Ajaccio', 'FR-20R'],
+    ['bozen', 'Bozen', 'IT-32'],
+    ['genf', 'Genf', 'CH-GE'],
+    ['Donostia', 'Donostia', 'ES-PV'],
+    ['Londres', 'Londres', 'GB-ENG'],
     ['Murcia', 'Murcia', 'ES-MC'],
     ['Москва', 'Москва', 'RU-MOW'],
   ])('%j finds %s in %s first', async (searchText, name, regionCode) => {

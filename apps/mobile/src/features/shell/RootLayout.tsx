@@ -4,6 +4,7 @@ import { useSyncExternalStore, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAppRuntime } from '../../runtime/contexts';
 import { FONT_FILES, ToastHost, useActiveColorScheme, useColors } from '../../ui';
+import { useDeferredLink } from './useDeferredLink';
 
 export function RootLayout(): ReactNode {
   const colors = useColors();
@@ -14,6 +15,7 @@ export function RootLayout(): ReactNode {
     (onChange) => user?.session.subscribe(onChange) ?? (() => undefined),
     () => user !== null && user.session.getState().displayName !== null,
   );
+  useDeferredLink(hasProfile);
   if (!areFontsLoaded && fontError === null) return null;
 
   return (
