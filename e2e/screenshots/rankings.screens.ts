@@ -1,5 +1,6 @@
 import { createPlayer, createSessionFor, runSql } from '../../apps/server/test/backend/backendClient';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/phoneActions';
 import { captureScreen, failRequests, stallRequests } from './captureScreen';
 
 test('rankings of a club member', async ({ openPhone }) => {
@@ -20,6 +21,13 @@ test('rankings with the own row far down', async ({ openPhone }) => {
   const phone = await openPhone({ player, path: '/rankings' });
   await phone.getByText(/points behind/).waitFor();
   await captureScreen(phone, 'rankings/pinned');
+
+  await phone.mouse.move(200, 500);
+  await expect(async () => {
+    await phone.mouse.wheel(0, 600);
+    await expect(getButton(phone, /^Rank [7-9]\d:/).first()).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+  await captureScreen(phone, 'rankings/third-page');
 });
 
 test('rankings of a new player', async ({ openPhone }) => {

@@ -4,14 +4,13 @@ import type { RankingEntry } from '@table-tennis/contract';
 import { radii } from '@table-tennis/theme';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useUserRuntime } from '../../runtime/contexts';
-import { Avatar, Column, DisplayText, Row, Text, Touchable, useColors } from '../../ui';
+import { Avatar, Column, DisplayText, Row, Text, Touchable, useColors, useWindowClass } from '../../ui';
 import { joinDetails, useFormat } from '../common/useFormat';
 import { Trend } from './Trend';
 import { useEntryLabel } from './useEntryLabel';
 
-const NARROW_WINDOW_WIDTH = 380;
 const MIN_LONG_RANK = 1_000;
 
 export function RankingRow({ entry }: { entry: RankingEntry }): ReactNode {
@@ -34,7 +33,7 @@ export function RankingRow({ entry }: { entry: RankingEntry }): ReactNode {
 
 export function RankingRowContent({ entry, subtitle }: { entry: RankingEntry; subtitle: string }): ReactNode {
   const { formatNumber } = useFormat();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { isNarrow } = useWindowClass();
   const isRankLong = entry.rank >= MIN_LONG_RANK;
 
   return (

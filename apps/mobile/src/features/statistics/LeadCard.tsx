@@ -1,8 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { MatchView } from '@table-tennis/client';
 import { findComebackScore, formatScore, getGameLeads, getGameWinner } from '@table-tennis/scoring';
-import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { useState, type ReactNode } from 'react';
 import { useUserRuntime } from '../../runtime/contexts';
 import { Card, Column, Row, SegmentedControl, Text } from '../../ui';
 import { findOwnSide, getShortSideName } from '../matches/matchPlayers';
@@ -14,7 +13,6 @@ export function LeadCard({ view: { match, state } }: { view: MatchView }): React
   const { t, i18n } = useLingui();
   const ownSide = findOwnSide(match, useUserRuntime().userId);
   const [selectedGameIndex, setSelectedGameIndex] = useState<number | null>(null);
-  const gameSelectorRef = useRef<ScrollView>(null);
   const playedGames = state.games.filter((game) => game.a + game.b > 0);
   const gameIndex = selectedGameIndex ?? playedGames.length - 1;
   const gameNumber = gameIndex + 1;
@@ -42,23 +40,12 @@ export function LeadCard({ view: { match, state } }: { view: MatchView }): React
         <Text variant="caption" color="textMuted">{t`Lead in game ${gameNumber}`}</Text>
       </Row>
       {playedGames.length > 1 && (
-        // Seven games are wider than a phone.
-        <ScrollView
-          ref={gameSelectorRef}
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={{ flexGrow: 1 }}
-          onContentSizeChange={() => gameSelectorRef.current?.scrollToEnd({ animated: false })}
-        >
-          <Column style={{ flexGrow: 1 }}>
-            <SegmentedControl
-              label={t`Games`}
-              options={playedGames.map((_game, index) => ({ value: index, label: String(index + 1) }))}
-              value={gameIndex}
-              onChange={setSelectedGameIndex}
-            />
-          </Column>
-        </ScrollView>
+        <SegmentedControl
+          label={t`Games`}
+          options={playedGames.map((_game, index) => ({ value: index, label: String(index + 1) }))}
+          value={gameIndex}
+          onChange={setSelectedGameIndex}
+        />
       )}
       <Column gap={6}>
         <SideLabel side="A" name={getShortSideName(i18n, match, 'A')} />

@@ -1,5 +1,6 @@
 import type { RatingHistoryEntry } from '@table-tennis/contract';
 import { radii } from '@table-tennis/theme';
+import { curveLinear } from 'd3-shape';
 import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
@@ -63,6 +64,7 @@ export function RatingChart({ entries, onSelect }: RatingChartProps): ReactNode 
             width={width - TICK_LABEL_WIDTH}
             height={PLOT_HEIGHT + RESERVED_CHART_HEIGHT}
             yGutter={PLOT_GUTTER}
+            shape={curveLinear}
           >
             <AreaFill color={colors.primary} />
             <LineChart.Path

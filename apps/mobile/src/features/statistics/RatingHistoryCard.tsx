@@ -8,14 +8,12 @@ import {
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
+import { View, type AccessibilityActionEvent } from 'react-native';
 import { useAdapters } from '../../runtime/contexts';
-import { Badge, Card, DisplayText, Row, Text } from '../../ui';
+import { Badge, Card, DisplayText, Row, Text, useWindowClass } from '../../ui';
 import { formatSignedNumber, joinDetails, useFormat } from '../common/useFormat';
 import { getRatingChangeTone } from '../players/RatingChangeBadge';
 import { RatingChart } from './RatingChart';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 type RatingHistoryCardProps = { statistics: Statistics; period: StatisticsPeriod };
 
@@ -24,7 +22,7 @@ export function RatingHistoryCard({ statistics, period }: RatingHistoryCardProps
   const { t } = useLingui();
   const { haptics } = useAdapters();
   const { formatDay } = useFormat();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { isNarrow } = useWindowClass();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
   const { ratingHistory } = statistics;
@@ -33,7 +31,7 @@ export function RatingHistoryCard({ statistics, period }: RatingHistoryCardProps
   const ratingChange = selectedEntry ? selectedEntry.ratingAfter - selectedEntry.ratingBefore : statistics.ratingChange;
   const change = formatSignedNumber(ratingChange);
   const periodChanges = { '30days': t`${change} in 30 days`, year: t`${change} in a year`, all: t`${change} in total` };
-  const changeLabel = selectedEntry ? change : periodChanges[period];
+  const changeLabel = selectedEntry || isNarrow ? change : periodChanges[period];
   const trendIcon = ratingChange > 0 ? TrendingUp : TrendingDown;
 
   function describeCause({ kind, opponentName }: RatingHistoryEntry): string | null {
@@ -66,7 +64,7 @@ export function RatingHistoryCard({ statistics, period }: RatingHistoryCardProps
         <Badge
           label={changeLabel}
           tone={getRatingChangeTone(ratingChange)}
-          icon={ratingChange === 0 || isNarrow ? undefined : trendIcon}
+          icon={ratingChange === 0 ? undefined : trendIcon}
           style={{ flexShrink: 1 }}
         />
       </Row>

@@ -40,7 +40,7 @@ function WinRateRow({ label, tally }: WinRate): ReactNode {
     <Column accessible gap={4}>
       <Row gap={8} align="flex-end">
         <Row flex={1} style={styles.labels}>
-          <Text>{label}</Text>
+          <Text style={styles.label}>{label}</Text>
           <Text color="textMuted">{detail}</Text>
         </Row>
         <DisplayText size={22}>{formatWinRate(tally)}</DisplayText>
@@ -53,6 +53,7 @@ function WinRateRow({ label, tally }: WinRate): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  labels: { flexWrap: 'wrap', columnGap: 8, paddingBottom: 2 },
+  labels: { flexWrap: 'wrap', paddingBottom: 2 },
+  label: { marginRight: 8 },
   bar: { height: 8, borderRadius: radii.pill },
 });
