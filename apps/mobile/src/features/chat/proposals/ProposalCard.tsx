@@ -48,6 +48,6 @@ export function ProposalCard({
 }
 
 const styles = StyleSheet.create({
-  card: { width: 320, maxWidth: '94%' },
+  card: { width: 320, maxWidth: '96%', paddingHorizontal: 14 },
   summary: { gap: 12 },
 });
