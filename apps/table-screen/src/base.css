@@ -1,5 +1,5 @@
 /* The colour variables are set in main.tsx. Every length is in rem, which scales with the display:
-   at least 40 × 22.5 rem fit sideways, and 22.5 × 38 rem upright. */
+   at least 40 × 22.5 rem fit sideways, and 22.5 × 41 rem upright. */
 html {
   height: 100%;
   font-size: min(100vw / 40, 100vh / 22.5);
@@ -10,7 +10,7 @@ html {
 
 @media (orientation: portrait) {
   html {
-    font-size: min(100vw / 22.5, 100vh / 38);
+    font-size: min(100vw / 22.5, 100vh / 41);
   }
 }
 
@@ -84,6 +84,9 @@ button:enabled:active {
 }
 
 .overline {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
   color: var(--onHeroMuted);
   font:
     500 0.7rem/1.4 Inter,

@@ -42,7 +42,7 @@
 .hall-grid {
   display: grid;
   flex: 1;
-  grid-auto-rows: minmax(0, 10em);
+  grid-auto-rows: minmax(0, 13em);
   align-content: center;
   gap: 0.45em;
   min-height: 0;

@@ -60,13 +60,20 @@
   font-size: 1.7rem;
 }
 
+.match-clock h1 {
+  overflow: hidden;
+  color: var(--textMuted);
+  font: inherit;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
 .notice {
   display: flex;
   flex: none;
-  flex-wrap: wrap;
   align-items: center;
   justify-content: center;
-  gap: 0.2rem 0.9rem;
+  gap: 0.7rem;
   min-height: 2.9rem;
   padding: 0.2rem 0.8rem;
   border-radius: 0.9rem;
@@ -75,7 +82,12 @@
   text-align: center;
 }
 
+.notice .button {
+  flex: none;
+}
+
 .notice [role='timer'] {
+  flex: none;
   color: var(--warning);
   font-size: 2.5rem;
   font-weight: 700;
@@ -105,9 +117,10 @@
 
   .finished-games[data-is-compact] li {
     width: auto;
+    font-size: 1.1rem;
   }
 
   .match-clock {
-    max-width: 5.5rem;
+    max-width: 4.6rem;
   }
 }

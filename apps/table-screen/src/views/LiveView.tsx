@@ -46,7 +46,7 @@ export function LiveView({ table, label, view }: { table: ScreenTable; label: st
           {table.isTouchScoringEnabled && <ScoringButton view={view} />}
           <div className="match-clock">
             {state.firstPointAt !== null && <ElapsedTime startedAt={state.firstPointAt} />}
-            <h1 className="overline">{label}</h1>
+            <h1>{label}</h1>
           </div>
         </div>
         {renderHalf(getOpposingSide(leftSide))}

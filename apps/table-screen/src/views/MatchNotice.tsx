@@ -2,8 +2,11 @@ import type { MatchView } from '@table-tennis/client';
 import { formatCountdown, formatScore, getRemainingBreakMs, type MatchHint, type Side } from '@table-tennis/scoring';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTexts } from '../texts/TextsProvider';
+import { getFittedStyle } from './fitText';
 import { getSideName } from './matchLabels';
 import { useNowMs, useRuntime } from './runtimeHooks';
+
+const FITTING_LABEL_LENGTH = 24;
 
 type MatchNoticeProps = { view: MatchView; leftSide: Side; isTouchScoringEnabled: boolean };
 
@@ -47,7 +50,9 @@ function CountdownNotice({ label, hint }: { label: string; hint: MatchHint }): R
 function Notice({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
   return (
     <div className="notice">
-      <p role="status">{label}</p>
+      <p role="status" style={getFittedStyle(label, FITTING_LABEL_LENGTH)}>
+        {label}
+      </p>
       {children}
     </div>
   );

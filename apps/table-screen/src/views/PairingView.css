@@ -4,7 +4,7 @@
 }
 
 .poster.pairing h1 {
-  font-size: 2.9rem;
+  font-size: 2.5rem;
 }
 
 .pairing-steps {

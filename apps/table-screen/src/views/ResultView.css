@@ -6,6 +6,10 @@
   margin-top: 0.8rem;
 }
 
+.result .poster-rows .row-name {
+  white-space: normal;
+}
+
 .result .game-points {
   width: 1.1rem;
   color: var(--textMuted);

@@ -12,6 +12,8 @@ import { QrCard } from './QrCard';
 import { useRuntime } from './runtimeHooks';
 
 const FITTING_NAME_LENGTH = 12;
+const FITTING_ROW_LENGTH = 28;
+const GAME_COLUMN_LENGTH = 2.5;
 
 type ResultViewProps = { clubName: string; table: ScreenTable; label: string; view: MatchView; winningSide: Side };
 
@@ -52,9 +54,13 @@ export function ResultView({ clubName, table, label, view, winningSide }: Result
 function ResultRow({ view: { match, state }, side }: { view: MatchView; side: Side }): ReactNode {
   const texts = useTexts();
   const playedGames = state.games.filter((game) => game.a + game.b > 0);
+  const name = getSideName(texts, match, side);
+  const fittingLength = FITTING_ROW_LENGTH - playedGames.length * GAME_COLUMN_LENGTH;
   return (
     <li>
-      <span className="row-name">{getSideName(texts, match, side)}</span>
+      <span className="row-name" style={getFittedStyle(name, fittingLength)}>
+        {name}
+      </span>
       {playedGames.map((game, index) => (
         <span key={index} className="game-points" data-is-won={getGameWinner(game) === side}>
           {getSideScore(game, side)}

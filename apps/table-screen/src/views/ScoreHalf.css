@@ -17,17 +17,21 @@
 }
 
 .half-points {
-  display: flex;
+  position: relative;
   flex: 1;
-  align-items: center;
-  justify-content: center;
-  /* Lifts the digits, which sit below the middle of their line. */
-  padding-bottom: 0.09em;
-  font-size: min(37vw, 64vh);
+  margin: 0.4rem 0.6rem;
+}
+
+.half-points svg {
+  position: absolute;
+  top: 0;
+  left: 0;
+  width: 100%;
+  height: 100%;
+  fill: currentColor;
+  font-size: 100px;
   font-weight: 700;
-  line-height: 0;
-  /* The line's glyph box reaches over the neighbouring controls. */
-  pointer-events: none;
+  text-anchor: middle;
 }
 
 .half-footer {
@@ -79,17 +83,13 @@
     height: 3rem;
   }
 
-  .half-points {
-    font-size: min(80vw, 29vh);
-  }
-
   .half-footer {
     height: 2.5rem;
   }
 }
 
 @media (prefers-reduced-motion: no-preference) {
-  .half-points {
+  .half-points svg {
     animation: pulse-points 150ms ease-out;
   }
 }

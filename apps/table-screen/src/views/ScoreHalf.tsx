@@ -30,9 +30,13 @@ export function ScoreHalf({ view: { match, state }, side, onTap }: ScoreHalfProp
       <span className="half-name">
         <span style={getFittedStyle(name, FITTING_NAME_LENGTH)}>{name}</span>
       </span>
-      {/* A new key restarts the animation. */}
-      <span key={pointCount} className="half-points">
-        {pointCount}
+      <span className="half-points">
+        {/* SVG text scales to whatever room the half has left. A new key restarts its animation. */}
+        <svg key={pointCount} viewBox="0 0 100 80" role="presentation">
+          <text x="50" y="75">
+            {pointCount}
+          </text>
+        </svg>
       </span>
       <span className="half-footer" data-is-serving={isServing} data-has-game-point={gamePointLabel !== null}>
         <span style={getFittedStyle([serveLabel, gamePointLabel].join(''), FITTING_FOOTER_LENGTH)}>

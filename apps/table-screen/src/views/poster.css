@@ -114,6 +114,7 @@
   }
 
   .poster-text {
+    flex: none;
     width: 18.4rem;
     min-height: 0;
     gap: 0.8rem;

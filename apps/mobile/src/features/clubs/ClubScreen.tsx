@@ -10,6 +10,7 @@ import { useAdapters } from '../../runtime/contexts';
 import { Badge, CardList, IconButton, ListRow, Row, ScreenHeader, ScrollScreen, StatTile } from '../../ui';
 import { ClubTables } from '../tables/ClubTables';
 import { countFreeTables, useTablesQuery } from '../tables/tableQueries';
+import { ClubVenueSection } from '../venues/ClubVenueSection';
 import { ClubActions } from './ClubActions';
 import { ClubHero } from './ClubHero';
 import { ClubLoader } from './ClubLoader';
@@ -55,6 +56,7 @@ function ClubPage({ club }: { club: Club }): ReactNode {
       {role === 'admin' && <AdminLinks club={club} />}
       <ClubTables club={club} query={tablesQuery} />
       {memberCount > 0 && <MembersPreview club={club} />}
+      <ClubVenueSection clubId={club.id} />
       <ClubActions club={club} />
     </ScrollScreen>
   );

@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import type { JoinRequest } from '@table-tennis/contract';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useUserRuntime } from '../../runtime/contexts';
@@ -90,7 +89,6 @@ function JoinRequestRow({ clubId, request }: { clubId: string; request: JoinRequ
         <Button
           variant="tonal"
           isCompact
-          icon={Check}
           label={t`Approve`}
           isLoading={isApproving}
           isDisabled={isDeclining}

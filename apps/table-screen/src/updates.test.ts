@@ -1,0 +1,37 @@
+import { createManualClock } from '@table-tennis/client/test';
+import { expect, test } from 'vitest';
+import { startUpdateChecks, UPDATE_CHECK_INTERVAL_MS } from './updates';
+
+function startScreen(initialState: { isIdle: boolean; isUpdateAvailable: boolean }) {
+  const clock = createManualClock();
+  const screen = { ...initialState, hasReloaded: false };
+  startUpdateChecks({
+    clock,
+    isIdle: () => screen.isIdle,
+    fetchIsUpdateAvailable: () => Promise.resolve(screen.isUpdateAvailable),
+    reloadPage: () => void (screen.hasReloaded = true),
+  });
+  return { screen, runNextCheck: async () => clock.advanceBy(UPDATE_CHECK_INTERVAL_MS) };
+}
+
+test.each([
+  { isIdle: true, isUpdateAvailable: true, isReloadExpected: true },
+  { isIdle: true, isUpdateAvailable: false, isReloadExpected: false },
+  { isIdle: false, isUpdateAvailable: true, isReloadExpected: false },
+])('idle $isIdle and update $isUpdateAvailable reloads: $isReloadExpected', async ({ isReloadExpected, ...state }) => {
+  const { screen, runNextCheck } = startScreen(state);
+
+  await runNextCheck();
+
+  expect(screen.hasReloaded).toBe(isReloadExpected);
+});
+
+test('an update that arrives during a match is loaded after it', async () => {
+  const { screen, runNextCheck } = startScreen({ isIdle: false, isUpdateAvailable: true });
+  await runNextCheck();
+
+  screen.isIdle = true;
+  await runNextCheck();
+
+  expect(screen.hasReloaded).toBe(true);
+});

@@ -1,0 +1,41 @@
+import { expect, type Page } from '@playwright/test';
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
+import { getBackendUrl } from '../../apps/server/test/backend/backendClient';
+
+/** Loads the table screen in `page`, types `pairingCode`, and waits for the club's content. */
+export async function pairTableScreen(page: Page, pairingCode: string) {
+  await page.goto(`${getBackendUrl()}/screen`);
+  await page.getByLabel('Pairing code').fill(pairingCode);
+  await page.getByRole('button', { name: 'Pair screen' }).click();
+  await page.getByLabel('Pairing code').waitFor({ state: 'detached' });
+  await page.getByRole('main').waitFor();
+  return page;
+}
+
+/** Decodes the QR code from the pixels that the screen shows. */
+export async function decodeQrCode(tableScreen: Page) {
+  await tableScreen.getByRole('img', { name: 'QR code of this table' }).waitFor();
+  const { data, width, height } = PNG.sync.read(await tableScreen.screenshot());
+  const qrCode = jsQR(new Uint8ClampedArray(data), width, height);
+  if (qrCode === null) throw new Error('The screenshot holds no readable QR code');
+  return qrCode.data;
+}
+
+/** Holds a QR code with `text` in front of the phone's fake camera. */
+export async function scanQrCode(phone: Page, text: string) {
+  await phone.waitForFunction(() => window.preview.adapters.camera.isRunning());
+  await phone.evaluate((qrText) => window.preview.adapters.camera.showQrCode(qrText), text);
+}
+
+export function getScreenHalf(tableScreen: Page, sideName: string) {
+  return tableScreen.getByRole('button', { name: new RegExp(`^${sideName} \\d`) });
+}
+
+/** Each element of `expectedHalves` is a name and its points, such as 'Mara Keller 7', from left to right. */
+export async function expectScreenScore(tableScreen: Page, expectedHalves: [string, string]) {
+  const halves = tableScreen.getByRole('button', { name: /^\D+ \d+/ });
+  for (const [index, expectedHalf] of expectedHalves.entries()) {
+    await expect(halves.nth(index)).toHaveAccessibleName(new RegExp(`^${expectedHalf}\\b`));
+  }
+}
