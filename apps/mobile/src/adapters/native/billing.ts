@@ -12,6 +12,7 @@ const FAILURES: Partial<Record<Iap.ErrorCode, StoreFailure>> = {
   [Iap.ErrorCode.DeferredPayment]: 'pending',
   [Iap.ErrorCode.Pending]: 'pending',
   [Iap.ErrorCode.AlreadyOwned]: 'alreadyOwned',
+  [Iap.ErrorCode.DuplicatePurchase]: 'alreadyOwned',
   [Iap.ErrorCode.InitConnection]: 'storeUnreachable',
   [Iap.ErrorCode.NetworkError]: 'storeUnreachable',
   [Iap.ErrorCode.NotPrepared]: 'storeUnreachable',
