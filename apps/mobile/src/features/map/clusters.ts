@@ -1,9 +1,11 @@
 import Supercluster from 'supercluster';
 import type { Position } from '../../adapters/location';
 import type { MapRegion } from '../../adapters/map';
+import { getLongitudeScale } from './mapRegions';
 
 /** With a tile as wide as a phone, `radius` is in points on the screen. */
 const CLUSTER_OPTIONS = { extent: 390, radius: 52, maxZoom: 16 };
+const BOUNDS_RATIO = 0.75;
 
 /** `weight` is what the point adds to the count of its cluster. */
 export type MapPoint = Position & { id: string; weight: number };
@@ -27,12 +29,7 @@ export function createClusterIndex<Point extends MapPoint>(points: readonly Poin
   );
 
   function listClusters(region: MapRegion): Cluster<Point>[] {
-    // The margin covers a map that is taller than `region`, and the pins that a short drag reveals.
-    const margin = Math.max(region.latitudeDelta, region.longitudeDelta);
-    const features = index.getClusters(
-      [region.longitude - margin, region.latitude - margin, region.longitude + margin, region.latitude + margin],
-      Math.round(Math.log2(360 / region.longitudeDelta)),
-    );
+    const features = index.getClusters(getPaddedBounds(region), Math.round(Math.log2(360 / region.longitudeDelta)));
 
     return features.map(({ geometry, properties }) => {
       if ('point' in properties)
@@ -53,4 +50,12 @@ export function createClusterIndex<Point extends MapPoint>(points: readonly Poin
   }
 
   return { listClusters };
+}
+
+/** At least a square around `region`, with a margin for the pins that a short drag reveals. */
+function getPaddedBounds(region: MapRegion): [west: number, south: number, east: number, north: number] {
+  const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
+  const halfWidth = BOUNDS_RATIO * longitudeDelta;
+  const halfHeight = BOUNDS_RATIO * Math.max(latitudeDelta, longitudeDelta * getLongitudeScale(latitude));
+  return [longitude - halfWidth, latitude - halfHeight, longitude + halfWidth, latitude + halfHeight];
 }

@@ -18,6 +18,7 @@ export function getRegionWidthMeters({ latitude, longitudeDelta }: Omit<MapRegio
   return longitudeDelta * getLongitudeScale(latitude) * METERS_PER_LATITUDE_DEGREE;
 }
 
-function getLongitudeScale(latitude: number): number {
+/** The length of a degree of longitude at `latitude`, relative to a degree of latitude. */
+export function getLongitudeScale(latitude: number): number {
   return Math.cos((latitude * Math.PI) / 180);
 }

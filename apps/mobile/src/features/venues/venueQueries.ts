@@ -24,8 +24,9 @@ export type VenueResults = {
 };
 
 /** The file can be large, so it is evaluated on first use and not at app start. */
-async function loadVenueBundle(): Promise<VenueBundle> {
-  return (await import('./venues.generated.json')).default;
+function loadVenueBundle(): VenueBundle {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro evaluates an inline require lazily.
+  return require<VenueBundle>('./venues.generated.json');
 }
 
 /** Returns the text to search for once typing pauses, or '' for no filter. */
@@ -50,19 +51,16 @@ export function useServerVenuesQuery(origin: Position | null, searchText: string
 export function useNearbyVenues(origin: Position | null, searchText: string): VenueResults {
   const query = useServerVenuesQuery(origin, searchText);
   const serverResult = query.data;
-  const { data: bundledVenues, isPending: isBundlePending } = useQuery({
-    queryKey: ['bundledVenues', origin, searchText],
-    queryFn: origin === null ? skipToken : async () => searchVenueBundle(await loadVenueBundle(), origin, searchText),
-    staleTime: 'static',
-    gcTime: 0,
-    meta: { persistence: 'never' },
-  });
+  const bundledVenues = useMemo(
+    () => (origin === null ? [] : searchVenueBundle(loadVenueBundle(), origin, searchText)),
+    [origin, searchText],
+  );
 
   const venues = useMemo(() => {
-    if (origin === null || isBundlePending) return undefined;
-    const mergedVenues = mergeVenues(bundledVenues ?? [], serverResult);
+    if (origin === null) return undefined;
+    const mergedVenues = mergeVenues(bundledVenues, serverResult);
     return serverResult === undefined && mergedVenues.length === 0 ? undefined : sortByDistance(mergedVenues, origin);
-  }, [origin, isBundlePending, bundledVenues, serverResult]);
+  }, [origin, bundledVenues, serverResult]);
   return { venues, query };
 }
 
@@ -70,13 +68,7 @@ export function useNearbyVenues(origin: Position | null, searchText: string): Ve
 export function useVenue(venueId: string): { venue: Venue | undefined; query: UseQueryResult<Venue> } {
   const { queries } = useUserRuntime();
   const query = useQuery(queries.venues.get.queryOptions({ input: { venueId } }));
-  const { data: bundledVenue } = useQuery({
-    queryKey: ['bundledVenue', venueId],
-    queryFn: async () => findBundledVenue(await loadVenueBundle(), venueId),
-    staleTime: 'static',
-    gcTime: 0,
-    meta: { persistence: 'never' },
-  });
+  const bundledVenue = useMemo(() => findBundledVenue(loadVenueBundle(), venueId), [venueId]);
   const serverVenue = getErrorCode(query.error) === 'NOT_FOUND' ? undefined : query.data;
   return { venue: serverVenue ?? bundledVenue ?? undefined, query };
 }

@@ -8,7 +8,7 @@ import {
 } from '@table-tennis/contract';
 import { getDistance } from 'geolib';
 import type { Position } from '../../adapters/location';
-import { METERS_PER_LATITUDE_DEGREE } from '../map/mapRegions';
+import { getLongitudeScale, METERS_PER_LATITUDE_DEGREE } from '../map/mapRegions';
 
 const RADIUS_METERS = VENUE_SEARCH_RADIUS_KM * 1_000;
 /** Bounds the clustering work in a city with thousands of tables. */
@@ -20,10 +20,21 @@ export function searchVenueBundle(bundle: VenueBundle, origin: Position, searchT
   const radiusDegrees = RADIUS_METERS / METERS_PER_LATITUDE_DEGREE;
   const searchKey = normalizeSearchText(searchText);
   const candidates = decodeVenueBundle(bundle, origin.latitude - radiusDegrees, origin.latitude + radiusDegrees);
+  // Comparing longitudes first spares most of the costly distance calculations.
+  const maxLongitudeDifference = radiusDegrees / getLongitudeScale(origin.latitude);
   const matches = candidates.filter(
-    (venue) => (searchKey === '' || containsEveryWord(venue, searchKey)) && getDistance(origin, venue) <= RADIUS_METERS,
+    (venue) =>
+      getLongitudeDifference(origin, venue) <= maxLongitudeDifference &&
+      (searchKey === '' || containsEveryWord(venue, searchKey)),
   );
-  return sortByDistance(matches, origin).slice(0, MAX_BUNDLED_RESULT_COUNT);
+  return sortByDistance(matches, origin)
+    .filter((venue) => venue.distanceMeters <= RADIUS_METERS)
+    .slice(0, MAX_BUNDLED_RESULT_COUNT);
+}
+
+function getLongitudeDifference(first: Position, second: Position): number {
+  const difference = Math.abs(first.longitude - second.longitude);
+  return Math.min(difference, 360 - difference);
 }
 
 function containsEveryWord({ name, address }: Venue, searchKey: string): boolean {
