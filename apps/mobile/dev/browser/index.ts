@@ -1,9 +1,8 @@
-import { AppRegistry } from 'react-native';
 import { registerApp } from '../../src/registerApp';
 import type { AppRuntime } from '../../src/runtime/appRuntime';
 import type { FakeAdapters } from '../fakes/createFakeAdapters';
 import { createBrowserAdapters } from './createBrowserAdapters';
-import { createPreviewFrame } from './PreviewFrame';
+import { mountDevicePanel } from './mountDevicePanel';
 
 declare global {
   interface Window {
@@ -15,5 +14,5 @@ declare global {
 }
 
 const adapters = createBrowserAdapters(window.previewApiUrl ?? `http://127.0.0.1:${process.env.EXPO_PUBLIC_API_PORT}`);
-AppRegistry.setWrapperComponentProvider(() => createPreviewFrame(adapters));
+mountDevicePanel(adapters);
 window.preview = { adapters, runtime: registerApp(adapters) };

@@ -12,8 +12,9 @@ const METERS_PER_DEGREE_OF_LATITUDE = 111_000;
 export type City = Position & RegionSelection & { id: number; name: string };
 
 /** The list is large, so it is evaluated on first use and not at app start. Its cities are in order of population. */
-async function loadCityList(): Promise<CityList> {
-  return (await import('./cities.generated.json')).default;
+function loadCityList(): Promise<CityList> {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro evaluates an inline require lazily.
+  return Promise.resolve(require<CityList>('./cities.generated.json'));
 }
 
 function getCity(list: CityList, cityIndex: number, name: string): City {
