@@ -1,8 +1,15 @@
-import { createPlayer } from '../../apps/server/test/backend/backendClient';
+import { createPlayer, createSessionFor } from '../../apps/server/test/backend/backendClient';
 import { playMatch } from '../../apps/server/test/matches';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/phoneActions';
 import { captureScreen } from './captureScreen';
+
+test("the demo player's doubles result to confirm", async ({ openPhone }) => {
+  const phone = await openPhone({ player: await createSessionFor('mara@example.com') });
+  await phone.setViewportSize({ width: 320, height: 568 });
+  await getButton(phone, 'Dispute').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'disputes/home-doubles');
+});
 
 test('a result to confirm, and its dispute', async ({ openPhone }) => {
   const player = await createPlayer({ displayName: 'Ida Sommer', ratedMatchCount: 12, regionCode: 'DE-HH' });
