@@ -3,8 +3,12 @@ import type { Position } from '../../adapters/location';
 import type { MapRegion } from '../../adapters/map';
 import { getLongitudeScale } from './mapRegions';
 
-/** With a tile as wide as a phone, `radius` is in points on the screen. */
-const CLUSTER_OPTIONS = { extent: 390, radius: 52, maxZoom: 16 };
+/** With a tile as wide as a phone, a radius is in points on the screen. */
+const CLUSTER_OPTIONS = { extent: 390, maxZoom: 16 };
+const CLUSTER_RADIUS = 52;
+/** From this many points on, clusters are wider so that their pins leave the map readable. */
+const DENSE_POINT_COUNT = 100;
+const DENSE_CLUSTER_RADIUS = 80;
 const BOUNDS_RATIO = 0.75;
 
 /** `weight` is what the point adds to the count of its cluster. */
@@ -20,7 +24,8 @@ export type Cluster<Point> = {
 export type ClusterIndex<Point> = { listClusters: (region: MapRegion) => Cluster<Point>[] };
 
 export function createClusterIndex<Point extends MapPoint>(points: readonly Point[]): ClusterIndex<Point> {
-  const index = new Supercluster<{ point: Point }, object>(CLUSTER_OPTIONS).load(
+  const radius = points.length < DENSE_POINT_COUNT ? CLUSTER_RADIUS : DENSE_CLUSTER_RADIUS;
+  const index = new Supercluster<{ point: Point }, object>({ ...CLUSTER_OPTIONS, radius }).load(
     points.map((point) => ({
       type: 'Feature',
       geometry: { type: 'Point', coordinates: [point.longitude, point.latitude] },
