@@ -12,9 +12,12 @@ CREATE TABLE rating_changes (
   created_at timestamptz NOT NULL,
   UNIQUE (match_id, user_id, kind)
 );
-CREATE INDEX ON rating_changes (user_id, id);
--- INCLUDE lets trends and the rating chart scan the index alone.
+-- INCLUDE lets the recent ratings, trends and the rating chart scan an index alone.
+CREATE INDEX ON rating_changes (user_id, id) INCLUDE (rating_before);
 CREATE INDEX ON rating_changes (user_id, created_at) INCLUDE (id, rating_before, rating_after);
+-- Plan for 50 rows per player. Where most players have one, the planner would otherwise find a match's row
+-- through an index on user_id, and read a frequent player's whole history for it.
+ALTER TABLE rating_changes ALTER user_id SET (n_distinct = -0.02);
 
 CREATE FUNCTION calculate_win_probability(p_own_rating numeric, p_opponent_rating numeric) RETURNS double precision
 LANGUAGE sql IMMUTABLE AS $$
@@ -33,13 +36,14 @@ RETURNS TABLE (
   user_id uuid,
   side side,
   rating integer,
+  rated_match_count integer,
   opponent_average_rating real,
   win_probability double precision,
   rating_after_win integer,
   rating_after_loss integer
 ) LANGUAGE sql STABLE AS $$
   WITH lineup AS (
-    SELECT id, rating,
+    SELECT id, rating, rated_match_count,
            (CASE WHEN id = ANY (p_side_a) THEN 'A' ELSE 'B' END)::side AS side,
            CASE WHEN rated_match_count < 30 THEN 32 ELSE 16 END AS k_factor
     FROM players
@@ -47,7 +51,7 @@ RETURNS TABLE (
   ), sides AS (
     SELECT side, avg(rating) AS rating, avg(k_factor) AS k_factor FROM lineup GROUP BY side
   )
-  SELECT lineup.id, lineup.side, lineup.rating, opponent.rating::real, probability,
+  SELECT lineup.id, lineup.side, lineup.rating, lineup.rated_match_count, opponent.rating::real, probability,
          lineup.rating + calculate_rating_change(own.k_factor, 1, probability),
          greatest(lineup.rating + calculate_rating_change(own.k_factor, 0, probability), 100)
   FROM lineup

@@ -38,3 +38,5 @@ CREATE INDEX match_results_statistics_idx ON match_results (user_id, ended_at) I
 );
 CREATE INDEX ON match_results (opponent_id, user_id);
 CREATE INDEX ON match_results (user_id) WHERE review_status = 'disputed';
+-- Plan for 50 rows per player, for the same reason as in rating_changes.
+ALTER TABLE match_results ALTER user_id SET (n_distinct = -0.02);
