@@ -80,9 +80,10 @@ test('an admin pairs a screen with the code from Manage tables', async ({ openPa
   await expect(phone.getByText('Screen connected')).toBeVisible();
 });
 
-test('the phone’s table screen icon follows the screen’s connection', async ({ openPage, openPhone }) => {
+test('the scoring phone’s table screen icon follows the screen’s connection', async ({ openPage, openPhone }) => {
   const { admin, matchId, tableScreen } = await openLiveScreen(await openPage(), 'A');
   const phone = await openPhone({ player: admin, path: `/matches/${matchId}/live` });
+  await getButton(phone, 'Score on this phone').click();
   await expect(phone.getByLabel('Table screen: connected')).toBeVisible();
 
   await tableScreen.close();
@@ -213,6 +214,29 @@ test('an idle screen reloads when the server offers another build', async ({ ope
   await reload;
 
   await expect(page.getByText('Scan to start a match')).toBeVisible();
+});
+
+test('an idle screen that runs the current build does not reload', async ({ openPage }) => {
+  const page = await openPage();
+  await page.clock.install();
+  await openIdleScreen(page);
+  await page.evaluate(() => document.body.setAttribute('data-load', 'first'));
+
+  for (let checkIndex = 0; checkIndex < 2; checkIndex += 1) {
+    const response = page.waitForResponse('**/build.json');
+    await page.clock.fastForward(UPDATE_CHECK_INTERVAL_MS);
+    await (await response).finished();
+  }
+
+  await expect(page.locator('body')).toHaveAttribute('data-load', 'first');
+});
+
+test('the corner button enters full screen', async ({ openPage }) => {
+  const { tableScreen } = await openIdleScreen(await openPage());
+
+  await getButton(tableScreen, 'Full screen').click();
+
+  await expect.poll(() => tableScreen.evaluate(() => document.fullscreenElement?.tagName)).toBe('HTML');
 });
 
 test('the screen scores without the APIs that old browsers and plain HTTP lack', async ({ openPage }) => {

@@ -8,9 +8,14 @@ import { Column, DisplayText, HeroCard, Icon, Row, TableIllustration, Text } fro
 import { joinDetails } from '../common/useFormat';
 import { getRegionName } from '../geography/regions';
 
-/** A longer name takes the illustration's room. */
 const MAX_SHORT_NAME_LENGTH = 20;
+const MAX_SHORT_WORD_LENGTH = 10;
 const ILLUSTRATION_WIDTH_RATIO = 0.3;
+
+function fitsBesideIllustration(name: string): boolean {
+  const hasShortWords = name.split(' ').every((word) => countCharacters(word) <= MAX_SHORT_WORD_LENGTH);
+  return hasShortWords && countCharacters(name) <= MAX_SHORT_NAME_LENGTH;
+}
 
 export function ClubHero({ club }: { club: Club }): ReactNode {
   const { language } = useStore(useAppRuntime().locale);
@@ -19,7 +24,7 @@ export function ClubHero({ club }: { club: Club }): ReactNode {
   return (
     <HeroCard style={styles.card}>
       <Column flex={1} gap={6}>
-        <DisplayText role="heading" size={32} color="onHero">
+        <DisplayText role="heading" size={countCharacters(club.name) > MAX_SHORT_NAME_LENGTH ? 26 : 32} color="onHero">
           {club.name}
         </DisplayText>
         <Row gap={6}>
@@ -29,9 +34,7 @@ export function ClubHero({ club }: { club: Club }): ReactNode {
           </Text>
         </Row>
       </Column>
-      {countCharacters(club.name) <= MAX_SHORT_NAME_LENGTH && (
-        <TableIllustration width={width * ILLUSTRATION_WIDTH_RATIO} />
-      )}
+      {fitsBesideIllustration(club.name) && <TableIllustration width={width * ILLUSTRATION_WIDTH_RATIO} />}
     </HeroCard>
   );
 }

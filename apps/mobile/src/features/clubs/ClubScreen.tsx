@@ -45,7 +45,7 @@ function ClubPage({ club }: { club: Club }): ReactNode {
       onRefresh={refreshClub}
     >
       <ClubHero club={club} />
-      <Row gap={8} align="stretch">
+      <Row gap={8} align="stretch" style={{ flexWrap: 'wrap' }}>
         <StatTile value={String(memberCount)} label={t`${plural(memberCount, { one: 'Member', other: 'Members' })}`} />
         <StatTile
           value={tables === undefined ? '–' : String(tableCount)}

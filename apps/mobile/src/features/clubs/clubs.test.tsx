@@ -8,16 +8,13 @@ import { confirmAction } from '../../../test/confirmAction';
 
 const CLUB_PATH = '/clubs/00000000-0000-4000-8000-00000000000c';
 
-test('a club is created from Home, at the phone’s position', async () => {
-  const founder = await createPlayer();
-  renderApp({ player: founder });
+test('the club page shows an edit after saving', async () => {
+  const { admin, clubId } = await createTestClub(await createPlayer());
+  renderApp({ player: admin, url: `/clubs/${clubId}` });
 
-  await pressButton(/^Find your club/);
-  await pressButton('Create a club');
-  await enterText('Club name', 'TTC Au');
-  await pressButton('Use my location');
+  await pressButton('Edit club');
   await enterText('Town or district', 'Au');
-  await pressButton('Create club');
+  await pressButton('Save');
 
   expect(await screen.findByText('Au · Bavaria')).toBeOnTheScreen();
 });

@@ -32,7 +32,7 @@ export function ScanTableScreen(): ReactNode {
       {hasScannedForeignCode ? (
         <Banner tone="warning" icon={QrCode} message={t`That QR code doesn’t belong to a table.`} />
       ) : (
-        <Text color="textMuted" align="center">{t`Scan the QR code at the table, or type the code under it.`}</Text>
+        <Text color="textMuted" align="center">{t`Scan the table’s QR code, or type its code.`}</Text>
       )}
       <QrScanner isPaused={isPending || problem !== null} onScan={handleScan} />
       <FormTextField
