@@ -23,7 +23,7 @@ const FAILURES: Partial<Record<Iap.ErrorCode, StoreFailure>> = {
   [Iap.ErrorCode.SyncError]: 'storeUnreachable',
 };
 
-/** Every function calls `initConnection`, which returns at once when connected: Google Play drops idle connections. */
+/** Each store request starts with `initConnection`, because Google Play can drop the connection at any time. */
 export function createNativeBilling(): Billing {
   let accountId: string | null = null;
 
