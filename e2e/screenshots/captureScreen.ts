@@ -1,7 +1,9 @@
+import { writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import type { Language } from '@table-tennis/contract';
+import { listTextsOutsideCatalogs } from './pseudoLocale';
 
 export const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
 
@@ -68,6 +70,10 @@ export async function captureScreen(phone: Page, name: string, { isLandscape = f
     }
     if (language === 'en' && device === LARGE_PHONE) await checkAccessibility(phone, `${name} (${colorScheme})`);
   }
+  writeFileSync(
+    `${OUTPUT_DIRECTORY}/${name}.outside-catalogs.txt`,
+    `${(await listTextsOutsideCatalogs(phone)).join('\n')}\n`,
+  );
 }
 
 /** The browser has no system text size, so this enlarges the body text as a phone would. */

@@ -10,13 +10,17 @@ export function getScoreHalf(phone: Page, sideName: string) {
   return getButton(phone, new RegExp(`^${sideName}: \\d`));
 }
 
-/** Taps a score half one second of the phone's clock after the previous tap, so that it is not a double press. */
-export async function tapPoint(phone: Page, sideName: string) {
-  await phone.evaluate(() => {
+/** Moves the phone's clock one second ahead, so that the next input is not a double press. */
+export function advancePhoneClock(phone: Page) {
+  return phone.evaluate(() => {
     const { clock } = window.preview.adapters;
     const offsetMs = clock.getNowMs() - Date.now() + 1_000;
     clock.getNowMs = () => Date.now() + offsetMs;
   });
+}
+
+export async function tapPoint(phone: Page, sideName: string) {
+  await advancePhoneClock(phone);
   await getScoreHalf(phone, sideName).click();
 }
 

@@ -17,6 +17,7 @@ const RatingOutcomeSchema = v.object({
   userId: v.string(),
   side: SideSchema,
   rating: v.number(),
+  ratedMatchCount: v.number(),
   winProbability: v.number(),
   ratingAfterWin: v.number(),
   ratingAfterLoss: v.number(),

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useLingui } from '@lingui/react/macro';
 import { getErrorCode, getRetryAfterSeconds } from '@table-tennis/client';
 import { EmailSchema, SIGN_IN_CODE_RESEND_SECONDS } from '@table-tennis/contract';
@@ -28,7 +28,7 @@ export function EmailStep({
   const sendCode = useSendCodeMutation();
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(EmailFormSchema),
+    resolver: standardSchemaResolver(EmailFormSchema),
     defaultValues: { email: initialEmail },
   });
 

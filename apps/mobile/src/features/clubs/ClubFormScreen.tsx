@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useLingui } from '@lingui/react/macro';
 import { CLUB_LIMITS, type Club, type ClubFields } from '@table-tennis/contract';
 import type { ReactNode } from 'react';
@@ -30,7 +30,7 @@ export function ClubFormScreen({
   const getErrorMessage = useClubErrorMessage();
   const save = useClubMutation({ mutationFn: saveClub });
   const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(ClubFormSchema),
+    resolver: standardSchemaResolver(ClubFormSchema),
     defaultValues: initialValues,
   });
   const { isDirty } = useFormState({ control });

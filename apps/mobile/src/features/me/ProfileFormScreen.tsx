@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useLingui } from '@lingui/react/macro';
 import { ProfileFieldsSchema } from '@table-tennis/contract';
 import type { ReactNode } from 'react';
@@ -27,7 +27,7 @@ export function ProfileFormScreen({
   const getErrorMessage = useErrorMessage();
   const saveProfile = useSaveProfileMutation();
   const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(ProfileFieldsSchema),
+    resolver: standardSchemaResolver(ProfileFieldsSchema),
     defaultValues: initialValues,
   });
   const { isDirty, errors } = useFormState({ control });

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useUserRuntime } from '../../runtime/contexts';
 import { Avatar, Card, Column, DisplayText, Icon, Row, Text, Touchable, useColors } from '../../ui';
 import { useFormat } from '../common/useFormat';
+import { ProvisionalLabel } from '../players/ProvisionalLabel';
 import { HeadToHeadLine } from '../statistics/HeadToHeadLine';
 import { findEmptyPosition, getChosenLineup, getSlotPlayer, listPositions, type MatchForm } from './matchForm';
 
@@ -64,7 +65,7 @@ function PlayerSlot({
   const colors = useColors();
   const player = getSlotPlayer(form, position);
   const name = player?.name ?? null;
-  const rating = outcomes.find((outcome) => outcome.userId === player?.userId)?.rating;
+  const outcome = outcomes.find(({ userId }) => userId === player?.userId);
   const emptyLabel = position.side === 'A' ? t`Choose partner` : t`Choose opponent`;
 
   return (
@@ -92,11 +93,12 @@ function PlayerSlot({
         </Text>
         {name !== null && <Icon source={ChevronDown} color="primary" size={18} />}
       </Row>
-      {(rating !== undefined || player?.userId === null) && (
+      {(outcome !== undefined || player?.userId === null) && (
         <DisplayText size={20} color="textMuted">
-          {rating ?? t`Guest`}
+          {outcome?.rating ?? t`Guest`}
         </DisplayText>
       )}
+      {outcome !== undefined && <ProvisionalLabel ratedMatchCount={outcome.ratedMatchCount} />}
     </Touchable>
   );
 }

@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { RATED_MATCHES_TO_RANK, type PlayerSummary } from '@table-tennis/contract';
+import type { PlayerSummary } from '@table-tennis/contract';
 import type { ReactNode } from 'react';
 import { Avatar, Column, DisplayText, ListRow, Text } from '../../ui';
 import { LEVEL_NAMES } from './levels';
+import { ProvisionalLabel } from './ProvisionalLabel';
 
 type PlayerRowProps = {
   player: PlayerSummary;
@@ -18,11 +19,7 @@ export function PlayerRow({ player, subtitle, trailing, onPress }: PlayerRowProp
   const rating = (
     <Column align="flex-end">
       <DisplayText size={22}>{player.rating}</DisplayText>
-      {player.ratedMatchCount < RATED_MATCHES_TO_RANK && (
-        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
-          {t`Provisional`}
-        </Text>
-      )}
+      <ProvisionalLabel ratedMatchCount={player.ratedMatchCount} />
     </Column>
   );
   return (

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useLingui } from '@lingui/react/macro';
 import { REPORT_DETAILS_MAX_LENGTH, ReportFieldsSchema, type ReportSubject } from '@table-tennis/contract';
 import { useMutation } from '@tanstack/react-query';
@@ -22,7 +22,7 @@ export function ReportForm({ subject, subjectId, onClose }: ReportFormProps): Re
   // A tap outside the sheet closes it without asking.
   const [draft, setDraft] = useDraft(`report.${subjectId}`);
   const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(ReportFieldsSchema),
+    resolver: standardSchemaResolver(ReportFieldsSchema),
     defaultValues: { details: draft },
   });
   const {

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useLingui } from '@lingui/react/macro';
 import { parseTableUrl, TABLE_LIMITS, TableCodeSchema } from '@table-tennis/contract';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
@@ -17,7 +17,10 @@ export function ScanTableScreen(): ReactNode {
   const { t } = useLingui();
   const { openTable, isPending, problem, clearProblem } = useOpenTable();
   const [hasScannedForeignCode, setHasScannedForeignCode] = useState(false);
-  const { control, handleSubmit } = useForm({ resolver: valibotResolver(CodeFormSchema), defaultValues: { code: '' } });
+  const { control, handleSubmit } = useForm({
+    resolver: standardSchemaResolver(CodeFormSchema),
+    defaultValues: { code: '' },
+  });
   const submitTypedCode = handleSubmit(({ code }) => openTable(code));
   const { codeLength } = TABLE_LIMITS;
 

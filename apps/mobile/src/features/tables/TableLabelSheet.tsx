@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useLingui } from '@lingui/react/macro';
 import { TABLE_LIMITS, TableLabelSchema } from '@table-tennis/contract';
 import type { ReactNode } from 'react';
@@ -22,7 +22,7 @@ export function TableLabelSheet({ title, initialLabel, saveLabel, onClose }: Tab
   const getErrorMessage = useClubErrorMessage();
   const save = useClubMutation({ mutationFn: saveLabel, onSuccess: onClose });
   const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(LabelFormSchema),
+    resolver: standardSchemaResolver(LabelFormSchema),
     defaultValues: { label: initialLabel },
   });
   const submitForm = handleSubmit(({ label }) => save.mutate(label));

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useLingui } from '@lingui/react/macro';
 import { CHAT_LIMITS, ProposalNoteSchema, UuidSchema, type Conversation } from '@table-tennis/contract';
 import { useLocalSearchParams } from 'expo-router';
@@ -37,7 +37,7 @@ function ProposalEditor({ conversation }: { conversation: Conversation }): React
   const isChallenge = intent === 'challenge';
   const [isQueued, setIsQueued] = useState(false);
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: valibotResolver(ProposalFormSchema),
+    resolver: standardSchemaResolver(ProposalFormSchema),
     defaultValues: {
       time: getDefaultProposalTime(clock.getNowMs()),
       venue: v.parse(v.fallback(VenueSchema, null), { id: venueId, name: venueName }),
