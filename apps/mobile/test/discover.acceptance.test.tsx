@@ -57,7 +57,7 @@ test('a city found by a local spelling shows its venues', async () => {
   await renderAtPosition('/discover', null);
 
   await enterText('Search for a city', 'muenchen');
-  await pressButton(/^München.*Bavaria/);
+  await pressButton('München');
   await selectOption('Clubs & venues');
   await enterText('Name or street', 'massmann');
 
@@ -102,7 +102,7 @@ test('a Pro user saves a coach profile', async () => {
   await toggleChip('Footwork');
   await selectOption('Anywhere in a city');
   await enterText('Search for a city', 'Graz');
-  await pressButton(/^Graz.*Austria/);
+  await pressButton('Graz');
   await pressButton('Save');
 
   await screen.findByText('Coach profile saved');
