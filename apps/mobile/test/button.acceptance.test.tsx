@@ -5,6 +5,7 @@ import { createEvent } from '@table-tennis/scoring/test';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { WebSocket } from 'ws';
 import { createPlayer, getBackendUrl } from '../../server/test/backend/backendClient';
+import { CLUB_FIELDS } from '../../server/test/clubs';
 import { createScreenSession } from '../../table-screen/src/runtime/screenSession';
 import { getScoreHalf, openLiveMatch } from './liveMatch';
 
@@ -16,14 +17,7 @@ afterEach(() => {
 /** Pairs the table screen's own runtime, without its views, with a table of a new club. */
 async function startTableScreen() {
   const { api } = await createPlayer();
-  const club = await api.clubs.create({
-    name: 'TTC Isartal',
-    city: 'Munich',
-    regionCode: 'DE-BY',
-    latitude: 48.1,
-    longitude: 11.6,
-    language: 'en',
-  });
+  const club = await api.clubs.create(CLUB_FIELDS);
   const { id, code, label } = await api.tables.create({ clubId: club.id, label: 'Table 1' });
   const session = createScreenSession({
     baseUrl: getBackendUrl(),

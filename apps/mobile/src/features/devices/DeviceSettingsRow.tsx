@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ListRow, type IconSource } from '../../ui';
+import { ListRow, useWindowClass, type IconSource } from '../../ui';
 import type { DeviceConnection } from '../common/deviceConnection';
 
 type DeviceSettingsRowProps = {
@@ -14,6 +14,7 @@ type DeviceSettingsRowProps = {
 
 export function DeviceSettingsRow({ icon, title, connection, section }: DeviceSettingsRowProps): ReactNode {
   const { t } = useLingui();
+  const { isNarrow } = useWindowClass();
   const labels = {
     none: t`Set up`,
     connected: t`Connected`,
@@ -24,7 +25,8 @@ export function DeviceSettingsRow({ icon, title, connection, section }: DeviceSe
     <ListRow
       icon={icon}
       title={title}
-      value={labels[connection]}
+      subtitle={isNarrow ? labels[connection] : undefined}
+      value={isNarrow ? undefined : labels[connection]}
       onPress={() => router.push(`/settings/devices?section=${section}`)}
     />
   );

@@ -1,4 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
+import { CLUB_FIELDS } from '../../../test/clubs';
 import { MATCH_TO_A, playMatch, startMatch } from '../../../test/matches';
 import { createPlayerWithPushToken, sendMessageTo } from '../../../test/notifications';
 import { setUpTestServer, TEST_START_TIME } from '../../../test/setUpTestServer';
@@ -6,14 +7,6 @@ import { openTestSocket } from '../../../test/testSocket';
 
 const server = await setUpTestServer();
 
-const CLUB_FIELDS = {
-  name: 'TTC Isartal',
-  city: 'Munich',
-  regionCode: 'DE-BY',
-  latitude: 48.1,
-  longitude: 11.6,
-  language: 'en',
-} as const;
 const PROPOSAL = { kind: 'proposal', body: '', proposalAt: '2027-01-21T18:00:00Z' } as const;
 
 let mara;
