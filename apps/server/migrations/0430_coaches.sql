@@ -13,6 +13,8 @@ CREATE TABLE coach_profiles (
   CHECK (city_name IS NULL OR venue_id IS NULL)
 );
 CREATE INDEX ON coach_profiles USING gist (earth_point) WHERE is_active;
+-- For a rare specialisation, where a scan by distance would pass most of the world's coaches.
+CREATE INDEX ON coach_profiles USING gin (specialisations) WHERE is_active;
 CREATE INDEX ON coach_profiles (venue_id) WHERE venue_id IS NOT NULL;
 
 CREATE FUNCTION move_coaches_with_venue() RETURNS trigger LANGUAGE plpgsql AS $$

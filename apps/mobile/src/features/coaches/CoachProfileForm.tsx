@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useLingui } from '@lingui/react/macro';
 import {
   COACH_LIMITS,
@@ -49,7 +49,7 @@ export function CoachProfileForm({ header, profile }: { header: ReactNode; profi
   const { queries, queryClient } = useUserRuntime();
   const getErrorMessage = useErrorMessage();
   const { control, handleSubmit } = useForm<FormValues, unknown, CoachProfileInput>({
-    resolver: valibotResolver(CoachProfileInputSchema),
+    resolver: standardSchemaResolver(CoachProfileInputSchema),
     defaultValues: getInitialValues(profile),
   });
   const { dirtyFields, errors } = useFormState({ control });

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useLingui } from '@lingui/react/macro';
 import { NewVenueSchema, VENUE_LIMITS } from '@table-tennis/contract';
 import { useMutation } from '@tanstack/react-query';
@@ -31,7 +31,7 @@ export function NewVenueScreen(): ReactNode {
   const { queries, queryClient } = useUserRuntime();
   const { origin } = useSearchOrigin();
   const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(VenueFormSchema),
+    resolver: standardSchemaResolver(VenueFormSchema),
     defaultValues: { name: '', address: '', tableCount: '1', setting: 'outdoor', position: null },
   });
   const { isDirty } = useFormState({ control });

@@ -13,7 +13,7 @@ import type { DB } from '../../database/schema.generated';
 import { buildEffectiveTier } from '../me/tier';
 import { PLAYER_SUMMARY_COLUMNS } from '../players/summaries';
 import { isPlayerVisibleTo } from '../players/visibility';
-import { buildDistanceMeters, isWithinRadius } from '../venues/earthDistance';
+import { buildDistanceMeters } from '../venues/earthDistance';
 
 const COACH_SUMMARY_COLUMNS = [
   sql<Specialisation[]>`coach_profiles.specialisations`.as('specialisations'),
@@ -52,11 +52,10 @@ export async function listNearbyCoaches(
 ): Promise<NearbyCoachesPage> {
   const distanceMeters = buildDistanceMeters('coachProfiles.earthPoint', origin);
   const conditions = [
-    isWithinRadius('coachProfiles.earthPoint', origin, COACH_SEARCH_RADIUS_KM * 1_000),
     isCoachListed(clock.getNow()),
     sql`(SELECT ${isPlayerVisibleTo(viewerId)} FROM players WHERE players.id = coach_profiles.user_id)`,
   ];
-  if (specialisation !== undefined) conditions.push(sql`${specialisation} = ANY (specialisations)`);
+  if (specialisation !== undefined) conditions.push(sql`specialisations @> ${[specialisation]}`);
   if (cursor !== undefined) {
     const [afterDistanceMeters, afterUserId] = cursor.split('_');
     conditions.push(sql`(${distanceMeters}, user_id) > (${afterDistanceMeters}, ${afterUserId})`);
@@ -69,6 +68,7 @@ export async function listNearbyCoaches(
       WHERE ${sql.join(conditions, sql` AND `)}
       ORDER BY distance_meters FETCH FIRST ${sql.lit(LIMITS.pageSize + 1)} ROWS WITH TIES
     ) AS candidates
+    WHERE distance_meters <= ${COACH_SEARCH_RADIUS_KM * 1_000}
     ORDER BY distance_meters, user_id LIMIT ${LIMITS.pageSize + 1}
   )`;
   const rows = await db

@@ -12,7 +12,10 @@ export function buildDistanceMeters(column: PointColumn, origin: Coordinates): R
   return sql<number>`(${sql.ref(column)} <-> ${buildEarthPoint(origin)})`;
 }
 
-/** The enclosing cube lets the index scan stop at the radius. */
+/**
+ * The enclosing cube limits an index scan to the radius. With this condition PostgreSQL reads and sorts every row
+ * inside it, so a query for only the nearest rows omits it and applies the radius after its LIMIT.
+ */
 export function isWithinRadius(column: PointColumn, origin: Coordinates, radiusMeters: number): RawBuilder<boolean> {
   return sql<boolean>`(${sql.ref(column)} <@ cube_enlarge(${buildEarthPoint(origin)}, ${radiusMeters}, 3)
     AND ${buildDistanceMeters(column, origin)} <= ${radiusMeters})`;

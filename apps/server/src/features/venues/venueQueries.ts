@@ -5,6 +5,7 @@ import type { DB } from '../../database/schema.generated';
 import { createNotFoundError } from '../../errors';
 import { buildDistanceMeters, isWithinRadius } from './earthDistance';
 
+const RADIUS_METERS = VENUE_SEARCH_RADIUS_KM * 1_000;
 const MAX_NEARBY_VENUE_COUNT = 100;
 const MAX_NEARBY_CLUB_COUNT = 30;
 
@@ -44,13 +45,13 @@ export function getClubVenue(db: Database, clubId: string): Promise<Venue> {
 
 /** Clubs have a limit of their own, so that a city's many park tables do not push them off the list. */
 export async function listNearbyVenues(db: Database, { query, ...origin }: NearbyVenuesInput): Promise<NearbyVenues> {
-  const isNearby = isWithinRadius('venues.earthPoint', origin, VENUE_SEARCH_RADIUS_KM * 1_000);
+  const isNearby = isWithinRadius('venues.earthPoint', origin, RADIUS_METERS);
   let nearest = selectListedVenues(db)
     .select(buildDistanceMeters('venues.earthPoint', origin).as('distanceMeters'))
-    .where(isNearby)
     .orderBy('distanceMeters');
   if (query !== undefined) {
-    nearest = nearest.where('searchText', 'is not', null);
+    // Without the radius, a text that matches nothing would be compared with every venue in the world.
+    nearest = nearest.where(isNearby).where('searchText', 'is not', null);
     for (const word of query.split(' '))
       nearest = nearest.where(sql<boolean>`strpos(search_text, normalize_search_text(${word})) > 0`);
   }
@@ -61,7 +62,9 @@ export async function listNearbyVenues(db: Database, { query, ...origin }: Nearb
     db.selectFrom('venues').select('id').where('removedAt', 'is not', null).where(isNearby).execute(),
   ]);
   return {
-    venues: [...clubs, ...venues].sort((first, second) => first.distanceMeters - second.distanceMeters),
+    venues: [...clubs, ...venues]
+      .filter((venue) => venue.distanceMeters <= RADIUS_METERS)
+      .sort((first, second) => first.distanceMeters - second.distanceMeters),
     removedVenueIds: removedVenues.map(({ id }) => id),
   };
 }
