@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useLingui } from '@lingui/react/macro';
 import { DEVICE_NAME_MAX_LENGTH, DeviceNameSchema } from '@table-tennis/contract';
 import type { ReactNode } from 'react';
@@ -10,7 +10,7 @@ const DeviceNameFormSchema = v.object({ name: DeviceNameSchema });
 type DeviceNameValues = v.InferOutput<typeof DeviceNameFormSchema>;
 
 export function useDeviceNameForm(initialName: string): UseFormReturn<DeviceNameValues> {
-  return useForm({ resolver: valibotResolver(DeviceNameFormSchema), defaultValues: { name: initialName } });
+  return useForm({ resolver: standardSchemaResolver(DeviceNameFormSchema), defaultValues: { name: initialName } });
 }
 
 type DeviceNameFieldProps = { control: Control<DeviceNameValues>; autoFocus?: boolean; onSubmitEditing?: () => void };
