@@ -58,12 +58,14 @@ ${await renderQrCode(developmentBuildUrl, { type: 'terminal', small: true })}`);
       { name: 'screen', command: 'npm run --silent --if-present dev -w apps/table-screen' },
       {
         name: 'phone',
-        command: `expo start apps/mobile/dev/device --dev-client --host ${metroHostType} --port ${metroPort}`,
+        cwd: 'apps/mobile/dev/device',
+        command: `expo start --dev-client --host ${metroHostType} --port ${metroPort}`,
         env: { ...expoEnvironment, REACT_NATIVE_PACKAGER_HOSTNAME: publicHost },
       },
       {
         name: 'preview',
-        command: `expo start apps/mobile/dev/browser --host localhost --port ${previewPort}`,
+        cwd: 'apps/mobile/dev/browser',
+        command: `expo start --host localhost --port ${previewPort}`,
         env: expoEnvironment,
       },
     ],
