@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createPlayer, createSessionFor } from '../../apps/server/test/backend/backendClient';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/phoneActions';
@@ -37,6 +38,48 @@ test('home without a server or a cache', async ({ openPhone }) => {
   const phone = await openPhone({ player: await createSessionFor('jonas@example.com'), beforeLoad: failRequests() });
   await phone.getByText('Couldn’t load your rating').waitFor();
   await captureScreen(phone, 'home/error');
+});
+
+test('empty history', async ({ openPhone }) => {
+  const phone = await openPhone({ player: await createPlayer(), path: '/history' });
+  await phone.getByRole('heading', { name: 'No matches yet' }).waitFor();
+  await captureScreen(phone, 'home/history-empty');
+});
+
+test('history without a server or a cache', async ({ openPhone }) => {
+  const phone = await openPhone({ player: await createPlayer(), path: '/history', beforeLoad: failRequests() });
+  await phone.getByRole('heading', { name: 'Couldn’t load your matches' }).waitFor();
+  await captureScreen(phone, 'home/history-error');
+});
+
+test('match while loading', async ({ openPhone }) => {
+  const path = `/matches/${randomUUID()}`;
+  const phone = await openPhone({ player: await createPlayer(), path, beforeLoad: stallRequests() });
+  await phone.getByRole('progressbar').waitFor();
+  await captureScreen(phone, 'home/match-loading');
+});
+
+test('unknown match', async ({ openPhone }) => {
+  const phone = await openPhone({ player: await createPlayer(), path: `/matches/${randomUUID()}` });
+  await phone.getByText('Couldn’t load the match').waitFor();
+  await captureScreen(phone, 'home/match-error');
+});
+
+test('unknown link', async ({ openPhone }) => {
+  const phone = await openPhone({ player: await createPlayer(), path: '/unknown' });
+  await phone.getByText('This link doesn’t work').waitFor();
+  await captureScreen(phone, 'home/not-found');
+});
+
+test('crash screen', async ({ openPhone }) => {
+  const phone = await openPhone({
+    player: await createPlayer(),
+    // Home throws while it renders a user that has no fields.
+    beforeLoad: (page) =>
+      page.route('**/v1/me', (route) => route.fulfill({ json: {}, headers: { 'access-control-allow-origin': '*' } })),
+  });
+  await phone.getByText('Your matches and points are saved on this phone.').waitFor();
+  await captureScreen(phone, 'home/crash');
 });
 
 test('settings', async ({ openPhone }) => {

@@ -3,6 +3,7 @@ import { createPlayer } from '../../apps/server/test/backend/backendClient';
 import { test } from '../support/fixtures';
 import { getButton, openNewMatch, recordPoints, tapPoint } from '../support/phoneActions';
 import { captureScreen } from './captureScreen';
+import { holdLongTimers } from './holdLongTimers';
 
 function getPointsForGames(...games: [number, number][]) {
   return games.map(([a, b]) => getPointsForScore({ a, b })).join('');
@@ -52,6 +53,7 @@ test('live doubles, offline', async ({ openPhone }) => {
   await openNewMatch(phone, [mira, lea], [jan, maximiliane], { bestOf: 7 });
   await phone.context().setOffline(true);
   await recordPoints(phone, getPointsForGames([11, 8]));
+  await captureScreen(phone, 'live/landscape-interval', { isLandscape: true });
   await captureScreen(phone, 'live/interval');
 
   await recordPoints(phone, getPointsForGames([7, 4]));
@@ -69,6 +71,37 @@ test('live doubles, offline', async ({ openPhone }) => {
   await captureScreen(phone, 'live/result-pending');
 });
 
+test('hints in the deciding game', async ({ openPhone }) => {
+  const [mira, jan] = await createOpponents();
+  const phone = await openPhone({ player: mira });
+  const matchId = await openNewMatch(phone, [mira], [jan], { bestOf: 7 });
+  await recordPoints(phone, getPointsForGames([11, 7], [9, 11], [12, 10], [12, 14], [11, 3], [10, 12], [4, 3]));
+  await captureScreen(phone, 'live/seventh-game');
+
+  await recordPoints(phone, 'A');
+  await captureScreen(phone, 'live/change-ends-at-5');
+
+  await phone.evaluate((id) => {
+    const matchStore = window.preview.runtime.user.getState()?.matchStore;
+    matchStore?.recordInput(id, { type: 'point', side: 'B' });
+    matchStore?.recordInput(id, { type: 'point', side: 'B' }, { sourceDevice: 'watch', deviceId: 'watch-1' });
+  }, matchId);
+  await captureScreen(phone, 'live/counted-twice');
+  await captureScreen(phone, 'live/landscape-counted-twice', { isLandscape: true });
+});
+
+test('coin toss against a guest', async ({ openPhone }) => {
+  const phone = await openPhone({ player: await createPlayer({ displayName: 'Mira Kessler' }), path: '/new-match' });
+  await getButton(phone, 'Choose opponent').click();
+  await phone.getByLabel('Player or guest name').fill('Uncle Bob');
+  await getButton(phone, /as a guest/).click();
+  await phone.getByRole('radio', { name: 'Toss a coin' }).click();
+  await holdLongTimers(phone);
+  await getButton(phone, 'Start match').click();
+  await phone.getByText(/^Coin toss/).waitFor();
+  await captureScreen(phone, 'live/coin-toss');
+});
+
 test('two phones', async ({ openPhone }) => {
   const [mira, jan] = await createOpponents();
   const phone = await openPhone({ player: mira });
@@ -79,6 +112,7 @@ test('two phones', async ({ openPhone }) => {
   await opponentPhone.getByText('6–6').waitFor();
   await captureScreen(opponentPhone, 'live/home-card');
   await getButton(opponentPhone, /^Follow it live/).click();
+  await captureScreen(opponentPhone, 'live/landscape-following', { isLandscape: true });
   await captureScreen(opponentPhone, 'live/following');
 
   await phone.context().setOffline(true);

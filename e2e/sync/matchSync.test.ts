@@ -143,6 +143,32 @@ describe('upload', () => {
 
     expect(await getServerGames(matchId)).toEqual([{ a: 2, b: 2 }]);
   });
+
+  test('a match in progress that a restored backup lacks is uploaded again', async () => {
+    const matchId = createMatch('AAB');
+    await maraPhone.store.uploadPending();
+    await server.db.deleteFrom('matches').where('id', '=', matchId).execute();
+
+    scorePoints(maraPhone, matchId, 'B');
+    await maraPhone.store.uploadPending();
+    await maraPhone.store.uploadPending();
+
+    expect(await getServerGames(matchId)).toEqual([{ a: 2, b: 2 }]);
+  });
+
+  test('a later match is not rated while an earlier one is waiting for a retry', async () => {
+    maraPhone.setOnline(false);
+    playMatch(MATCH_TO_B);
+    playMatch(MATCH_TO_A);
+    await maraPhone.store.uploadPending();
+    maraPhone.network.setOnline(true);
+    maraPhone.network.setFaults(vi.fn().mockReturnValueOnce('loseRequest').mockReturnValue('none'));
+
+    await maraPhone.store.uploadPending();
+    await maraPhone.store.uploadPending();
+
+    expect((await mara.api.me.get()).recentRatings).toEqual([1200, 1184, 1201]);
+  });
 });
 
 describe('another phone', () => {

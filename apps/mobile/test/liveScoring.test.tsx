@@ -23,6 +23,29 @@ test('a point gives a haptic tap', async () => {
   expect(adapters.haptics.playedIntents).toEqual(['point']);
 });
 
+test('an ignored double press gives no haptic tap', async () => {
+  const { adapters } = await openLiveMatch();
+  const tappedAtMs = adapters.clock.getNowMs();
+  adapters.clock.getNowMs = () => tappedAtMs;
+
+  fireEvent.press(getScoreHalf('A'));
+  fireEvent.press(getScoreHalf('A'));
+
+  expect(adapters.haptics.playedIntents).toEqual(['point']);
+});
+
+test('the second tap of a double tap on a panel does not score on the half below it', async () => {
+  const { adapters, tapPoints } = await openLiveMatch();
+  tapPoints(GAME_TO_A);
+  const tappedAtMs = adapters.clock.getNowMs();
+  adapters.clock.getNowMs = () => tappedAtMs;
+
+  fireEvent(screen.getByLabelText('Start game 2'), 'touchEnd');
+  fireEvent.press(getScoreHalf('B'));
+
+  expect(getScoreHalf('B')).toHaveAccessibleName(/0 points/);
+});
+
 test('the screen is kept awake only while the scoreboard is open', async () => {
   const { adapters } = await openLiveMatch();
   expect(adapters.display.isInScoreboardMode()).toBe(true);

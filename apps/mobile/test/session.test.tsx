@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 import { createPlayer } from '../../server/test/backend/backendClient';
 import { playMatch } from '../../server/test/matches';
 import { FINISHED_MATCH, renderWithFixtures, respondNever, respondWithServerError } from './inMemoryBackend';
@@ -103,6 +104,20 @@ describe('match history', () => {
     });
 
     expect(await screen.findByRole('button', { name: 'Jonas Weber' })).toHaveTextContent(/Won.*2–0\+12/);
+  });
+
+  test('dates a match as yesterday when the app returns to the foreground a day later', async () => {
+    const match = { ...FINISHED_MATCH, startedAt: new Date().toISOString() };
+    const { adapters } = renderWithFixtures('/history', {
+      matches: { listHistory: () => ({ matches: [match], nextCursor: null }) },
+    });
+    await screen.findByText('Jonas Weber');
+    act(() => adapters.appState.setState({ isInForeground: false }));
+
+    adapters.clock.getNowMs = () => addDays(match.startedAt, 1).getTime();
+    act(() => adapters.appState.setState({ isInForeground: true }));
+
+    expect(screen.getByText(/Yesterday/)).toBeOnTheScreen();
   });
 
   test('offers a retry after an error', async () => {

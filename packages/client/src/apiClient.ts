@@ -38,7 +38,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     },
     interceptors: [
       async (call) => {
-        // Hermes and older browsers have neither AbortSignal.timeout nor AbortSignal.any.
+        // The browsers of older table screens have neither AbortSignal.timeout nor AbortSignal.any.
         const controller = new AbortController();
         const abortRequest = (): void => controller.abort();
         const cancelTimeout = clock.setTimer(abortRequest, REQUEST_TIMEOUT_MS);

@@ -20,6 +20,9 @@ export type StoredValue<Value> = {
   remove: () => void;
 };
 
+/** Starts the key of a copy of a value that could not be read. */
+export const UNREADABLE_KEY_PREFIX = 'unreadable.';
+
 const EnvelopeSchema = v.pipe(v.string(), v.parseJson(), v.object({ version: v.number(), data: v.unknown() }));
 
 /** Stores one value as `{version, data}` and migrates older versions when it is read. */
@@ -46,7 +49,7 @@ export function createStoredValue<Value>(
       if (text === null) return null;
       const value = decodeValue(text);
       // The next write replaces the text, so a copy is kept for a release that can read it.
-      if (value === null) storage.setItem(`unreadable.${key}`, text);
+      if (value === null) storage.setItem(UNREADABLE_KEY_PREFIX + key, text);
       return value;
     },
     write: (data) => storage.setItem(key, JSON.stringify({ version: currentVersion, data })),

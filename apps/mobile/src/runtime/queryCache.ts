@@ -1,7 +1,7 @@
 import { getErrorCode, type KeyValueStorage } from '@table-tennis/client';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type Query } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 
 const CACHE_KEY = 'queryCache';
 /** Change it when a cached response's shape changes. The cache holds only copies of server data. */
@@ -19,6 +19,24 @@ declare module '@tanstack/react-query' {
 
 type QueryCache = { queryClient: QueryClient; stopPersisting: () => void; clear: () => void };
 
+function shouldPersistQuery(query: Query): boolean {
+  return query.state.data !== undefined && query.meta?.persistence !== 'never';
+}
+
+/** The limit is applied here because the persister throttles this call, while it dehydrates on every cache event. */
+function serializeNewestQueries(client: PersistedClient): string {
+  const { queries } = client.clientState;
+  const requiredQueries = queries.filter((query) => query.meta?.persistence === 'always');
+  const newestQueries = queries
+    .filter((query) => query.meta?.persistence !== 'always')
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .slice(0, MAX_PERSISTED_QUERY_COUNT);
+  return JSON.stringify({
+    ...client,
+    clientState: { ...client.clientState, queries: [...requiredQueries, ...newestQueries] },
+  });
+}
+
 export function createQueryCache(storage: KeyValueStorage): QueryCache {
   const queryClient = new QueryClient({
     defaultOptions: {
@@ -33,21 +51,12 @@ export function createQueryCache(storage: KeyValueStorage): QueryCache {
     },
   });
 
-  function shouldPersistQuery(query: Query): boolean {
-    if (query.state.data === undefined || query.meta?.persistence === 'never') return false;
-    if (query.meta?.persistence === 'always') return true;
-    const newerQueries = queryClient.getQueryCache().findAll({
-      predicate: (other) =>
-        other.meta?.persistence === undefined && other.state.dataUpdatedAt > query.state.dataUpdatedAt,
-    });
-    return newerQueries.length < MAX_PERSISTED_QUERY_COUNT;
-  }
-
   let isPersisting = true;
   const [unsubscribe] = persistQueryClient({
     queryClient,
     persister: createAsyncStoragePersister({
       key: CACHE_KEY,
+      serialize: serializeNewestQueries,
       // A throttled write can still be due after sign-out has cleared the cache.
       storage: { ...storage, setItem: (key, value) => (isPersisting ? storage.setItem(key, value) : undefined) },
     }),

@@ -6,6 +6,7 @@ import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { TONES, type Tone } from './tones';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 type BannerProps = {
   message: string;
@@ -19,6 +20,7 @@ type BannerProps = {
 export function Banner({ message, tone, icon, detail, action }: BannerProps): ReactNode {
   const colors = useColors();
   const { background, foreground } = TONES[tone];
+  useIosAnnouncement(tone === 'negative' ? message : undefined);
   return (
     <View
       role={tone === 'negative' ? 'alert' : 'status'}

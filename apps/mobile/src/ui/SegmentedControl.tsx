@@ -8,7 +8,8 @@ import { Touchable } from './Touchable';
 export type SegmentOption<Value> = {
   value: Value;
   label: string;
-  /** Shown after the label, such as a badge. */ accessory?: ReactNode;
+  /** Shown after the label, such as a badge. */
+  accessory?: ReactNode;
 };
 
 type SegmentedControlProps<Value> = {

@@ -56,7 +56,11 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
         onPress={onClose}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       />
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + sizes.cardGap }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={[styles.container, { paddingTop: insets.top + sizes.cardGap }]}
+      >
         <BottomPanel>
           <Row gap={12}>
             <DisplayText role="heading" size={28} style={styles.title}>

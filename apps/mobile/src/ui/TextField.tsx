@@ -6,6 +6,7 @@ import { FONTS } from './fonts';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 import { useActiveColorScheme, useColors } from './theme';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 export type TextFieldProps = TextInputProps & {
   label: string;
@@ -88,6 +89,7 @@ export function SearchField(props: TextFieldProps): ReactNode {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useIosAnnouncement(message);
   if (message === undefined) return null;
   return (
     <Text role="alert" aria-live="polite" variant="caption" color="negative">

@@ -26,6 +26,7 @@ export * from './theme';
 export * from './Toasts';
 export * from './tones';
 export * from './Touchable';
+export * from './useIosAnnouncement';
 export * from './useIsMotionReduced';
 export * from './usePullToRefresh';
 export * from './useWindowClass';

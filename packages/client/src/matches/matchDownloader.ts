@@ -1,4 +1,5 @@
-import { hasMatchEnded, type ChannelPayload, type MatchProgress } from '@table-tennis/contract';
+import { hasMatchEnded, MatchSchema, type ChannelPayload, type MatchProgress } from '@table-tennis/contract';
+import * as v from 'valibot';
 import { coalesceCalls } from '../coalesceCalls';
 import { applyServerEvents, applyServerMatch, createMatchRecord, truncateServerEvents } from './matchRecord';
 import type { SyncDependencies } from './syncDependencies';
@@ -22,8 +23,9 @@ export function createMatchDownloader({ api, realtime, repository, deviceId }: S
   async function fetchMatch(matchId: string): Promise<void> {
     if (repository.getRecord(matchId)?.isCreationPending) return;
     const knownSeq = repository.getRecord(matchId)?.serverEvents.length ?? 0;
-    // In this order, the events reach at least to match.lastSeq.
-    const match = await api.matches.get({ matchId });
+    // A stored match that fails the schema would be unreadable at the next start, with its unsent points.
+    const match = v.parse(MatchSchema, await api.matches.get({ matchId }));
+    // Fetched after the match, so that the events reach at least to match.lastSeq.
     const { events } =
       match.lastSeq > knownSeq ? await api.matches.listEvents({ matchId, afterSeq: knownSeq }) : { events: [] };
     if (isStopped) return;
@@ -84,6 +86,7 @@ export function createMatchDownloader({ api, realtime, repository, deviceId }: S
       if (matchIds.has(matchId)) continue;
       unsubscribe();
       unsubscribeByMatchId.delete(matchId);
+      refreshByMatchId.delete(matchId);
     }
     for (const matchId of matchIds) {
       if (unsubscribeByMatchId.has(matchId)) continue;

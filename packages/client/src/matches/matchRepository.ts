@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { ReadonlyStore } from '../readonlyStore';
-import { createScopedStorage, createStoredValue, type KeyValueStorage } from '../storage';
+import { createScopedStorage, createStoredValue, UNREADABLE_KEY_PREFIX, type KeyValueStorage } from '../storage';
 import { matchRecordFormat, type MatchRecord } from './matchRecord';
 import { createMatchView, type MatchView } from './matchView';
 
@@ -22,7 +22,8 @@ export function createMatchRepository(storage: KeyValueStorage, deviceId: string
   const matchStorage = createScopedStorage(storage, 'match');
   const records = new Map<string, MatchRecord>();
   const initialViews = new Map<string, MatchView>();
-  for (const matchId of matchStorage.getAllKeys()) {
+  const storedMatchIds = matchStorage.getAllKeys().filter((key) => !key.startsWith(UNREADABLE_KEY_PREFIX));
+  for (const matchId of storedMatchIds) {
     const record = createStoredValue(matchStorage, matchId, matchRecordFormat).read();
     if (record === null) continue;
     records.set(matchId, record);

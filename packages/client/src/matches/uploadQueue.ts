@@ -1,10 +1,11 @@
+import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { getRetryDelayMs } from '../backoff';
 import type { CancelTimer } from '../clock';
 import { coalesceCalls } from '../coalesceCalls';
 import { getErrorCode, type RequestErrorCode } from '../errors';
 import type { ReadonlyStore } from '../readonlyStore';
-import { hasPendingOperations, type MatchRecord } from './matchRecord';
+import { hasPendingOperations, truncateServerEvents, type MatchRecord } from './matchRecord';
 import { uploadNextOperation, type UploadDependencies } from './uploadOperations';
 
 export type UploadErrors = ReadonlyMap<string, RequestErrorCode>;
@@ -18,7 +19,7 @@ export type UploadQueue = {
 };
 
 export function createUploadQueue(dependencies: UploadDependencies): UploadQueue {
-  const { repository, clock, refreshMatch } = dependencies;
+  const { repository, clock, refreshMatch, deviceId, userId } = dependencies;
   const errors = createStore<UploadErrors>(() => new Map());
   const uploadPending = coalesceCalls(uploadAllMatches);
   let cancelRetry: CancelTimer | undefined;
@@ -30,12 +31,21 @@ export function createUploadQueue(dependencies: UploadDependencies): UploadQueue
     return !isStopped && record !== undefined && hasPendingOperations(record) ? record : null;
   }
 
-  async function uploadMatch(matchId: string): Promise<void> {
+  /** Handles a server that was restored from a backup older than the match. Only the creator can create it again. */
+  function requeueWholeMatch(record: MatchRecord): MatchRecord {
+    if (record.isCreationPending || userId === null || record.match.creatorId !== userId) return record;
+    return { ...truncateServerEvents(record, 0, deviceId), isCreationPending: true };
+  }
+
+  async function uploadMatch(matchId: string, isEndingDeferred: boolean): Promise<void> {
     for (let record = findPendingRecord(matchId); record !== null; record = findPendingRecord(matchId)) {
+      const isEndingNext = !record.isCreationPending && record.pendingEvents.length === 0;
+      if (isEndingNext && isEndingDeferred) return;
       try {
         await uploadNextOperation(dependencies, record);
       } catch (error) {
         const code = getErrorCode(error);
+        if (code === 'NOT_FOUND') repository.updateRecord(matchId, requeueWholeMatch);
         if (code !== 'SEQ_CONFLICT' && code !== 'MATCH_ENDED') throw error;
         // The server's log shows who took over or ended the match, which moves the pending operations to ownVersion.
         await refreshMatch(matchId);
@@ -44,7 +54,7 @@ export function createUploadQueue(dependencies: UploadDependencies): UploadQueue
     }
   }
 
-  /** Oldest first, so that ratings apply in the order of play; matches that the server rejected last time go last. */
+  /** Oldest first; matches that the server rejected last time go last. */
   function getPendingMatchIds(): string[] {
     const matchIds = [...repository.views.getState().values()]
       .filter((view) => !view.isUploaded)
@@ -58,11 +68,16 @@ export function createUploadQueue(dependencies: UploadDependencies): UploadQueue
   async function uploadAllMatches(): Promise<void> {
     cancelRetry?.();
     const newErrors = new Map<string, RequestErrorCode>();
+    // Ratings apply in the order of play, so an ending waits for an earlier one that the network lost.
+    let hasLostEnding = false;
     for (const matchId of getPendingMatchIds()) {
       try {
-        await uploadMatch(matchId);
+        await uploadMatch(matchId, hasLostEnding);
       } catch (error) {
-        newErrors.set(matchId, getErrorCode(error));
+        const code = getErrorCode(error);
+        newErrors.set(matchId, code);
+        const isNetworkError = code === 'UNREACHABLE' && !v.isValiError(error);
+        if (isNetworkError && repository.getRecord(matchId)?.pendingEnding) hasLostEnding = true;
       }
     }
 

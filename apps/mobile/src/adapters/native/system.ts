@@ -1,10 +1,12 @@
 import type { ReadonlyStore } from '@table-tennis/client';
+import { CountryCodeSchema } from '@table-tennis/contract';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars, getLocales } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import { AppState, Linking } from 'react-native';
 import { HapticFeedbackTypes, trigger } from 'react-native-haptic-feedback';
+import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import type { DeviceLocale, Display, ExternalLinks, HapticIntent, Haptics } from '../system';
 
@@ -51,24 +53,46 @@ export function createNativeExternalLinks(): ExternalLinks {
 
 export function createNativeNetworkStatus(): ReadonlyStore<{ isOnline: boolean }> {
   const store = createStore(() => ({ isOnline: true }));
-  // isInternetReachable is not used, because a club may run the server in its own network.
-  const updateStore = ({ isConnected }: NetworkState): void => store.setState({ isOnline: isConnected !== false });
+
+  function updateStore({ isConnected }: NetworkState): void {
+    // isInternetReachable is not used, because a club may run the server in its own network.
+    const isOnline = isConnected !== false;
+    // Android reports each change of signal strength, and subscribers reconnect and refetch when notified.
+    if (isOnline !== store.getState().isOnline) store.setState({ isOnline });
+  }
+
+  function refreshStore(): void {
+    getNetworkStateAsync().then(updateStore, console.warn);
+  }
+
   addNetworkStateListener(updateStore);
-  getNetworkStateAsync().then(updateStore, console.warn);
+  // Android can cut a background app off the network, and sends no event when it lifts that restriction.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') refreshStore();
+  });
+  refreshStore();
   return store;
 }
 
 export function createNativeAppState(): ReadonlyStore<{ isInForeground: boolean }> {
   const store = createStore(() => ({ isInForeground: AppState.currentState !== 'background' }));
-  AppState.addEventListener('change', (state) => store.setState({ isInForeground: state !== 'background' }));
+  AppState.addEventListener('change', (state) => {
+    // iOS passes through 'inactive' on its way to the background, which must not start a refetch.
+    const isInForeground = state !== 'background';
+    if (isInForeground !== store.getState().isInForeground) store.setState({ isInForeground });
+  });
   return store;
 }
 
 export function getNativeDeviceLocale(): DeviceLocale {
   const locales = getLocales();
+  const { regionCode } = locales[0];
+  const { timeZone } = getCalendars()[0];
   return {
     languageCodes: locales.flatMap((locale) => locale.languageCode ?? []),
-    countryCode: locales[0].regionCode,
-    timeZone: getCalendars()[0].timeZone ?? 'UTC',
+    // On some Android phones regionCode is a vendor's system property, and Intl throws for an invalid one.
+    countryCode: v.is(CountryCodeSchema, regionCode) ? regionCode : null,
+    // The server rejects an offset such as 'GMT+01:00', and the profile that carries it.
+    timeZone: timeZone === null || /^GMT[+-]/.test(timeZone) ? 'UTC' : timeZone,
   };
 }

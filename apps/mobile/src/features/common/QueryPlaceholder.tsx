@@ -9,7 +9,8 @@ export type QueryStatus = { error: unknown; isError: boolean; refetch: () => Pro
 
 type QueryPlaceholderProps = {
   query: QueryStatus;
-  /** For example 'Couldn’t load the rankings'. */ errorTitle: string;
+  /** For example 'Couldn’t load the rankings'. */
+  errorTitle: string;
   skeleton?: ReactNode;
 };
 

@@ -34,7 +34,10 @@ export function UnsavedChangesGuard({
       title={t`Discard your changes?`}
       message={t`What you entered here hasn’t been saved.`}
       confirmLabel={t`Discard`}
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={() => {
+        setBlockedAction(null);
+        navigation.dispatch(blockedAction);
+      }}
       onClose={() => setBlockedAction(null)}
     />
   );

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
-import { useAdapters } from '../../runtime/contexts';
+import { useTodayMs } from './time';
 
 type DateInput = string | number | Date;
 
@@ -19,14 +19,14 @@ export type Format = {
 /** Formats in the app's language and the phone's time zone. */
 export function useFormat(): Format {
   const { t, i18n } = useLingui();
-  const { clock } = useAdapters();
+  const todayMs = useTodayMs();
   const formatDate: Format['formatDate'] = (date, options) => i18n.date(new Date(date), options);
 
   return {
     formatDate,
     formatTime: (date) => formatDate(date, { hour: 'numeric', minute: '2-digit' }),
     formatDay: (date) => {
-      const dayOffset = differenceInCalendarDays(date, clock.getNowMs());
+      const dayOffset = differenceInCalendarDays(date, todayMs);
       if (dayOffset === 0) return t`Today`;
       if (dayOffset === -1) return t`Yesterday`;
       if (dayOffset === 1) return t`Tomorrow`;
@@ -34,7 +34,7 @@ export function useFormat(): Format {
       return formatDate(date, {
         day: 'numeric',
         month: 'short',
-        year: isSameYear(date, clock.getNowMs()) ? undefined : 'numeric',
+        year: isSameYear(date, todayMs) ? undefined : 'numeric',
       });
     },
     formatDuration: (seconds) => {

@@ -12,7 +12,8 @@ import { findNearestCity } from './cities';
 import { getDefaultRegion, getRegionName, listCountries, listRegions, type RegionSelection } from './regions';
 
 type RegionFieldsProps = {
-  /** An empty code means that nothing is chosen. */ value: RegionSelection;
+  /** An empty code means that nothing is chosen. */
+  value: RegionSelection;
   onChange: (value: RegionSelection) => void;
 };
 

@@ -7,7 +7,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Timer from 'lucide-react-native/icons/timer';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DisplayText, Icon, Row, TextButton, useColors, type IconSource } from '../../ui';
+import { DisplayText, Icon, Row, TextButton, useColors, useIosAnnouncement, type IconSource } from '../../ui';
 import { useNowMs } from '../common/time';
 import { getShortSideName } from '../matches/matchPlayers';
 
@@ -91,6 +91,7 @@ function CountdownPill({ hint, ...pillProps }: PillProps & { hint: MatchHint }):
 
 function Pill({ icon, label, isFullWidth, children }: PillProps): ReactNode {
   const colors = useColors();
+  useIosAnnouncement(label);
   return (
     <Row gap={12} style={[styles.pill, isFullWidth && styles.fullWidth, { backgroundColor: colors.surfaceMuted }]}>
       <Row gap={8} aria-live="polite" style={styles.label}>

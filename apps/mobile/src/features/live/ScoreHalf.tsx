@@ -14,7 +14,8 @@ type ScoreHalfProps = {
   match: Match;
   state: MatchState;
   side: Side;
-  /** Undefined while this phone cannot score. */ onPress: (() => void) | undefined;
+  /** Undefined while this phone cannot score. */
+  onPress: (() => void) | undefined;
 };
 
 export function ScoreHalf({ match, state, side, onPress }: ScoreHalfProps): ReactNode {
@@ -52,7 +53,7 @@ export function ScoreHalf({ match, state, side, onPress }: ScoreHalfProps): Reac
     <Pressable
       role="button"
       aria-label={joinDetails([scoreLabel, isServing && serveLabel, pointLabel])}
-      accessibilityHint={t`Adds a point`}
+      accessibilityHint={onPress === undefined ? undefined : t`Adds a point`}
       disabled={onPress === undefined}
       onPress={onPress}
       style={({ pressed }) => [styles.half, { backgroundColor: colors[`side${side}`] }, pressed && styles.pressed]}

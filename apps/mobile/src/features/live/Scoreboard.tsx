@@ -16,6 +16,7 @@ import { MatchStrip } from './MatchStrip';
 import { ScoreHalf } from './ScoreHalf';
 import { ScoreConflictPanel, TakeoverButton } from './Takeover';
 import { useScoringActions } from './useScoringActions';
+import { useTapThroughGuard } from './useTapThroughGuard';
 
 const EDGE_MARGIN = 10;
 
@@ -27,6 +28,7 @@ export function Scoreboard({ view }: { view: MatchView }): ReactNode {
   const { adapters, matchStore, userId } = useUserRuntime();
   const actions = useScoringActions(match.id);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { startGuard, isGuardActive } = useTapThroughGuard();
 
   const isFocused = useIsFocused();
   useEffect(() => {
@@ -34,6 +36,10 @@ export function Scoreboard({ view }: { view: MatchView }): ReactNode {
     matchStore.setCurrentMatch(match.id);
     return adapters.display.enterScoreboardMode();
   }, [isFocused, adapters, matchStore, match.id]);
+
+  function recordPoint(side: Side): void {
+    if (!isGuardActive()) actions.recordInput({ type: 'point', side });
+  }
 
   // Sideways, the halves follow the players' ends. Upright, the user's own half stays under their thumb.
   const ownSide = findOwnSide(match, userId) ?? 'A';
@@ -45,7 +51,7 @@ export function Scoreboard({ view }: { view: MatchView }): ReactNode {
       match={match}
       state={state}
       side={side}
-      onPress={canScore ? () => actions.recordInput({ type: 'point', side }) : undefined}
+      onPress={canScore ? () => recordPoint(side) : undefined}
     />
   );
 
@@ -77,16 +83,24 @@ export function Scoreboard({ view }: { view: MatchView }): ReactNode {
           {renderHalf(firstSide)}
           {!isLandscape && <MatchStrip view={view} firstSide={ownSide} />}
           {renderHalf(getOpposingSide(firstSide))}
-          {!isLandscape && !isScoringDevice && <TakeoverButton matchId={match.id} />}
-          <HintPill view={view} isLandscape={isLandscape} onUndo={() => actions.recordInput({ type: 'undo' })} />
+          {!isLandscape && !isScoringDevice && (
+            <View onTouchEnd={startGuard}>
+              <TakeoverButton matchId={match.id} />
+            </View>
+          )}
+          <View onTouchEnd={startGuard} style={styles.overlay}>
+            <HintPill view={view} isLandscape={isLandscape} onUndo={() => actions.recordInput({ type: 'undo' })} />
+          </View>
         </View>
-        {canScore && state.hint?.type === 'interval' && (
-          <IntervalPanel key={state.hint.eventId} view={view} hint={state.hint} actions={actions} />
-        )}
-        {isScoringDevice && state.winningSide !== null && (
-          <MatchCompletePanel view={view} winningSide={state.winningSide} actions={actions} />
-        )}
-        {view.ownVersionState !== null && <ScoreConflictPanel view={view} ownVersionState={view.ownVersionState} />}
+        <View onTouchEnd={startGuard} style={styles.overlay}>
+          {canScore && state.hint?.type === 'interval' && (
+            <IntervalPanel key={state.hint.eventId} view={view} hint={state.hint} actions={actions} />
+          )}
+          {isScoringDevice && state.winningSide !== null && (
+            <MatchCompletePanel view={view} winningSide={state.winningSide} actions={actions} />
+          )}
+          {view.ownVersionState !== null && <ScoreConflictPanel view={view} ownVersionState={view.ownVersionState} />}
+        </View>
       </View>
       {isMenuOpen && isScoringDevice && (
         <MatchMenuSheet view={view} actions={actions} onClose={() => setIsMenuOpen(false)} />
@@ -98,5 +112,6 @@ export function Scoreboard({ view }: { view: MatchView }): ReactNode {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   halves: { flex: 1 },
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   landscapeHalves: { flexDirection: 'row', gap: 8 },
 });

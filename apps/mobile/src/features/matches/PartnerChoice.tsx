@@ -3,7 +3,7 @@ import type { Lineup } from '@table-tennis/contract';
 import type { PlayerPosition } from '@table-tennis/scoring';
 import type { ReactNode } from 'react';
 import { LabeledGroup, SegmentedControl } from '../../ui';
-import { getShortPlayerName } from '../matches/matchPlayers';
+import { getShortPlayerName } from './matchPlayers';
 
 const PLAYER_INDEXES = [0, 1] as const;
 

@@ -21,7 +21,9 @@ export function RematchButton({ match, style }: { match: Match; style?: ViewStyl
   if ([...match.sideA, ...match.sideB].some((player) => player.name === null)) return null;
 
   function startRematch(): void {
-    const draft = getRematchDraft(match);
+    // A rematch of an older match may be played anywhere, so it must not occupy that match's table.
+    const isAtSameTable = matchStore.getCurrentMatch()?.match.id === match.id;
+    const draft = { ...getRematchDraft(match), table: isAtSameTable ? match.table : null };
     if (allowance?.remainingMatchCount === 0) {
       // New match shows the paywall, and this line-up after a purchase.
       router.push(getNewMatchHref(draft));

@@ -66,7 +66,8 @@ function PlayerSlot({
   const player = getSlotPlayer(form, position);
   const name = player?.name ?? null;
   const outcome = outcomes.find(({ userId }) => userId === player?.userId);
-  const emptyLabel = position.side === 'A' ? t`Choose partner` : t`Choose opponent`;
+  const sideALabel = form.type === 'doubles' ? t`Choose partner` : t`Choose a player`;
+  const emptyLabel = position.side === 'A' ? sideALabel : t`Choose opponent`;
 
   return (
     <Touchable

@@ -7,27 +7,27 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { useUserRuntime } from '../../runtime/contexts';
 import { ColorSchemeScope, DisplayText, Icon, ScreenStatusBar, Text, useColors, useWindowClass } from '../../ui';
 import { findOwnSide, getShortSideName } from '../matches/matchPlayers';
 import { useMatchSummary } from '../matches/useMatchTexts';
 
 const CONFETTI: { left: `${number}%`; top: `${number}%`; size: number; color: ColorName }[] = [
-  { left: '9%', top: '30%', size: 14, color: 'accent' },
-  { left: '21%', top: '20%', size: 6, color: 'onHero' },
-  { left: '76%', top: '23%', size: 6, color: 'primary' },
-  { left: '86%', top: '32%', size: 10, color: 'onHero' },
-  { left: '18%', top: '58%', size: 8, color: 'primary' },
-  { left: '89%', top: '59%', size: 16, color: 'accent' },
-  { left: '6%', top: '71%', size: 10, color: 'onHero' },
-  { left: '80%', top: '76%', size: 8, color: 'primary' },
+  { left: '9%', top: '14%', size: 14, color: 'accent' },
+  { left: '21%', top: '4%', size: 6, color: 'onHero' },
+  { left: '76%', top: '5%', size: 6, color: 'primary' },
+  { left: '86%', top: '17%', size: 10, color: 'onHero' },
+  { left: '18%', top: '49%', size: 8, color: 'primary' },
+  { left: '89%', top: '50%', size: 16, color: 'accent' },
+  { left: '6%', top: '64%', size: 10, color: 'onHero' },
+  { left: '80%', top: '68%', size: 8, color: 'primary' },
 ];
 
 export function ResultHero({ match }: { match: Match }): ReactNode {
   const { t, i18n } = useLingui();
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+
   const { isShort: isShortWindow } = useWindowClass();
   const summary = useMatchSummary(match);
   const ownSide = findOwnSide(match, useUserRuntime().userId);
@@ -43,7 +43,7 @@ export function ResultHero({ match }: { match: Match }): ReactNode {
   }
 
   return (
-    <View style={[styles.hero, { backgroundColor: colors.hero, paddingTop: insets.top + sizes.cardGap }]}>
+    <View style={[styles.hero, { backgroundColor: colors.hero }]}>
       <ColorSchemeScope scheme="dark">
         <ScreenStatusBar />
         {isCelebrating && <Confetti />}
@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginBottom: sizes.screenMargin,
     paddingHorizontal: sizes.screenMargin,
+    paddingTop: sizes.cardGap,
     paddingBottom: 20,
     borderBottomLeftRadius: 32,
     borderBottomRightRadius: 32,

@@ -3,9 +3,10 @@ import type { MatchView } from '@table-tennis/client';
 import { sizes } from '@table-tennis/theme';
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUserRuntime } from '../../runtime/contexts';
-import { Button, Column, Row, useBottomInset, useColors } from '../../ui';
+import { Button, Column, Row, useColors } from '../../ui';
 import { DisputeSection } from '../disputes/DisputeSection';
 import { OwnVersionCard } from '../matches/OwnVersionCard';
 import { RatingChanges } from '../matches/RatingChanges';
@@ -19,13 +20,14 @@ import { ResultHero } from './ResultHero';
 export function ResultScreen({ view }: { view: MatchView }): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
-  const bottomInset = useBottomInset();
+  const insets = useSafeAreaInsets();
   const { match } = view;
   useNavigationToWatchRematch();
 
   return (
     <Column flex={1} style={{ backgroundColor: colors.background }}>
-      <ScrollView bounces={false}>
+      <View style={{ height: insets.top, backgroundColor: colors.hero }} />
+      <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
         <ResultHero match={match} />
         <ConnectionBanner />
         <Column gap={sizes.cardGap} style={{ paddingHorizontal: sizes.screenMargin, paddingBottom: 8 }}>
@@ -38,7 +40,7 @@ export function ResultScreen({ view }: { view: MatchView }): ReactNode {
       </ScrollView>
       <Column
         gap={sizes.cardGap}
-        style={{ paddingHorizontal: sizes.screenMargin, paddingTop: 8, paddingBottom: bottomInset + sizes.cardGap }}
+        style={{ paddingHorizontal: sizes.screenMargin, paddingTop: 8, paddingBottom: insets.bottom + sizes.cardGap }}
       >
         <Row gap={8}>
           <RematchButton match={match} style={{ flexGrow: 1, flexShrink: 1 }} />

@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
+import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAppRuntime } from '../../runtime/contexts';
 import { FONT_FILES, ToastHost, useActiveColorScheme, useColors } from '../../ui';
@@ -16,7 +16,12 @@ export function RootLayout(): ReactNode {
     () => user !== null && user.session.getState().displayName !== null,
   );
   useDeferredLink(hasProfile);
-  if (!areFontsLoaded && fontError === null) return null;
+
+  const isReady = areFontsLoaded || fontError !== null;
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+  if (!isReady) return null;
 
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}>

@@ -1,0 +1,21 @@
+import { useRef } from 'react';
+import { useAdapters } from '../../runtime/contexts';
+
+const GUARD_DURATION_MS = 500;
+
+type TapThroughGuard = { startGuard: () => void; isGuardActive: () => boolean };
+
+/**
+ * Buttons such as 'Undo last point' disappear when pressed and uncover a score half.
+ * The guard keeps the second tap of a double tap on them from counting as a point.
+ */
+export function useTapThroughGuard(): TapThroughGuard {
+  const { clock } = useAdapters();
+  const startedAtMs = useRef(-Infinity);
+  return {
+    startGuard: () => {
+      startedAtMs.current = clock.getNowMs();
+    },
+    isGuardActive: () => Math.abs(clock.getNowMs() - startedAtMs.current) < GUARD_DURATION_MS,
+  };
+}
