@@ -28,14 +28,16 @@ CREATE TABLE matches (
   duration_seconds integer,
   is_reversed boolean NOT NULL DEFAULT false,
   conversation_id uuid,
+  -- created_at comes from the creator's device, and received_at from the server.
   created_at timestamptz NOT NULL,
+  received_at timestamptz NOT NULL DEFAULT now(),
   started_at timestamptz,
   CHECK ((status IN ('finished', 'abandoned')) = (outcome IS NOT NULL)),
   CHECK ((status = 'finished') = (winning_side IS NOT NULL)),
   CHECK (NOT rated OR unrated_reason IS NULL)
 -- Every append updates last_seq; free space in the page lets that update skip the indexes.
 ) WITH (fillfactor = 80);
-CREATE INDEX ON matches (creator_id);
+CREATE INDEX ON matches (creator_id, received_at);
 CREATE INDEX ON matches (ended_by_user_id);
 
 CREATE TABLE match_players (

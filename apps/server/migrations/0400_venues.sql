@@ -10,11 +10,12 @@ RETURN cube(ARRAY[
   6371000 * sind(p_latitude)
 ]);
 
--- The counterpart of normalizeSearchText in packages/contract, for rows that a trigger writes.
+-- The counterpart of normalizeSearchText in packages/contract, for the generated column venues.search_text.
+-- The ICU collation makes letter case and punctuation independent of the database's locale.
 CREATE FUNCTION normalize_search_text(p_text text) RETURNS text
 LANGUAGE plpgsql IMMUTABLE STRICT AS $$
 DECLARE
-  v_text text := lower(normalize(p_text, NFKD));
+  v_text text COLLATE "und-x-icu" := lower(normalize(p_text, NFKD) COLLATE "und-x-icu");
 BEGIN
   v_text := regexp_replace(v_text, '[\u0300-\u036f''’]', '', 'g');
   v_text := replace(replace(translate(v_text, 'æœøłđðı', 'aoolddi'), 'ß', 'ss'), 'þ', 'th');

@@ -5,8 +5,9 @@ import {
   RateLimiterRes,
   type RateLimiterAbstract,
 } from 'rate-limiter-flexible';
-import { createApiError } from './errors';
+import { createApiError, type ApiError } from './errors';
 import type { Keys } from './keys';
+import { SECOND_MS } from './time';
 
 export type RateLimit = { name: string; maxCount: number; windowSeconds: number };
 
@@ -46,11 +47,15 @@ async function consumeOrThrow(limiter: RateLimiterAbstract, limit: RateLimit, ke
     await limiter.consume(key);
   } catch (error) {
     if (!(error instanceof RateLimiterRes)) throw error;
-    const retryAfterSeconds = Math.ceil(error.msBeforeNext / 1000);
-    throw createApiError(
-      'TOO_MANY_REQUESTS',
-      `Limit ${limit.name} of ${limit.maxCount} per ${limit.windowSeconds} s exceeded; retry after ${retryAfterSeconds} s`,
-      { retryAfterSeconds },
-    );
+    throw createRateLimitError(limit, error.msBeforeNext);
   }
+}
+
+export function createRateLimitError(limit: RateLimit, retryAfterMs: number): ApiError {
+  const retryAfterSeconds = Math.ceil(retryAfterMs / SECOND_MS);
+  return createApiError(
+    'TOO_MANY_REQUESTS',
+    `Limit ${limit.name} of ${limit.maxCount} per ${limit.windowSeconds} s exceeded; retry after ${retryAfterSeconds} s`,
+    { retryAfterSeconds },
+  );
 }

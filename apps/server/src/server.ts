@@ -9,7 +9,7 @@ import { startMetricsServer } from './metrics';
 import { startPeerListener } from './realtime/peerListener';
 import { attachSocketServer } from './realtime/socketServer';
 
-export type RunningServer = { url: string; context: ServerContext; stop: () => Promise<void> };
+type RunningServer = { url: string; context: ServerContext; stop: () => Promise<void> };
 
 /** Applies migrations, then serves HTTP, sockets and jobs. `configureHttp` lets an entry point add plugins. */
 export async function startServer(

@@ -1,19 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { CLUB_FIELDS } from './clubs';
 import { playMatch } from './matches';
 import type { TestServer } from './testServer';
-
-const CLUB_FIELDS = {
-  name: 'TTC Nord',
-  city: 'Munich',
-  regionCode: 'DE-BY',
-  latitude: 48.1,
-  longitude: 11.5,
-  language: 'en',
-} as const;
-
-export function createClub(admin) {
-  return admin.api.clubs.create(CLUB_FIELDS);
-}
 
 /** Creates a player who has used every feature. `privateValues` and `tokens` occur in nobody else's data. */
 export async function createActivePlayer(server: TestServer) {
@@ -29,7 +17,7 @@ export async function createActivePlayer(server: TestServer) {
   const match = await playMatch(player, opponent);
   await playMatch(player, opponent, { sideB: [{ guestName }] });
 
-  const { id: clubId } = await createClub(player);
+  const { id: clubId } = await api.clubs.create(CLUB_FIELDS);
   await opponent.api.clubs.requestToJoin({ clubId });
   await api.clubs.answerJoinRequest({ clubId, userId: opponent.id, isApproved: true });
 

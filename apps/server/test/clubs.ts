@@ -10,8 +10,6 @@ export const CLUB_FIELDS: ClubFields = {
   language: 'en',
 };
 
-export type TestClub = Awaited<ReturnType<typeof createTestClub>>;
-
 /** Creates a club that has `admin` as its only member, and one table. */
 export async function createTestClub(admin: TestPlayer, fields: Partial<ClubFields> = {}) {
   const { id: clubId } = await admin.api.clubs.create({ ...CLUB_FIELDS, ...fields });

@@ -6,7 +6,7 @@ export const STORES = ['appStore', 'googlePlay'] as const;
 const StoreSchema = v.picklist(STORES);
 export type Store = v.InferOutput<typeof StoreSchema>;
 
-export const PAID_TIERS = ['plus', 'pro'] as const;
+const PAID_TIERS = ['plus', 'pro'] as const;
 const BILLING_PERIODS = ['monthly', 'annual'] as const;
 
 const PlanSchema = v.object({ tier: v.picklist(PAID_TIERS), period: v.picklist(BILLING_PERIODS) });

@@ -1,6 +1,13 @@
 import { oc } from '@orpc/contract';
 import * as v from 'valibot';
-import { EmptyResponseSchema, QueryNumberSchema, TimestampSchema, UuidSchema } from './fields';
+import {
+  EmptyResponseSchema,
+  QueryNumberSchema,
+  SeqSchema,
+  TimeCursorSchema,
+  TimestampSchema,
+  UuidSchema,
+} from './fields';
 import { MatchSchema } from './matches';
 import { PlayerSummarySchema } from './players';
 import { createMultilineTextSchema } from './text';
@@ -23,9 +30,6 @@ export const CHAT_ERROR_STATUSES = {
   PROPOSAL_VENUE_NOT_FOUND: 422,
 } as const;
 
-const MAX_POSTGRES_INTEGER = 2 ** 31 - 1;
-const MessageSeqSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_POSTGRES_INTEGER));
-
 export const MessageBodySchema = createMultilineTextSchema(1, CHAT_LIMITS.messageMaxLength);
 export const ProposalNoteSchema = createMultilineTextSchema(0, CHAT_LIMITS.proposalNoteMaxLength);
 
@@ -41,7 +45,7 @@ export const MessageInputSchema = v.variant('kind', [
 ]);
 export type MessageInput = v.InferOutput<typeof MessageInputSchema>;
 
-export const ProposalAnswerSchema = v.picklist(['accepted', 'declined', 'cancelled']);
+const ProposalAnswerSchema = v.picklist(['accepted', 'declined', 'cancelled']);
 export type ProposalAnswer = v.InferOutput<typeof ProposalAnswerSchema>;
 
 const ProposalSchema = v.object({
@@ -142,11 +146,6 @@ const OpenConversationInputSchema = v.pipe(
 );
 export type OpenConversationInput = v.InferOutput<typeof OpenConversationInputSchema>;
 
-const ConversationCursorSchema = v.pipe(
-  v.string(),
-  v.regex(/^\d{1,13}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'must be the nextCursor of the previous page'),
-);
-
 const ConversationKeySchema = v.object({ conversationId: UuidSchema });
 const MessageKeySchema = v.object({ conversationId: UuidSchema, messageId: UuidSchema });
 export type MessageKey = v.InferOutput<typeof MessageKeySchema>;
@@ -170,7 +169,7 @@ export const chatContract = {
     .output(ConversationSchema),
   listConversations: oc
     .route({ method: 'GET', path: '/v1/conversations', summary: 'List own conversations, latest message first' })
-    .input(v.object({ cursor: v.optional(ConversationCursorSchema) }))
+    .input(v.object({ cursor: v.optional(TimeCursorSchema) }))
     .output(v.object({ conversations: v.array(ConversationListEntrySchema), nextCursor: v.nullable(v.string()) })),
   getConversation: oc
     .route({ method: 'GET', path: CONVERSATION_PATH, summary: 'Get a conversation' })
@@ -178,13 +177,11 @@ export const chatContract = {
     .output(ConversationSchema),
   markRead: oc
     .route({ method: 'PUT', path: `${CONVERSATION_PATH}/read-position`, summary: 'Mark messages up to a seq as read' })
-    .input(v.object({ ...ConversationKeySchema.entries, seq: MessageSeqSchema }))
+    .input(v.object({ ...ConversationKeySchema.entries, seq: SeqSchema }))
     .output(EmptyResponseSchema),
   listMessages: oc
     .route({ method: 'GET', path: `${CONVERSATION_PATH}/messages`, summary: 'List messages, newest first' })
-    .input(
-      v.object({ ...ConversationKeySchema.entries, cursor: v.optional(v.pipe(QueryNumberSchema, MessageSeqSchema)) }),
-    )
+    .input(v.object({ ...ConversationKeySchema.entries, cursor: v.optional(v.pipe(QueryNumberSchema, SeqSchema)) }))
     .output(v.object({ messages: v.array(ChatMessageSchema), nextCursor: v.nullable(v.number()) })),
   getMessage: oc
     .route({ method: 'GET', path: MESSAGE_PATH, summary: 'Get a message' })

@@ -1,6 +1,6 @@
 import { oc } from '@orpc/contract';
 import * as v from 'valibot';
-import { EmptyResponseSchema, LanguageSchema, RegionCodeSchema, UuidSchema } from './fields';
+import { EmptyResponseSchema, LanguageSchema, RegionCodeSchema, TimeCursorSchema, UuidSchema } from './fields';
 import { PlayerSummarySchema } from './players';
 import { createSingleLineTextSchema, SearchTextSchema } from './text';
 
@@ -52,7 +52,6 @@ const JoinRequestSchema = v.object({ ...PlayerSummarySchema.entries, requestedAt
 export type JoinRequest = v.InferOutput<typeof JoinRequestSchema>;
 
 const ClubInputSchema = v.object({ clubId: UuidSchema });
-const ClubPageInputSchema = v.object({ clubId: UuidSchema, cursor: v.optional(UuidSchema) });
 const ClubUserInputSchema = v.object({ clubId: UuidSchema, userId: UuidSchema });
 
 export const clubsContract = {
@@ -78,7 +77,7 @@ export const clubsContract = {
     .output(EmptyResponseSchema),
   listMembers: oc
     .route({ method: 'GET', path: '/v1/clubs/{clubId}/members', summary: 'List the members by name' })
-    .input(ClubPageInputSchema)
+    .input(v.object({ clubId: UuidSchema, cursor: v.optional(UuidSchema) }))
     .output(v.object({ members: v.array(ClubMemberSchema), nextCursor: v.nullable(v.string()) })),
   updateMember: oc
     .route({ method: 'PATCH', path: '/v1/clubs/{clubId}/members/{userId}', summary: 'Appoint or dismiss an admin' })
@@ -90,7 +89,7 @@ export const clubsContract = {
     .output(EmptyResponseSchema),
   listJoinRequests: oc
     .route({ method: 'GET', path: '/v1/clubs/{clubId}/join-requests', summary: 'List join requests, oldest first' })
-    .input(ClubPageInputSchema)
+    .input(v.object({ clubId: UuidSchema, cursor: v.optional(TimeCursorSchema) }))
     .output(v.object({ requests: v.array(JoinRequestSchema), nextCursor: v.nullable(v.string()) })),
   answerJoinRequest: oc
     .route({ method: 'POST', path: '/v1/clubs/{clubId}/join-requests/{userId}', summary: 'Approve or decline' })

@@ -1,6 +1,6 @@
 import { oc } from '@orpc/contract';
 import * as v from 'valibot';
-import { UuidSchema } from './fields';
+import { createCursorSchema, UuidSchema } from './fields';
 import { PlayerSummarySchema } from './players';
 import { createMultilineTextSchema, createSingleLineTextSchema } from './text';
 import { CoordinatesSchema } from './venues';
@@ -63,13 +63,7 @@ export const CoachProfileSchema = v.object({
 export type CoachProfile = v.InferOutput<typeof CoachProfileSchema>;
 
 /** `<distance in metres>_<userId>` of the last coach on the previous page. */
-const NearbyCoachesCursorSchema = v.pipe(
-  v.string(),
-  v.regex(
-    /^\d{1,6}(\.\d{1,24})?(e-\d{1,2})?_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/,
-    'must be a nextCursor of this route',
-  ),
-);
+const NearbyCoachesCursorSchema = createCursorSchema(/\d{1,6}(\.\d{1,24})?(e-\d{1,2})?/);
 
 const NearbyCoachesInputSchema = v.object({
   ...CoordinatesSchema.entries,

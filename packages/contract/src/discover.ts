@@ -1,6 +1,6 @@
 import { oc } from '@orpc/contract';
 import * as v from 'valibot';
-import { EmptyResponseSchema, LevelSchema } from './fields';
+import { createCursorSchema, EmptyResponseSchema, LevelSchema } from './fields';
 import { PlayerSummarySchema } from './players';
 
 /** A cell of this length is 4.9 km high and at most as wide. */
@@ -18,10 +18,7 @@ const GeohashSchema = v.pipe(
 );
 
 /** `<band>_<rating difference>_<userId>` of the last player on the previous page. */
-const NearbyPlayersCursorSchema = v.pipe(
-  v.string(),
-  v.regex(/^\d{1,2}_\d{1,6}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'must be a nextCursor of this route'),
-);
+const NearbyPlayersCursorSchema = createCursorSchema(/\d{1,2}_\d{1,6}/);
 
 const NearbyPlayersInputSchema = v.object({
   geohash: GeohashSchema,

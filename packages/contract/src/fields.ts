@@ -13,6 +13,25 @@ export type Tier = v.InferOutput<typeof TierSchema>;
 
 export const UuidSchema = v.pipe(v.string(), v.uuid(), v.toLowerCase());
 
+/** The source of a regular expression for a lower-case UUID inside a longer value. */
+export const UUID_PATTERN = '[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}';
+
+/** `<sort key>_<id>` of the last row on the previous page. */
+export function createCursorSchema(sortKeyPattern: RegExp): v.GenericSchema<string, string> {
+  return v.pipe(
+    v.string(),
+    v.regex(new RegExp(`^${sortKeyPattern.source}_${UUID_PATTERN}$`), 'must be a nextCursor of this route'),
+  );
+}
+
+/** The sort key is a time in milliseconds. */
+export const TimeCursorSchema = createCursorSchema(/\d{1,13}/);
+
+const MAX_POSTGRES_INTEGER = 2 ** 31 - 1;
+
+/** A position in a match's event log or in a conversation. */
+export const SeqSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_POSTGRES_INTEGER));
+
 /** An event or device id. Devices choose their own format. */
 export const OpaqueIdSchema = v.pipe(
   v.string(),

@@ -2,6 +2,9 @@ export const LIMITS = {
   requestBodyBytes: 256 * 1024,
   eventsPerAppend: 500,
   eventsPerMatch: 2_000,
+  /** Both count one creator's uploads in the last 24 hours. */
+  newMatchesPerDay: 500,
+  newMatchesWithPlayerPerDay: 50,
   socketFrameBytes: 16 * 1024,
   /** The largest batch that is appended or delivered over a socket; larger ones use HTTP. */
   eventsPerSocketFrame: 10,

@@ -1,12 +1,9 @@
 import { SIDES, type MatchEvent } from '@table-tennis/scoring';
 import * as v from 'valibot';
-import { OpaqueIdSchema, TimestampSchema, UuidSchema } from './fields';
+import { OpaqueIdSchema, SeqSchema, TimestampSchema, UuidSchema } from './fields';
 import { LIMITS } from './limits';
 
 export const SideSchema = v.picklist(SIDES);
-
-const MAX_POSTGRES_INTEGER = 2 ** 31 - 1;
-export const SeqSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_POSTGRES_INTEGER));
 
 const PlayerPositionSchema = v.object({ side: SideSchema, playerIndex: v.picklist([0, 1]) });
 

@@ -1,8 +1,8 @@
 import { oc } from '@orpc/contract';
 import * as v from 'valibot';
-import { OpaqueIdSchema, QueryNumberSchema, TimestampSchema, UuidSchema } from './fields';
+import { OpaqueIdSchema, QueryNumberSchema, SeqSchema, TimestampSchema, UuidSchema } from './fields';
 import { LIMITS } from './limits';
-import { AppendEventsInputSchema, MatchEventSchema, SeqSchema, SideSchema } from './matchEvents';
+import { AppendEventsInputSchema, MatchEventSchema, SideSchema } from './matchEvents';
 import { createSingleLineTextSchema } from './text';
 
 export const BEST_OF_OPTIONS = [3, 5, 7] as const;

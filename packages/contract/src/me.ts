@@ -4,7 +4,7 @@ import { CountryCodeSchema, LanguageSchema, LevelSchema, RegionCodeSchema, TierS
 import { LIMITS } from './limits';
 import { createSingleLineTextSchema } from './text';
 
-export const DisplayNameSchema = createSingleLineTextSchema(LIMITS.displayNameMinLength, LIMITS.displayNameMaxLength);
+const DisplayNameSchema = createSingleLineTextSchema(LIMITS.displayNameMinLength, LIMITS.displayNameMaxLength);
 
 const TimeZoneSchema = v.pipe(
   v.string(),

@@ -1,15 +1,13 @@
 import { oc } from '@orpc/contract';
 import * as v from 'valibot';
+import { createCursorSchema } from './fields';
 import { PlayerSummarySchema } from './players';
 
 export const RANKING_SCOPES = ['club', 'region', 'world'] as const;
 export type RankingScope = (typeof RANKING_SCOPES)[number];
 
 /** The rating, rated match count and id of the player that a page starts after. */
-const RankingCursorSchema = v.pipe(
-  v.string(),
-  v.regex(/^\d{1,9}_\d{1,9}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'must be the nextCursor of a ranking page'),
-);
+const RankingCursorSchema = createCursorSchema(/\d{1,9}_\d{1,9}/);
 
 const RankingEntrySchema = v.object({
   ...PlayerSummarySchema.entries,

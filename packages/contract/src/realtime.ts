@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { chatPayloadSchemas } from './chat';
 import { clubPayloadSchemas } from './clubs';
 import { isErrorCode, type ErrorCode } from './errors';
+import { UUID_PATTERN } from './fields';
 import { AppendEventsInputSchema } from './matchEvents';
 import { matchPayloadSchemas } from './matches';
 import { CurrentUserUpdatedSchema } from './me';
@@ -15,8 +16,8 @@ export const UNAUTHORIZED_CLOSE_CODE = 4401;
 export const CHANNEL_KINDS = ['match', 'conversation', 'user', 'table'] as const;
 export type Channel = `${(typeof CHANNEL_KINDS)[number]}:${string}`;
 
-const CHANNEL_PATTERN = new RegExp(`^(${CHANNEL_KINDS.join('|')}):[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$`);
-export const ChannelSchema = v.custom<Channel>(
+const CHANNEL_PATTERN = new RegExp(`^(${CHANNEL_KINDS.join('|')}):${UUID_PATTERN}$`);
+const ChannelSchema = v.custom<Channel>(
   (value) => typeof value === 'string' && CHANNEL_PATTERN.test(value),
   'must be match, conversation, user or table, a colon and a lower-case UUID',
 );

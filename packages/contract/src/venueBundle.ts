@@ -1,6 +1,6 @@
 import type { Venue } from './venues';
 
-export type BundledVenue = {
+type BundledVenue = {
   id: string;
   name?: string;
   address?: string;

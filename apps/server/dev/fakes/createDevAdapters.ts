@@ -5,7 +5,7 @@ import { createFakeIdentityProviders, type FakeIdentityProviders } from './ident
 import { createFakePurchaseVerifiers, type FakePurchaseVerifiers } from './purchaseVerifiers';
 import { createFakePushSender, type FakePushSender } from './pushSender';
 
-export type DevAdapters = ServerAdapters & {
+type DevAdapters = ServerAdapters & {
   pushSender: FakePushSender;
   identityProviders: FakeIdentityProviders;
   purchaseVerifiers: FakePurchaseVerifiers;

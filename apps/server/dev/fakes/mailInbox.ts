@@ -3,7 +3,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import type { Mail } from '../../src/adapters/mailer';
 
-export type MailInbox = { smtpUrl: string; stop: () => Promise<void> };
+type MailInbox = { smtpUrl: string; stop: () => Promise<void> };
 
 /** Starts an SMTP server on loopback, so that development and tests use the production mailer. */
 export async function startMailInbox(onMail: (mail: Mail) => void): Promise<MailInbox> {

@@ -22,12 +22,14 @@ function createExpoError(error) {
 }
 
 /** Runs the real SDK, with an agent that sends its requests to a loopback server instead of Expo's. */
-async function setUpSender(getResponseData, { environment = {}, statusCode = 200 } = {}) {
+async function setUpSender(getResponseData, { environment = {}, statusCode = 200, getErrors = () => undefined } = {}) {
   const requests = [];
   const server = createServer(async (request, response) => {
     const body = await json(request.headers['content-encoding'] === 'gzip' ? request.pipe(createGunzip()) : request);
     requests.push({ path: request.url, authorization: request.headers.authorization, body });
-    response.writeHead(statusCode, { connection: 'close' }).end(JSON.stringify({ data: getResponseData(body) }));
+    response
+      .writeHead(statusCode, { connection: 'close' })
+      .end(JSON.stringify({ data: getResponseData(body), errors: getErrors(body) }));
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   onTestFinished(() => void server.close());
@@ -68,6 +70,15 @@ test('250 pushes are sent in chunks of 100, and their tickets stay in order', as
 
   expect(requests.map(({ body }) => body.length)).toEqual([100, 100, 50]);
   expect(tickets).toEqual(messages.map(({ token }) => ({ status: 'accepted', id: token })));
+});
+
+test('a token of another Expo project does not stop the other pushes', async () => {
+  const { sender } = await setUpSender((chunk) => chunk.map(({ to }) => ({ status: 'ok', id: to })), {
+    getErrors: (chunk) => (chunk.length > 1 ? [{ code: 'PUSH_TOO_MANY_EXPERIENCE_IDS' }] : undefined),
+  });
+  const messages = createMessages(2);
+
+  expect(await sender.sendPushes(messages)).toEqual(messages.map(({ token }) => ({ status: 'accepted', id: token })));
 });
 
 test('only DeviceNotRegistered in a ticket means an unregistered token', async () => {

@@ -24,6 +24,9 @@ export type PushSender = {
 
 const EnvironmentSchema = v.object({ EXPO_ACCESS_TOKEN: v.optional(v.string()) });
 
+/** Expo refuses a whole request if one token in it belongs to another Expo project, and any user can register one. */
+const MixedProjectsErrorSchema = v.object({ code: v.literal('PUSH_TOO_MANY_EXPERIENCE_IDS') });
+
 function convertMessage({ token, title, body, subject }: PushMessage): ExpoPushMessage {
   return { to: token, title, body, data: subject, channelId: subject.kind, sound: 'default', priority: 'high' };
 }
@@ -39,13 +42,23 @@ export function createExpoPushSender(
   httpAgent: Dispatcher = new Agent({ headersTimeout: RESPONSE_TIMEOUT_MS, bodyTimeout: RESPONSE_TIMEOUT_MS }),
 ): PushSender {
   const expo = new Expo({ accessToken: parseEnvironment(EnvironmentSchema, environment).EXPO_ACCESS_TOKEN, httpAgent });
+  async function sendChunk(chunk: ExpoPushMessage[]): Promise<PushTicket[]> {
+    try {
+      const tickets = await expo.sendPushNotificationsAsync(chunk);
+      return tickets.map((ticket) =>
+        ticket.status === 'ok' ? { status: 'accepted', id: ticket.id } : convertFailure(ticket),
+      );
+    } catch (error) {
+      if (chunk.length === 1 || !v.is(MixedProjectsErrorSchema, error)) throw error;
+      return (await Promise.all(chunk.map((message) => sendChunk([message])))).flat();
+    }
+  }
+
   return {
     async sendPushes(messages) {
       const tickets: PushTicket[] = [];
-      for (const chunk of expo.chunkPushNotifications(messages.map(convertMessage))) {
-        for (const ticket of await expo.sendPushNotificationsAsync(chunk))
-          tickets.push(ticket.status === 'ok' ? { status: 'accepted', id: ticket.id } : convertFailure(ticket));
-      }
+      for (const chunk of expo.chunkPushNotifications(messages.map(convertMessage)))
+        tickets.push(...(await sendChunk(chunk)));
       return tickets;
     },
     async getReceipts(ticketIds) {

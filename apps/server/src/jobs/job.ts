@@ -23,16 +23,16 @@ export function defineJob<Payload>(
   return { name, payloadSchema, run: (context, payload) => handleJob(context, v.parse(payloadSchema, payload)) };
 }
 
-/** If `db` is a transaction, the job exists only once that commits. */
+/** If `db` is a transaction, the job exists only once that commits. A lower `priority` runs first. */
 export async function enqueueJob<Payload>(
   db: Database,
   job: Job<Payload>,
   payload: Payload,
-  { delaySeconds = 0, maxAttempts = DEFAULT_MAX_ATTEMPTS } = {},
+  { priority = 0, maxAttempts = DEFAULT_MAX_ATTEMPTS } = {},
 ): Promise<void> {
   await sql`
     SELECT graphile_worker.add_job(
       ${job.name}, ${JSON.stringify(payload)}::json,
-      run_at => now() + make_interval(secs => ${delaySeconds}), max_attempts => ${maxAttempts}
+      priority => ${priority}, max_attempts => ${maxAttempts}
     )`.execute(db);
 }

@@ -2,7 +2,7 @@ import { Logger, parseCronItems, run, type Runner, type TaskList } from 'graphil
 import type { ServerContext } from '../context';
 import { allJobs } from './jobList';
 
-const JOB_CONCURRENCY = 3;
+export const JOB_CONCURRENCY = 3;
 
 export function startJobRunner(context: ServerContext): Promise<Runner> {
   const taskList: TaskList = {};

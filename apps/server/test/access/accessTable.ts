@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createPointEvents } from '@table-tennis/scoring/test';
+import { CLUB_FIELDS } from '../clubs';
 import { buildMatchInput } from '../matches';
 import { DEFAULT_PROFILE } from '../testServer';
-import { CLUB_FIELDS, COACH_PROFILE, GEOHASH, POSITION, PROPOSAL, type Fixture } from './fixture';
+import { COACH_PROFILE, GEOHASH, POSITION, PROPOSAL, type Fixture } from './fixture';
 
 /** The expected HTTP status for each of ROLES: anonymous, screen, nonParticipant, blocked, admin, participant. */
 type Statuses = [number, number, number, number, number, number];

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { CLUB_FIELDS } from '../clubs';
 import { playMatch, startMatch } from '../matches';
 import type { TestPlayer, TestServer } from '../testServer';
 
@@ -8,13 +9,6 @@ export type Fixture = Awaited<ReturnType<typeof createFixture>>;
 
 export const GEOHASH = 'u281z';
 export const POSITION = { latitude: 48.137, longitude: 11.575 };
-export const CLUB_FIELDS = {
-  name: 'TTC Test',
-  city: 'Munich',
-  regionCode: 'DE-BY',
-  language: 'de',
-  ...POSITION,
-} as const;
 export const COACH_PROFILE = {
   specialisations: ['serve'],
   bio: 'Serves',

@@ -21,6 +21,8 @@ export async function startGooglePlay() {
       '/androidpublisher/v3/applications/:packageName/purchases/subscriptionsv2/tokens/:token',
       async ({ params, headers }, reply) => {
         if (headers.authorization !== `Bearer ${ACCESS_TOKEN}`) return reply.status(401).send({ error: { code: 401 } });
+        if (params.packageName !== APPLICATION_ID)
+          return reply.status(404).send({ error: { code: 404, errors: [{ reason: 'applicationNotFound' }] } });
         const state = stateByToken.get(params.token);
         if (state?.applicationId !== params.packageName)
           return reply.status(400).send({ error: { code: 400, message: 'Invalid Value' } });
@@ -29,9 +31,9 @@ export async function startGooglePlay() {
     );
   });
 
-  function createVerifier({ acceptsTestPurchases = false } = {}) {
+  function createVerifier({ acceptsTestPurchases = false, packageName = APPLICATION_ID } = {}) {
     return createGooglePlayVerifier({
-      packageName: APPLICATION_ID,
+      packageName,
       clientEmail: CLIENT_EMAIL,
       privateKey: serviceAccountKeys.privatePem,
       acceptsTestPurchases,

@@ -51,7 +51,7 @@ export async function startIdentityServer() {
             email_verified: 'true',
             nonce: createHash('sha256').update(nonce).digest('hex'),
           }
-        : { iss: 'https://accounts.google.com', aud: GOOGLE_CLIENT_ID, email_verified: true };
+        : { iss: 'https://accounts.google.com', aud: GOOGLE_CLIENT_ID, email_verified: true, hd: 'example.com' };
     const identityToken = await new SignJWT({
       sub: randomUUID(),
       jti: randomUUID(),

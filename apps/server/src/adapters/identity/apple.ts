@@ -22,6 +22,7 @@ export function createAppleIdentityProvider(options: AppleOptions): AppleIdentit
     keySetUrl: `${options.baseUrl}/auth/keys`,
     issuers: [ISSUER],
     audiences: [options.bundleId],
+    isEmailAuthoritative: () => true,
   });
 
   return {

@@ -1,5 +1,5 @@
 import { EmailSchema } from '@table-tennis/contract';
-import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
+import { createRemoteJWKSet, errors, jwtVerify, type JWTPayload } from 'jose';
 import * as v from 'valibot';
 import { SECOND_MS } from '../../time';
 
@@ -21,7 +21,7 @@ const VerifiedEmailSchema = v.object({
 
 export type VerifiedIdentity = {
   subject: string;
-  /** Null unless the provider has verified the address. */
+  /** Null unless the provider guarantees that the user controls the address. */
   verifiedEmail: string | null;
   nonce: string | null;
   expiresAt: Date;
@@ -30,9 +30,16 @@ export type VerifiedIdentity = {
 /** Returns null for an invalid token, and throws if the provider's keys cannot be fetched. */
 export type IdentityTokenVerifier = (identityToken: string, now: Date) => Promise<VerifiedIdentity | null>;
 
-type VerifierOptions = { keySetUrl: string; issuers: string[]; audiences: string[] };
+type VerifierOptions = {
+  keySetUrl: string;
+  issuers: string[];
+  audiences: string[];
+  /** Whether `email_verified` in these claims means that the user controls the address now. */
+  isEmailAuthoritative: (claims: JWTPayload) => boolean;
+};
 
-export function createIdentityTokenVerifier({ keySetUrl, issuers, audiences }: VerifierOptions): IdentityTokenVerifier {
+export function createIdentityTokenVerifier(options: VerifierOptions): IdentityTokenVerifier {
+  const { keySetUrl, issuers, audiences, isEmailAuthoritative } = options;
   const keySet = createRemoteJWKSet(new URL(keySetUrl), { timeoutDuration: PROVIDER_TIMEOUT_MS });
   return async (identityToken, now) => {
     try {
@@ -42,7 +49,7 @@ export function createIdentityTokenVerifier({ keySetUrl, issuers, audiences }: V
         audience: audiences,
         currentDate: now,
       });
-      return convertClaims(payload);
+      return convertClaims(payload, isEmailAuthoritative(payload));
     } catch (error) {
       if (error instanceof errors.JOSEError && !KEY_SET_ERROR_CODES.includes(error.code)) return null;
       throw error;
@@ -50,12 +57,12 @@ export function createIdentityTokenVerifier({ keySetUrl, issuers, audiences }: V
   };
 }
 
-function convertClaims(claims: unknown): VerifiedIdentity | null {
+function convertClaims(claims: unknown, isEmailAuthoritative: boolean): VerifiedIdentity | null {
   if (!v.is(ClaimsSchema, claims)) return null;
   const emailClaims = v.safeParse(VerifiedEmailSchema, claims);
   return {
     subject: claims.sub,
-    verifiedEmail: emailClaims.success ? emailClaims.output.email : null,
+    verifiedEmail: isEmailAuthoritative && emailClaims.success ? emailClaims.output.email : null,
     nonce: claims.nonce ?? null,
     expiresAt: new Date(claims.exp * SECOND_MS),
   };

@@ -12,8 +12,19 @@ const ACTIVE_STATES = [
 
 /** The API's answer to a malformed, unknown or long-expired token. An OAuth failure has another body. */
 const UnknownTokenErrorSchema = v.object({
-  response: v.object({ data: v.object({ error: v.object({ code: v.picklist([400, 404, 410]) }) }) }),
+  response: v.object({
+    data: v.object({
+      error: v.object({
+        code: v.picklist([400, 404, 410]),
+        // A wrong packageName is also answered with 404, and must not end every stored subscription.
+        errors: v.optional(
+          v.array(v.object({ reason: v.optional(v.pipe(v.string(), v.notValue('applicationNotFound'))) })),
+        ),
+      }),
+    }),
+  }),
 });
+
 const HttpErrorSchema = v.object({ status: v.number() });
 
 const PurchaseReferenceSchema = v.optional(v.object({ purchaseToken: StoreTokenSchema }));

@@ -1,7 +1,8 @@
 import { UNAUTHORIZED_CLOSE_CODE } from '@table-tennis/contract';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { createActivePlayer, createClub } from '../../../test/activePlayer';
+import { createActivePlayer } from '../../../test/activePlayer';
+import { CLUB_FIELDS } from '../../../test/clubs';
 import { MATCH_TO_A, startMatch } from '../../../test/matches';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { openTestSocket } from '../../../test/testSocket';
@@ -140,7 +141,7 @@ test('the address can open a new account', async () => {
 
 test('concurrent deletions of one account both succeed', async () => {
   const player = await server.createPlayer();
-  await createClub(player);
+  await player.api.clubs.create(CLUB_FIELDS);
 
   const results = await Promise.allSettled([
     deleteAccount(server.context, player.id),

@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
+import { runTransaction } from '../../database/transactions';
 import { enqueueRefreshTokenRevocations } from '../auth/appleRefreshTokens';
+import { deleteUserSessions } from '../auth/sessions';
 import { removeUserFromClub, selectOwnClubId } from '../clubs/membership';
 import { publishClubUpdate } from '../clubs/publishClubUpdate';
 
@@ -12,21 +14,21 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
   const { db, realtime } = context;
   const clubId = await selectOwnClubId(db, userId);
 
-  const { sessions, deletedMatches } = await db.transaction().execute(async (transaction) => {
+  const { sessionIds, deletedMatches } = await runTransaction(db, async (transaction) => {
     const matchIds = await selectOwnMatchIds(transaction, userId);
     // A finish or a dispute locks its match before its players, so the other order would deadlock.
     await sql`SELECT FROM matches WHERE id = ANY (${matchIds}) ORDER BY id FOR NO KEY UPDATE`.execute(transaction);
 
     await removeUserFromClub(transaction, userId);
     await enqueueRefreshTokenRevocations(transaction, userId);
-    const sessions = await transaction.deleteFrom('sessions').where('userId', '=', userId).returning('id').execute();
+    const sessionIds = await deleteUserSessions(transaction, userId);
 
     const user = await transaction.deleteFrom('users').where('id', '=', userId).returning('email').executeTakeFirst();
     if (user?.email) await transaction.deleteFrom('emailCodes').where('email', '=', user.email).execute();
-    return { sessions, deletedMatches: await deleteUnreadableMatches(transaction, matchIds) };
+    return { sessionIds, deletedMatches: await deleteUnreadableMatches(transaction, matchIds) };
   });
 
-  realtime.revokeCredentials(sessions.map((session) => session.id));
+  realtime.revokeCredentials(sessionIds);
   for (const { id: matchId, tableId } of deletedMatches) {
     if (tableId !== null) realtime.publish([`table:${tableId}`], { type: 'matchUpdated', matchId });
   }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createActivePlayer } from '../../../test/activePlayer';
+import { CLUB_FIELDS } from '../../../test/clubs';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { EXPORT_SECTIONS } from './exportSections';
 
@@ -27,7 +28,7 @@ test('a pending join request is exported', async () => {
   const { api } = await server.createPlayer();
   await api.clubs.requestToJoin({ clubId });
 
-  expect((await api.account.exportData()).sections.clubJoinRequests).toMatchObject([{ clubName: 'TTC Nord' }]);
+  expect((await api.account.exportData()).sections.clubJoinRequests).toMatchObject([{ clubName: CLUB_FIELDS.name }]);
 });
 
 test("a new player's export holds nobody else's records", async () => {

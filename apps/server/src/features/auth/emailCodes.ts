@@ -3,15 +3,19 @@ import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_RESEND_SECONDS, type Language } from 
 import * as v from 'valibot';
 import type { ServerContext } from '../../context';
 import type { EmailCodePurpose } from '../../database/schema.generated';
+import { runTransaction } from '../../database/transactions';
 import { createApiError } from '../../errors';
 import { defineJob, enqueueJob } from '../../jobs/job';
-import type { RateLimit } from '../../rateLimiter';
+import { createRateLimitError, type RateLimit } from '../../rateLimiter';
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '../../time';
 import { composeCodeMail } from './codeMail';
 
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
+// Ahead of all other jobs, so that a code does not expire behind a backlog of pushes.
+const MAIL_JOB_PRIORITY = -1;
 
+const RESEND_LIMIT: RateLimit = { name: 'codeResends', maxCount: 1, windowSeconds: SIGN_IN_CODE_RESEND_SECONDS };
 const HOURLY_ADDRESS_LIMIT: RateLimit = { name: 'codesPerAddressHourly', maxCount: 8, windowSeconds: 3_600 };
 const DAILY_ADDRESS_LIMIT: RateLimit = { name: 'codesPerAddressDaily', maxCount: 20, windowSeconds: 86_400 };
 // A whole club shares one IP address: these allow 100 sign-ins an hour, each with a resend and some typos.
@@ -40,13 +44,13 @@ export async function requestEmailCode(
     requestedAt: now,
     expiresAt: addMilliseconds(now, CODE_LIFETIME_MINUTES * MINUTE_MS),
   };
-  await context.db.transaction().execute(async (transaction) => {
+  await runTransaction(context.db, async (transaction) => {
     await transaction
       .insertInto('emailCodes')
       .values({ email, purpose, ...newCode })
       .onConflict((conflict) => conflict.columns(['email', 'purpose']).doUpdateSet(newCode))
       .execute();
-    await enqueueJob(transaction, sendEmailCodeJob, { requestId: newCode.requestId });
+    await enqueueJob(transaction, sendEmailCodeJob, { requestId: newCode.requestId }, { priority: MAIL_JOB_PRIORITY });
   });
 }
 
@@ -59,15 +63,8 @@ async function assertResendIsAllowed({ db }: ServerContext, { email, purpose }: 
     .executeTakeFirst();
   if (previousCode === undefined) return;
 
-  const elapsedSeconds = (now.getTime() - previousCode.requestedAt.getTime()) / SECOND_MS;
-  const retryAfterSeconds = Math.ceil(SIGN_IN_CODE_RESEND_SECONDS - elapsedSeconds);
-  if (retryAfterSeconds > 0) {
-    throw createApiError(
-      'TOO_MANY_REQUESTS',
-      `A code was just sent to this email; retry after ${retryAfterSeconds} s`,
-      { retryAfterSeconds },
-    );
-  }
+  const retryAfterMs = previousCode.requestedAt.getTime() + RESEND_LIMIT.windowSeconds * SECOND_MS - now.getTime();
+  if (retryAfterMs > 0) throw createRateLimitError(RESEND_LIMIT, retryAfterMs);
 }
 
 /** The job generates the code, so that the job queue never stores one. */

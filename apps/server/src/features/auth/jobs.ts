@@ -1,4 +1,5 @@
 import type { ScheduledJob } from '../../jobs/job';
+import { revokeAppleRefreshTokenJob } from './appleRefreshTokens';
 import { sendEmailCodeJob } from './emailCodes';
 
 export const deleteExpiredCredentialsJob: ScheduledJob = {
@@ -13,4 +14,4 @@ export const deleteExpiredCredentialsJob: ScheduledJob = {
   },
 };
 
-export const authJobs = [sendEmailCodeJob, deleteExpiredCredentialsJob];
+export const authJobs = [sendEmailCodeJob, revokeAppleRefreshTokenJob, deleteExpiredCredentialsJob];

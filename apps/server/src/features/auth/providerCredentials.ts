@@ -5,7 +5,7 @@ import type { ServerContext } from '../../context';
 import { createApiError } from '../../errors';
 
 /** Only Apple issues a refresh token. */
-export type ProviderAccount = VerifiedIdentity & { refreshToken: string | null };
+type ProviderAccount = VerifiedIdentity & { refreshToken: string | null };
 
 /** Verifies `credentials` with their provider and uses them up, so that a copy of the token opens no session. */
 export async function consumeProviderCredentials(

@@ -119,6 +119,20 @@ describe.each(PROVIDER_NAMES)('sign-in with %s', (provider) => {
   });
 });
 
+test.each([
+  { domain: 'gmail.com', isLinked: true },
+  { domain: 'example.com', isLinked: false },
+])(
+  'a Google account outside Workspace with an address at $domain has isLinked $isLinked',
+  async ({ domain, isLinked }) => {
+    const { id, email } = await server.createPlayer({ email: `${randomUUID()}@${domain}` });
+
+    const session = await auth.createSession(await issueCredentials('google', { email, hd: undefined }));
+
+    expect(session.userId === id).toBe(isLinked);
+  },
+);
+
 describe('Apple', () => {
   test('a token is refused with the hash from its own nonce claim in place of the nonce', async () => {
     const credentials = await issueCredentials('apple');

@@ -1,6 +1,6 @@
 import type { Language, ProviderCredentials, Session } from '@table-tennis/contract';
-import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
+import { acquireAdvisoryLock, runTransaction } from '../../database/transactions';
 import { encryptRefreshToken } from './appleRefreshTokens';
 import { findOrCreateUserByEmail } from './emailSignIn';
 import { consumeProviderCredentials } from './providerCredentials';
@@ -17,9 +17,9 @@ export async function signInWithProvider(
   const { subject, verifiedEmail, refreshToken } = await consumeProviderCredentials(context, credentials);
   const encryptedRefreshToken = refreshToken === null ? null : await encryptRefreshToken(context, refreshToken);
 
-  const userId = await context.db.transaction().execute(async (transaction) => {
+  const userId = await runTransaction(context.db, async (transaction) => {
     // Two concurrent first sign-ins would otherwise create two accounts.
-    await sql`SELECT pg_advisory_xact_lock(hashtextextended(${subject}, 0))`.execute(transaction);
+    await acquireAdvisoryLock(transaction, `identity:${subject}`);
     const identity = await transaction
       .selectFrom('identities')
       .select('userId')

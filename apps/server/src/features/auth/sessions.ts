@@ -1,6 +1,7 @@
 import type { Session } from '@table-tennis/contract';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { ServerContext } from '../../context';
+import type { Database } from '../../database/connection';
 import { createApiError } from '../../errors';
 import { addMilliseconds, DAY_MS } from '../../time';
 
@@ -41,9 +42,10 @@ export async function revokeSession({ db, realtime }: ServerContext, sessionId: 
   realtime.revokeCredentials([sessionId]);
 }
 
-export async function revokeUserSessions({ db, realtime }: ServerContext, userId: string): Promise<void> {
-  const sessions = await db.deleteFrom('sessions').where('userId', '=', userId).returning('id').execute();
-  realtime.revokeCredentials(sessions.map((session) => session.id));
+/** Returns the session ids, which the caller passes to `realtime.revokeCredentials` after the commit. */
+export async function deleteUserSessions(transaction: Database, userId: string): Promise<string[]> {
+  const sessions = await transaction.deleteFrom('sessions').where('userId', '=', userId).returning('id').execute();
+  return sessions.map((session) => session.id);
 }
 
 /** Returns the session id of a token with a valid signature and expiry. The session may have been revoked. */

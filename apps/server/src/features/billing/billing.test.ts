@@ -249,6 +249,13 @@ test('a change of plan in Google Play ends the replaced subscription', async () 
   expect(await getTier(player)).toBe('plus');
 });
 
+test('a package name that Google Play does not know is not mistaken for an unknown subscription', async () => {
+  const { purchaseToken } = await buySubscription('googlePlay');
+  const verifier = stores.googlePlay.createVerifier({ packageName: 'com.example.misspelled' });
+
+  await expect(verifier.fetchSubscription(purchaseToken)).rejects.toThrow('status 404');
+});
+
 test('with subscriptions in both stores, the higher tier applies', async () => {
   const { player } = await createSubscriber('googlePlay', { productId: 'pro_monthly' });
   const { purchaseToken } = await stores.appStore.sellSubscription({

@@ -1,9 +1,9 @@
 import { UuidSchema, type Store } from '@table-tennis/contract';
-import { sql } from 'kysely';
 import * as v from 'valibot';
 import type { StoreSubscription } from '../../adapters/stores/purchaseVerifier';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
+import { acquireAdvisoryLock, runTransaction } from '../../database/transactions';
 import { getUserChannels } from '../../realtime/hub';
 import { DAY_MS, MINUTE_MS } from '../../time';
 import { updateUserTier } from './entitlement';
@@ -24,9 +24,9 @@ export async function saveSubscription(
   const { storeSubscriptionId, accountId } = subscription;
   const now = context.clock.getNow();
 
-  const { ownerId, affectedUserIds } = await context.db.transaction().execute(async (transaction) => {
+  const { ownerId, affectedUserIds } = await runTransaction(context.db, async (transaction) => {
     // A row lock would not serialize two claims of a subscription that has no row yet.
-    await sql`SELECT pg_advisory_xact_lock(hashtextextended(${storeSubscriptionId}, 0))`.execute(transaction);
+    await acquireAdvisoryLock(transaction, `subscription:${storeSubscriptionId}`);
     const storedRow = await transaction
       .selectFrom('subscriptions')
       .select('userId')
@@ -63,7 +63,7 @@ export async function endSubscription(
     .executeTakeFirst();
   if (row === undefined) return;
 
-  await context.db.transaction().execute(async (transaction) => {
+  await runTransaction(context.db, async (transaction) => {
     await lockExistingUsers(transaction, [row.userId]);
     await transaction
       .updateTable('subscriptions')

@@ -1,10 +1,14 @@
 import { MAX_BLOCKED_PLAYER_COUNT, type BlockedPlayer } from '@table-tennis/contract';
-import { sql } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { ServerContext } from '../../context';
 import { isConstraintViolation, type Database } from '../../database/connection';
+import type { Blocks } from '../../database/schema.generated';
+import { runTransaction } from '../../database/transactions';
 import { createApiError, createNotFoundError } from '../../errors';
 import type { RateLimit } from '../../rateLimiter';
 import { getUserChannels } from '../../realtime/hub';
+import { publishMatchUpdate } from '../matches/publishMatchUpdate';
+import { withdrawFromOpenMatches } from '../matches/withdrawFromOpenMatches';
 
 // Each block makes the other player's phone discard its cache.
 const BLOCK_LIMIT: RateLimit = { name: 'blocks', maxCount: 100, windowSeconds: 3_600 };
@@ -34,22 +38,31 @@ export async function blockPlayer(context: ServerContext, blockerId: string, blo
   if (otherBlockCount >= MAX_BLOCKED_PLAYER_COUNT)
     throw createApiError('LIMIT_EXCEEDED', `userId ${blockerId} has blocked ${MAX_BLOCKED_PLAYER_COUNT} players`);
 
-  if (await insertBlock(context, blockerId, blockedId))
-    context.realtime.publish(getUserChannels([blockerId, blockedId]), { type: 'visiblePlayersChanged' });
+  const changedMatchIds = await runTransaction(context.db, async (transaction) => {
+    if (!(await insertBlock(transaction, { blockerId, blockedId, createdAt: context.clock.getNow() }))) return null;
+    return [
+      ...(await withdrawFromOpenMatches(transaction, { userId: blockerId, creatorId: blockedId })),
+      ...(await withdrawFromOpenMatches(transaction, { userId: blockedId, creatorId: blockerId })),
+    ];
+  });
+  if (changedMatchIds === null) return;
+
+  context.realtime.publish(getUserChannels([blockerId, blockedId]), { type: 'visiblePlayersChanged' });
+  for (const matchId of changedMatchIds) await publishMatchUpdate(context, matchId);
 }
 
 /** Returns false if the block already exists. */
-async function insertBlock({ db, clock }: ServerContext, blockerId: string, blockedId: string): Promise<boolean> {
+async function insertBlock(transaction: Database, block: Insertable<Blocks>): Promise<boolean> {
   try {
-    const block = await db
+    const insertedBlock = await transaction
       .insertInto('blocks')
-      .values({ blockerId, blockedId, createdAt: clock.getNow() })
+      .values(block)
       .onConflict((conflict) => conflict.doNothing())
       .returning('blockedId')
       .executeTakeFirst();
-    return block !== undefined;
+    return insertedBlock !== undefined;
   } catch (error) {
-    if (isConstraintViolation(error, 'blocks_blocked_id_fkey')) throw createNotFoundError('userId', blockedId);
+    if (isConstraintViolation(error, 'blocks_blocked_id_fkey')) throw createNotFoundError('userId', block.blockedId);
     throw error;
   }
 }

@@ -3,8 +3,9 @@ import type { ChatMessage, MessageKey, ProposalAnswer } from '@table-tennis/cont
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import type { ProposalState } from '../../database/schema.generated';
+import { runTransaction } from '../../database/transactions';
 import { createApiError, createNotFoundError } from '../../errors';
-import { notifyOfChatMessage } from '../notifications/notify';
+import { enqueueNotification } from '../notifications/notify';
 import { isMessageVisibleTo } from './access';
 import { appendMessage, publishMessageUpdate } from './appendMessage';
 import { getConversation } from './conversationQueries';
@@ -20,7 +21,7 @@ export async function answerProposal(context: ServerContext, userId: string, inp
   const answerKey = { conversationId, messageId: randomUUID() };
   const now = context.clock.getNow();
 
-  const hasChanged = await context.db.transaction().execute(async (transaction) => {
+  const hasChanged = await runTransaction(context.db, async (transaction) => {
     const proposal = await lockProposal(transaction, userId, input);
     assertUserMayAnswer(proposal, userId, input);
     if (proposal.proposalState === answer) return false;
@@ -37,7 +38,7 @@ export async function answerProposal(context: ServerContext, userId: string, inp
       sentAt: now,
     });
     const recipientIds = otherMembers.map((member) => member.userId);
-    await notifyOfChatMessage({ db: transaction }, { ...answerKey, kind: 'message', senderId: userId, recipientIds });
+    await enqueueNotification(transaction, { kind: 'message', messageId: answerKey.messageId, recipientIds });
     return true;
   });
 

@@ -1,6 +1,7 @@
-import { LIMITS, type ConversationListEntry, type MessagePreview } from '@table-tennis/contract';
+import type { ConversationListEntry, MessagePreview } from '@table-tennis/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { buildTimeCursorRow, createPage, formatTimeCursor, PAGE_QUERY_LIMIT } from '../../database/paging';
 import { isConversationVisibleTo, isMessageVisibleTo } from './access';
 import { selectConversations } from './conversationQueries';
 import { countUnreadMessages } from './unreadMessages';
@@ -43,16 +44,12 @@ export async function listConversations(db: Database, userId: string, cursor?: s
     .where(isConversationVisibleTo(userId))
     .orderBy('lastMessageAt', 'desc')
     .orderBy('conversationId', 'desc')
-    .limit(LIMITS.pageSize + 1);
-  if (cursor !== undefined) {
-    const [timeMs, conversationId] = cursor.split('_');
-    query = query.where(
-      sql<boolean>`(last_message_at, conversation_id) < (${new Date(Number(timeMs))}, ${conversationId})`,
-    );
-  }
+    .limit(PAGE_QUERY_LIMIT);
+  if (cursor !== undefined)
+    query = query.where(sql<boolean>`(last_message_at, conversation_id) < ${buildTimeCursorRow(cursor)}`);
 
   const rows = await query.execute();
-  const pageRows = rows.slice(0, LIMITS.pageSize);
+  const { pageRows, nextCursor } = createPage(rows, (row) => formatTimeCursor(row.lastMessageAt, row.conversationId));
   const conversationIds = pageRows.map((row) => row.conversationId);
   const conversationsById = await selectConversations(db, conversationIds, userId);
 
@@ -62,9 +59,5 @@ export async function listConversations(db: Database, userId: string, cursor?: s
     const lastMessage = { senderId, kind, excerpt, sentAt: sentAt.toISOString() };
     if (conversation !== undefined) conversations.push({ ...conversation, lastMessage, unreadCount });
   }
-  const cursorRow = rows.length > LIMITS.pageSize ? pageRows.at(-1) : undefined;
-  return {
-    conversations,
-    nextCursor: cursorRow === undefined ? null : `${cursorRow.lastMessageAt.getTime()}_${cursorRow.conversationId}`,
-  };
+  return { conversations, nextCursor };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../context';
+import { runTransaction } from '../../database/transactions';
 import { canReadConversation } from './access';
 import { appendMessage, publishMessageUpdate } from './appendMessage';
 
@@ -12,7 +13,7 @@ export async function postMatchCard(
   const messageId = randomUUID();
   const sentAt = context.clock.getNow();
 
-  const wasPosted = await context.db.transaction().execute(async (transaction) => {
+  const wasPosted = await runTransaction(context.db, async (transaction) => {
     const linkedMatch = await transaction
       .updateTable('matches')
       .set({ conversationId })

@@ -1,7 +1,6 @@
 import {
   getPlayerUserIds,
   getProposalState,
-  LIMITS,
   type ChatMessage,
   type Match,
   type MatchCard,
@@ -13,6 +12,7 @@ import {
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
+import { createPage, PAGE_QUERY_LIMIT } from '../../database/paging';
 import type { DB, Messages } from '../../database/schema.generated';
 import { createNotFoundError } from '../../errors';
 import { selectMatches } from '../matches/matchQueries';
@@ -44,13 +44,11 @@ export async function listMessages(
   let query = selectVisibleMessages(context.db, viewerId)
     .where('conversationId', '=', conversationId)
     .orderBy('seq', 'desc')
-    .limit(LIMITS.pageSize + 1);
+    .limit(PAGE_QUERY_LIMIT);
   if (cursor !== undefined) query = query.where('seq', '<', cursor);
 
-  const rows = await query.execute();
-  const messages = await convertToMessages(context, rows.slice(0, LIMITS.pageSize), viewerId);
-  const hasNextPage = rows.length > LIMITS.pageSize;
-  return { messages, nextCursor: hasNextPage ? (messages.at(-1)?.seq ?? null) : null };
+  const { pageRows, nextCursor } = createPage(await query.execute(), (row) => row.seq);
+  return { messages: await convertToMessages(context, pageRows, viewerId), nextCursor };
 }
 
 /** It does not check membership. */

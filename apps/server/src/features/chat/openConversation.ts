@@ -1,10 +1,12 @@
 import { createHash } from 'node:crypto';
 import type { Conversation, OpenConversationInput } from '@table-tennis/contract';
 import type { ServerContext } from '../../context';
-import { createApiError, createNotFoundError } from '../../errors';
+import { runTransaction } from '../../database/transactions';
+import { createApiError } from '../../errors';
 import type { RateLimit } from '../../rateLimiter';
 import { isCoachListed } from '../coaches/coachQueries';
-import { selectVisiblePlayers } from '../players/summaries';
+import { preventPlayerDeletion } from '../players/preventPlayerDeletion';
+import { requireVisiblePlayers } from '../players/summaries';
 import { getConversation } from './conversationQueries';
 
 export const NEW_CONVERSATION_LIMIT: RateLimit = { name: 'newConversations', maxCount: 20, windowSeconds: 3_600 };
@@ -18,10 +20,8 @@ export async function openConversation(
   const { db } = context;
   if (userIds.includes(callerId))
     throw createApiError('BAD_REQUEST', `userIds must not contain the caller's userId ${callerId}`);
-  const visiblePlayers = await selectVisiblePlayers(db, callerId, userIds);
-  for (const userId of userIds) {
-    if (!visiblePlayers.some((player) => player.userId === userId)) throw createNotFoundError('userId', userId);
-  }
+  await requireVisiblePlayers(db, callerId, userIds);
+
   const coachId = isCoachingRequest ? await findListedCoachId(context, userIds) : undefined;
 
   const conversationId = await findOrCreateConversation(context, callerId, [callerId, ...userIds].sort());
@@ -52,7 +52,9 @@ async function findOrCreateConversation(
   if (existingConversation !== undefined) return existingConversation.id;
 
   await rateLimiter.consume(NEW_CONVERSATION_LIMIT, callerId);
-  const insertedId = await db.transaction().execute(async (transaction) => {
+  const insertedId = await runTransaction(db, async (transaction) => {
+    await preventPlayerDeletion(transaction, sortedMemberIds);
+    await requireVisiblePlayers(transaction, callerId, sortedMemberIds);
     const conversation = await transaction
       .insertInto('conversations')
       .values({ memberKey, memberCount: sortedMemberIds.length, createdAt: clock.getNow() })

@@ -1,10 +1,12 @@
 import { CHAT_LIMITS, type ChatMessage, type MessageInput, type MessageKey } from '@table-tennis/contract';
 import type { ServerContext } from '../../context';
 import { isConstraintViolation, type Database } from '../../database/connection';
+import { runTransaction } from '../../database/transactions';
 import { createApiError } from '../../errors';
 import type { RateLimit } from '../../rateLimiter';
 import { DAY_MS } from '../../time';
-import { notifyOfChatMessage, type ChatNotification } from '../notifications/notify';
+import type { ChatEvent } from '../notifications/chatNotifications';
+import { enqueueNotification } from '../notifications/notify';
 import { appendMessage, publishMessageUpdate } from './appendMessage';
 import { getConversation } from './conversationQueries';
 import { selectMessage } from './messageQueries';
@@ -80,7 +82,7 @@ async function storeMessage(
 ): Promise<boolean> {
   const { conversationId, messageId, content } = input;
   try {
-    await db.transaction().execute(async (transaction) => {
+    await runTransaction(db, async (transaction) => {
       await appendMessage(transaction, {
         ...content,
         id: messageId,
@@ -89,8 +91,7 @@ async function storeMessage(
         proposalState: content.kind === 'proposal' ? 'open' : null,
         sentAt: clock.getNow(),
       });
-      const kind = getNotificationKind(content);
-      await notifyOfChatMessage({ db: transaction }, { kind, conversationId, messageId, senderId, recipientIds });
+      await enqueueNotification(transaction, { kind: getNotificationKind(content), messageId, recipientIds });
     });
     return true;
   } catch (error) {
@@ -100,7 +101,7 @@ async function storeMessage(
   }
 }
 
-function getNotificationKind(content: MessageInput): ChatNotification['kind'] {
+function getNotificationKind(content: MessageInput): ChatEvent['kind'] {
   if (content.kind === 'text') return 'message';
   return content.isChallenge ? 'challenge' : 'proposal';
 }

@@ -1,4 +1,5 @@
 import type { Database } from '../../database/connection';
+import { runTransaction } from '../../database/transactions';
 import { createApiError, createNotFoundError } from '../../errors';
 
 /** Serializes the changes to one club's members, tables and screens until the transaction ends. */
@@ -40,7 +41,7 @@ export function runAsClubAdmin<Result>(
   userId: string,
   changeClub: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute(async (transaction) => {
+  return runTransaction(db, async (transaction) => {
     await lockClub(transaction, clubId);
     await requireClubAdmin(transaction, clubId, userId);
     return changeClub(transaction);

@@ -1,7 +1,8 @@
-import { LIMITS, type Club, type ClubMember } from '@table-tennis/contract';
+import type { Club, ClubMember } from '@table-tennis/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
+import { createPage, PAGE_QUERY_LIMIT } from '../../database/paging';
 import { createNotFoundError } from '../../errors';
 import { PLAYER_SUMMARY_COLUMNS } from '../players/summaries';
 import { isPlayerVisibleTo } from '../players/visibility';
@@ -49,11 +50,6 @@ async function countJoinRequests(db: Database, clubId: string, viewerId: string)
   return requestCount;
 }
 
-/** `rows` holds up to one row more than a page, which shows that another page follows. */
-export function getNextCursor(rows: { userId: string }[]): string | null {
-  return rows.length > LIMITS.pageSize ? (rows[LIMITS.pageSize - 1]?.userId ?? null) : null;
-}
-
 export async function listMembers(
   db: Database,
   viewerId: string,
@@ -73,7 +69,8 @@ export async function listMembers(
     )
     .orderBy('players.displayName')
     .orderBy('players.id')
-    .limit(LIMITS.pageSize + 1)
+    .limit(PAGE_QUERY_LIMIT)
     .execute();
-  return { members: rows.slice(0, LIMITS.pageSize), nextCursor: getNextCursor(rows) };
+  const { pageRows, nextCursor } = createPage(rows, (row) => row.userId);
+  return { members: pageRows, nextCursor };
 }

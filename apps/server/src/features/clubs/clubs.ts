@@ -1,24 +1,24 @@
 import type { Club, ClubFields } from '@table-tennis/contract';
 import type { ServerContext } from '../../context';
-import { createApiError } from '../../errors';
+import { runTransaction } from '../../database/transactions';
 import type { RateLimit } from '../../rateLimiter';
 import { publishClubTablesUpdate } from '../tables/publishTableUpdate';
-import { hasOtherAdmin, requireClubAdmin, runAsClubAdmin } from './access';
+import { runAsClubAdmin } from './access';
 import { selectClub } from './clubQueries';
-import { addMember, deleteClub, insertAdmin } from './membership';
+import { addMember, insertAdmin } from './membership';
 import { publishClubUpdate } from './publishClubUpdate';
-import { getSearchTerms } from './search';
+import { getSearchWords } from './search';
 
 const CLUB_CREATION_LIMIT: RateLimit = { name: 'clubCreations', maxCount: 5, windowSeconds: 24 * 60 * 60 };
 
 function getClubColumns(fields: ClubFields): ClubFields & { searchTerms: string[] } {
-  return { ...fields, searchTerms: getSearchTerms(`${fields.name} ${fields.city}`) };
+  return { ...fields, searchTerms: getSearchWords(`${fields.name} ${fields.city}`) };
 }
 
 export async function createClub(context: ServerContext, userId: string, fields: ClubFields): Promise<Club> {
   await context.rateLimiter.consume(CLUB_CREATION_LIMIT, userId);
   const now = context.clock.getNow();
-  const clubId = await context.db.transaction().execute(async (transaction) => {
+  const clubId = await runTransaction(context.db, async (transaction) => {
     const { id } = await transaction
       .insertInto('clubs')
       .values({ ...getClubColumns(fields), createdAt: now })
@@ -43,11 +43,4 @@ export async function updateClub(
   await publishClubUpdate(context, clubId);
   await publishClubTablesUpdate(context, clubId);
   return selectClub(context, clubId, userId);
-}
-
-export async function deleteClubAsOnlyAdmin(context: ServerContext, userId: string, clubId: string): Promise<void> {
-  await requireClubAdmin(context.db, clubId, userId);
-  if (await hasOtherAdmin(context.db, clubId, userId))
-    throw createApiError('OTHER_ADMINS_REMAIN', `clubId ${clubId} has admins other than userId ${userId}`);
-  await deleteClub(context, clubId);
 }

@@ -1,14 +1,15 @@
-import { LIMITS, type JoinRequest } from '@table-tennis/contract';
+import type { JoinRequest } from '@table-tennis/contract';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
+import { buildTimeCursorRow, createPage, formatTimeCursor, PAGE_QUERY_LIMIT } from '../../database/paging';
+import { runTransaction } from '../../database/transactions';
 import { createNotFoundError } from '../../errors';
 import type { RateLimit } from '../../rateLimiter';
-import { notifyOfJoinRequest } from '../notifications/notify';
+import { enqueueNotification } from '../notifications/notify';
 import { PLAYER_SUMMARY_COLUMNS } from '../players/summaries';
 import { isPlayerVisibleTo } from '../players/visibility';
 import { lockClub, requireClub, requireClubAdmin, runAsClubAdmin, selectAdminIds } from './access';
-import { getNextCursor } from './clubQueries';
 import { addMember, createAlreadyInClubError, selectOwnClubId } from './membership';
 import { publishClubUpdate } from './publishClubUpdate';
 
@@ -23,7 +24,7 @@ export async function requestToJoin(context: ServerContext, userId: string, club
   if (previousClub?.id === clubId) return;
 
   const createdAt = context.clock.getNow();
-  await db.transaction().execute(async (transaction) => {
+  await runTransaction(db, async (transaction) => {
     await lockClub(transaction, clubId);
     await requireClub(transaction, clubId);
     if ((await selectOwnClubId(transaction, userId)) !== null) throw createAlreadyInClubError(userId);
@@ -32,11 +33,12 @@ export async function requestToJoin(context: ServerContext, userId: string, club
       .values({ userId, clubId, createdAt })
       .onConflict((conflict) => conflict.column('userId').doUpdateSet({ clubId, createdAt }))
       .execute();
+    const adminIds = await selectAdminIds(transaction, clubId);
+    await enqueueNotification(transaction, { kind: 'joinRequest', clubId, requesterId: userId, adminIds });
   });
 
   if (previousClub !== null) await publishClubUpdate(context, previousClub.id);
   await publishClubUpdate(context, clubId);
-  await notifyOfJoinRequest(context, { clubId, requesterId: userId, adminIds: await selectAdminIds(db, clubId) });
 }
 
 export async function withdrawJoinRequest(context: ServerContext, userId: string): Promise<void> {
@@ -82,25 +84,20 @@ export async function listJoinRequests(
   { clubId, cursor }: { clubId: string; cursor?: string },
 ): Promise<{ requests: JoinRequest[]; nextCursor: string | null }> {
   await requireClubAdmin(db, clubId, adminId);
-  const rows = await db
+  let query = db
     .selectFrom('clubJoinRequests as requests')
     .innerJoin('players', 'players.id', 'requests.userId')
     .select([...PLAYER_SUMMARY_COLUMNS, 'requests.createdAt'])
     .where('requests.clubId', '=', clubId)
     .where(isPlayerVisibleTo(adminId))
-    .$if(cursor !== undefined, (query) =>
-      query.where(
-        sql<boolean>`(requests.created_at, requests.user_id) >
-          (SELECT created_at, user_id FROM club_join_requests WHERE user_id = ${cursor} AND club_id = ${clubId})`,
-      ),
-    )
     .orderBy('requests.createdAt')
     .orderBy('requests.userId')
-    .limit(LIMITS.pageSize + 1)
-    .execute();
+    .limit(PAGE_QUERY_LIMIT);
+  if (cursor !== undefined)
+    query = query.where(sql<boolean>`(requests.created_at, requests.user_id) > ${buildTimeCursorRow(cursor)}`);
 
-  const requests = rows
-    .slice(0, LIMITS.pageSize)
-    .map(({ createdAt, ...player }) => ({ ...player, requestedAt: createdAt.toISOString() }));
-  return { requests, nextCursor: getNextCursor(rows) };
+  const rows = await query.execute();
+  const { pageRows, nextCursor } = createPage(rows, (row) => formatTimeCursor(row.createdAt, row.userId));
+  const requests = pageRows.map(({ createdAt, ...player }) => ({ ...player, requestedAt: createdAt.toISOString() }));
+  return { requests, nextCursor };
 }

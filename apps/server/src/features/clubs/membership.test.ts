@@ -4,6 +4,7 @@ import { createTestClub } from '../../../test/clubs';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { openTestSocket } from '../../../test/testSocket';
 import { MINUTE_MS } from '../../time';
+import { suspendUser } from '../moderation/suspension';
 import { selectAdminIds } from './access';
 import { removeUserFromClub } from './membership';
 
@@ -166,4 +167,23 @@ test('the pages of members with the same name hold each member once', async () =
 
   const userIds = [...firstPage.members, ...lastPage.members].map((member) => member.userId);
   expect([userIds.length, new Set(userIds).size]).toEqual([LIMITS.pageSize + 1, LIMITS.pageSize + 1]);
+});
+
+test('the next page of join requests is found after the last one of a page was answered', async () => {
+  const { admin, clubId } = await createTestClub(await createPlayer());
+  for (let index = 0; index <= LIMITS.pageSize; index += 1)
+    await (await createPlayer()).api.clubs.requestToJoin({ clubId });
+  const { requests, nextCursor } = await admin.api.clubs.listJoinRequests({ clubId });
+
+  await admin.api.clubs.answerJoinRequest({ clubId, userId: requests.at(-1).userId, isApproved: true });
+
+  expect((await admin.api.clubs.listJoinRequests({ clubId, cursor: nextCursor })).requests).toHaveLength(1);
+});
+
+test('a suspended sole admin’s club gets a member as its admin', async () => {
+  const { admin, member, clubId } = await createClubWithMember();
+
+  await suspendUser(server.context, admin.id);
+
+  expect((await member.api.clubs.get({ clubId })).role).toBe('admin');
 });

@@ -1,7 +1,8 @@
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
+import { runTransaction } from '../../database/transactions';
 import { createApiError, createNotFoundError } from '../../errors';
-import { hasOtherAdmin, lockClub, requireClubAdmin, runAsClubAdmin, selectAdminIds } from './access';
+import { lockClub, requireClubAdmin, runAsClubAdmin, selectAdminIds } from './access';
 import { publishClubUpdate } from './publishClubUpdate';
 
 type Membership = { clubId: string; userId: string };
@@ -46,7 +47,7 @@ export async function updateMember(
 /** Members may remove themselves; only an admin may remove another. */
 export async function removeMember(context: ServerContext, callerId: string, membership: Membership): Promise<void> {
   const { clubId, userId } = membership;
-  await context.db.transaction().execute(async (transaction) => {
+  await runTransaction(context.db, async (transaction) => {
     await lockClub(transaction, clubId);
     if (userId !== callerId) await requireClubAdmin(transaction, clubId, callerId);
     await requireMember(transaction, membership);
@@ -62,7 +63,16 @@ export async function removeUserFromClub(transaction: Database, userId: string):
   if (clubId === null) return;
   await lockClub(transaction, clubId);
   await deleteMembership(transaction, userId);
-  if (await hasOtherAdmin(transaction, clubId, userId)) return;
+  if (!(await ensureClubHasAdmin(transaction, clubId)))
+    await transaction.deleteFrom('clubs').where('id', '=', clubId).execute();
+}
+
+/**
+ * Appoints the longest-standing member if no admin can act. Returns false if the club has no member.
+ * The transaction must hold the club's lock.
+ */
+export async function ensureClubHasAdmin(transaction: Database, clubId: string): Promise<boolean> {
+  if ((await selectAdminIds(transaction, clubId)).length > 0) return true;
 
   const successor = await transaction
     .selectFrom('players')
@@ -73,33 +83,9 @@ export async function removeUserFromClub(transaction: Database, userId: string):
     .orderBy('id')
     .limit(1)
     .executeTakeFirst();
-  if (successor === undefined) await transaction.deleteFrom('clubs').where('id', '=', clubId).execute();
-  else await insertAdmin(transaction, { clubId, userId: successor.id });
-}
-
-/** Deletes the club with its tables and screens. Its members keep their matches and ratings. */
-export async function deleteClub(context: ServerContext, clubId: string): Promise<void> {
-  const { memberIds, screenIds } = await context.db.transaction().execute(async (transaction) => {
-    await lockClub(transaction, clubId);
-    // Locks the players in id order, as a rating update does, so that the two cannot deadlock.
-    const members = await transaction
-      .selectFrom('players')
-      .select('id')
-      .where('clubId', '=', clubId)
-      .orderBy('id')
-      .forNoKeyUpdate()
-      .execute();
-    await transaction
-      .updateTable('players')
-      .set({ clubId: null, clubJoinedAt: null })
-      .where('clubId', '=', clubId)
-      .execute();
-    const screens = await transaction.deleteFrom('screens').where('clubId', '=', clubId).returning('id').execute();
-    await transaction.deleteFrom('clubs').where('id', '=', clubId).execute();
-    return { memberIds: members.map(({ id }) => id), screenIds: screens.map(({ id }) => id) };
-  });
-  context.realtime.revokeCredentials(screenIds);
-  await publishClubUpdate(context, clubId, memberIds);
+  if (successor === undefined) return false;
+  await insertAdmin(transaction, { clubId, userId: successor.id });
+  return true;
 }
 
 export async function insertAdmin(transaction: Database, membership: Membership): Promise<void> {

@@ -1,4 +1,5 @@
 import type { ServerContext } from '../../context';
+import { getUserChannels } from '../../realtime/hub';
 import { selectAdminIds } from './access';
 
 /** Tells the admins to refetch the club, and `affectedUserIds` their own membership too. */
@@ -7,9 +8,7 @@ export async function publishClubUpdate(
   clubId: string,
   affectedUserIds: string[] = [],
 ): Promise<void> {
-  // One message each, because the channels of a large club would exceed the size of a NOTIFY payload.
-  for (const userId of new Set([...(await selectAdminIds(db, clubId)), ...affectedUserIds])) {
-    realtime.publish([`user:${userId}`], { type: 'clubUpdated', clubId });
-  }
-  for (const userId of affectedUserIds) realtime.publish([`user:${userId}`], { type: 'currentUserUpdated' });
+  const recipientIds = new Set([...(await selectAdminIds(db, clubId)), ...affectedUserIds]);
+  realtime.publish(getUserChannels([...recipientIds]), { type: 'clubUpdated', clubId });
+  if (affectedUserIds.length > 0) realtime.publish(getUserChannels(affectedUserIds), { type: 'currentUserUpdated' });
 }

@@ -1,6 +1,7 @@
 import { playerProcedure } from '../../http/procedures';
 import { listMembers, selectClub } from './clubQueries';
-import { createClub, deleteClubAsOnlyAdmin, updateClub } from './clubs';
+import { createClub, updateClub } from './clubs';
+import { deleteClubAsOnlyAdmin } from './deleteClub';
 import {
   answerJoinRequest,
   listJoinRequests,

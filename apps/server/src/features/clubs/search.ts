@@ -3,14 +3,14 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { countVisibleMembers } from './clubQueries';
 
-/** The terms hold only letters and digits, so none of their characters has a meaning in a tsquery. */
-export function getSearchTerms(text: string): string[] {
+/** The words hold only letters and digits, so none of their characters has a meaning in a tsquery. */
+export function getSearchWords(text: string): string[] {
   return normalizeSearchText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
 /** Finds the clubs that have a word starting with each word of `searchText`, those in the viewer's region first. */
 export async function searchClubs(db: Database, viewerId: string, searchText?: string): Promise<ClubSummary[]> {
-  const prefixes = getSearchTerms(searchText ?? '').map((term) => `'${term}':*`);
+  const prefixes = getSearchWords(searchText ?? '').map((word) => `'${word}':*`);
   if (searchText !== undefined && prefixes.length === 0) return [];
 
   const isInOwnRegion = sql<boolean>`clubs.region_code = (SELECT region_code FROM players WHERE id = ${viewerId})`;

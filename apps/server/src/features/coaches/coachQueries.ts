@@ -1,6 +1,5 @@
 import {
   COACH_SEARCH_RADIUS_KM,
-  LIMITS,
   type CoachProfile,
   type NearbyCoachesInput,
   type NearbyCoachesPage,
@@ -9,6 +8,7 @@ import {
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
+import { createPage, PAGE_QUERY_LIMIT } from '../../database/paging';
 import type { DB } from '../../database/schema.generated';
 import { buildEffectiveTier } from '../me/tier';
 import { PLAYER_SUMMARY_COLUMNS } from '../players/summaries';
@@ -66,10 +66,10 @@ export async function listNearbyCoaches(
     SELECT * FROM (
       SELECT user_id, ${distanceMeters} AS distance_meters FROM coach_profiles
       WHERE ${sql.join(conditions, sql` AND `)}
-      ORDER BY distance_meters FETCH FIRST ${sql.lit(LIMITS.pageSize + 1)} ROWS WITH TIES
+      ORDER BY distance_meters FETCH FIRST ${sql.lit(PAGE_QUERY_LIMIT)} ROWS WITH TIES
     ) AS candidates
     WHERE distance_meters <= ${COACH_SEARCH_RADIUS_KM * 1_000}
-    ORDER BY distance_meters, user_id LIMIT ${LIMITS.pageSize + 1}
+    ORDER BY distance_meters, user_id LIMIT ${PAGE_QUERY_LIMIT}
   )`;
   const rows = await db
     .selectFrom(nearest.as('nearest'))
@@ -80,9 +80,6 @@ export async function listNearbyCoaches(
     .orderBy('nearest.userId')
     .execute();
 
-  const lastRow = rows.length > LIMITS.pageSize ? rows[LIMITS.pageSize - 1] : undefined;
-  return {
-    coaches: rows.slice(0, LIMITS.pageSize),
-    nextCursor: lastRow === undefined ? null : `${lastRow.distanceMeters}_${lastRow.userId}`,
-  };
+  const { pageRows, nextCursor } = createPage(rows, (row) => `${row.distanceMeters}_${row.userId}`);
+  return { coaches: pageRows, nextCursor };
 }

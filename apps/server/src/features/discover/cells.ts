@@ -9,7 +9,7 @@ const MAX_ROW_OFFSET = 5;
 /** Cells narrow towards the poles. This many cover the widest band up to a latitude of 80°. */
 const MAX_COLUMN_OFFSET = 30;
 
-export type DistanceBand = { distanceBandKm: NearbyPlayer['distanceBandKm']; geohashes: string[] };
+type DistanceBand = { distanceBandKm: NearbyPlayer['distanceBandKm']; geohashes: string[] };
 
 export function getCellCenter(geohash: string): Coordinates {
   const { latitude, longitude } = ngeohash.decode(geohash);

@@ -1,6 +1,5 @@
 import {
   LEVELS,
-  LIMITS,
   SIMILAR_RATING_RANGE,
   type NearbyPlayer,
   type NearbyPlayersInput,
@@ -9,6 +8,7 @@ import {
 } from '@table-tennis/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { createPage, PAGE_QUERY_LIMIT } from '../../database/paging';
 import { PLAYER_SUMMARY_COLUMNS } from '../players/summaries';
 import { isPlayerVisibleTo } from '../players/visibility';
 import { listDistanceBands } from './cells';
@@ -35,17 +35,14 @@ export async function listNearbyPlayers(
       ...filter,
       geohashes,
       after: distanceBandKm === cursor.distanceBandKm ? cursor : FIRST_SORT_KEY,
-      limit: LIMITS.pageSize + 1 - rows.length,
+      limit: PAGE_QUERY_LIMIT - rows.length,
     });
     rows.push(...bandRows.map((row) => ({ ...row, distanceBandKm })));
-    if (rows.length > LIMITS.pageSize) break;
+    if (rows.length === PAGE_QUERY_LIMIT) break;
   }
 
-  const lastRow = rows.length > LIMITS.pageSize ? rows[LIMITS.pageSize - 1] : undefined;
-  return {
-    players: rows.slice(0, LIMITS.pageSize).map(({ ratingDifference, ...player }) => player),
-    nextCursor: lastRow === undefined ? null : formatCursor(lastRow),
-  };
+  const { pageRows, nextCursor } = createPage(rows, formatCursor);
+  return { players: pageRows.map(({ ratingDifference, ...player }) => player), nextCursor };
 }
 
 function parseCursor(text: string | undefined): Cursor {

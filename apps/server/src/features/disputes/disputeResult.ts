@@ -2,6 +2,7 @@ import type { ResultReview } from '@table-tennis/contract';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
+import { runTransaction } from '../../database/transactions';
 import { requireMatchAccess } from '../matches/access';
 import { publishMatchUpdate } from '../matches/publishMatchUpdate';
 import { lockMatchResult, setMatchReversed } from './reversal';
@@ -12,7 +13,7 @@ export async function disputeResult(context: ServerContext, userId: string, matc
   const now = context.clock.getNow();
   await requireMatchAccess(context.db, matchId, userId);
 
-  await context.db.transaction().execute(async (transaction) => {
+  await runTransaction(context.db, async (transaction) => {
     await lockMatchResult(transaction, matchId);
     const review = await getReview(transaction, userId, matchId, now);
     if (review.isDisputedByCurrentUser) return;
@@ -49,11 +50,14 @@ async function openDispute(transaction: Database, userId: string, matchId: strin
     .execute();
 }
 
-/** Whether the user has an open dispute of a match that shares no opponent with `matchId`. */
+/**
+ * Whether the user has an open dispute of a match that shares no opponent with `matchId`. INTERSECT treats null ids
+ * as equal, so an opponent cannot protect their results from reversal by deleting their account.
+ */
 async function hasOpenDisputeWithOtherOpponent(db: Database, userId: string, matchId: string): Promise<boolean> {
   const opponentIds = sql`
     SELECT opponent.user_id FROM match_players AS own JOIN match_players AS opponent USING (match_id)
-    WHERE own.user_id = ${userId} AND opponent.side <> own.side AND opponent.user_id IS NOT NULL`;
+    WHERE own.user_id = ${userId} AND opponent.side <> own.side`;
   const dispute = await db
     .selectFrom('matchResults')
     .innerJoin('disputes', 'disputes.matchId', 'matchResults.matchId')

@@ -172,6 +172,16 @@ describe('a second dispute', () => {
     expect(await isMatchReversed({ loser, matchId })).toBe(true);
   });
 
+  test('with the same opponent reverses the result after that opponent has deleted their account', async () => {
+    const { recorder, loser } = await recordDisputedResult();
+    const { id: matchId } = await playMatch(recorder, loser);
+    await recorder.api.account.delete();
+
+    await loser.api.disputes.dispute({ matchId });
+
+    expect(await isMatchReversed({ loser, matchId })).toBe(true);
+  });
+
   test('with another opponent reverses nothing while the first is open', async () => {
     const { loser } = await recordDisputedResult();
 

@@ -1,4 +1,5 @@
 import type { ServerContext } from '../../context';
+import { runTransaction } from '../../database/transactions';
 import { createApiError } from '../../errors';
 import { publishMatchUpdate } from '../matches/publishMatchUpdate';
 import { lockMatchResult, setMatchReversed } from './reversal';
@@ -15,7 +16,7 @@ export function upholdDispute(context: ServerContext, matchId: string): Promise<
 
 /** A decision is final. Repeating it changes nothing. */
 async function decideDispute(context: ServerContext, matchId: string, decision: 'upheld' | 'rejected'): Promise<void> {
-  await context.db.transaction().execute(async (transaction) => {
+  await runTransaction(context.db, async (transaction) => {
     await lockMatchResult(transaction, matchId);
     const { status } = await transaction
       .selectFrom('disputes')

@@ -4,23 +4,29 @@ import type { Insertable } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import type { MatchPlayers } from '../../database/schema.generated';
+import { acquireAdvisoryLock, runTransaction } from '../../database/transactions';
 import { postMatchCard } from '../chat/matchCards';
+import { preventPlayerDeletion } from '../players/preventPlayerDeletion';
 import { selectVisiblePlayers } from '../players/summaries';
 import { assignTable } from '../tables/occupancy';
 import { requireMatchAccess } from './access';
+import { assertWithinCreationLimits } from './creationLimits';
 import { selectMatch } from './matchQueries';
 import { publishMatchUpdate } from './publishMatchUpdate';
 
 /** Idempotent: if `matchId` exists and is the caller's, the stored match is returned unchanged. */
 export async function createMatch(context: ServerContext, creatorId: string, input: CreateMatchInput): Promise<Match> {
   const { matchId, tableCode, tableOccupancy, conversationId } = input;
+  const playerIds = getPlayerUserIds([...input.sideA, ...input.sideB]);
   const now = context.clock.getNow();
 
-  const isNew = await context.db.transaction().execute(async (transaction) => {
-    const wasInserted = await insertMatch(transaction, creatorId, input, now);
-    if (wasInserted && tableCode !== undefined)
-      await assignTable(transaction, { matchId, tableCode, tableOccupancy, now });
-    return wasInserted;
+  const isNew = await runTransaction(context.db, async (transaction) => {
+    await acquireAdvisoryLock(transaction, `createMatch:${creatorId}`);
+    await preventPlayerDeletion(transaction, playerIds);
+    if (!(await insertMatch(transaction, creatorId, input, now))) return false;
+    await assertWithinCreationLimits(transaction, { creatorId, playerIds, now });
+    if (tableCode !== undefined) await assignTable(transaction, { matchId, tableCode, tableOccupancy, now });
+    return true;
   });
   if (!isNew) await requireMatchAccess(context.db, matchId, creatorId);
 

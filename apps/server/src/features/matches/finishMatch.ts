@@ -12,9 +12,10 @@ import * as v from 'valibot';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import type { Matches } from '../../database/schema.generated';
+import { runTransaction } from '../../database/transactions';
 import { createApiError, createNotFoundError } from '../../errors';
 import type { Caller } from '../auth/callers';
-import { notifyOfResult } from '../notifications/notify';
+import { enqueueNotification } from '../notifications/notify';
 import { applyMatchRating } from '../ratings/ratings';
 import { recordMatchResults } from '../statistics/recordMatchResults';
 import { releaseTableOfMatch } from '../tables/occupancy';
@@ -36,7 +37,7 @@ export async function finishMatch(
   const { matchId, expectedSeq } = input;
   const access = await requireMatchAccess(context.db, matchId, caller.id);
 
-  await context.db.transaction().execute(async (transaction) => {
+  await runTransaction(context.db, async (transaction) => {
     const match = await transaction
       .selectFrom('matches')
       .selectAll()
@@ -104,5 +105,5 @@ async function endMatch(
   if (winningSide === null) return;
   if (rated) await applyMatchRating(transaction, match.id, ending.endedAt);
   await recordMatchResults(transaction, { matchId: match.id, setup, state });
-  await notifyOfResult({ db: transaction }, { matchId: match.id });
+  await enqueueNotification(transaction, { kind: 'result', matchId: match.id });
 }

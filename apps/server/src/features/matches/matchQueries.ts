@@ -5,6 +5,7 @@ import * as v from 'valibot';
 import type { Database } from '../../database/connection';
 import { createNotFoundError } from '../../errors';
 import { isBlockedWith } from '../players/visibility';
+import { MATCH_EVENT_LOG } from './eventQueries';
 
 type PositionedPlayer = { matchId: string; side: Side; player: MatchPlayer };
 
@@ -26,9 +27,7 @@ export async function selectMatches(db: Database, matchIds: string[], viewerId: 
         WHERE t.id = matches.table_id
           AND EXISTS (SELECT FROM match_participants WHERE match_id = matches.id AND user_id = ${viewerId})
       )`.as('table'),
-      sql<MatchEvent[] | null>`CASE WHEN matches.games IS NULL THEN (
-        SELECT json_agg(event ORDER BY seq) FROM match_events WHERE match_id = matches.id
-      ) END`.as('openMatchEvents'),
+      sql<MatchEvent[] | null>`CASE WHEN matches.games IS NULL THEN ${MATCH_EVENT_LOG} END`.as('openMatchEvents'),
     ])
     .where('matches.id', 'in', matchIds)
     .execute();

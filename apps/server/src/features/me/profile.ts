@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import pg from 'pg';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
+import { runTransaction } from '../../database/transactions';
 import { createApiError } from '../../errors';
 import { replaceSearchTerms } from '../players/search';
 
@@ -13,7 +14,7 @@ export async function saveProfile(
   userId: string,
   { language, timeZone, ...profile }: ProfileInput,
 ): Promise<void> {
-  await db.transaction().execute(async (transaction) => {
+  await runTransaction(db, async (transaction) => {
     await saveLocaleSettings(transaction, userId, { language, timeZone });
     await transaction
       .insertInto('players')

@@ -174,6 +174,18 @@ describe('resolving', () => {
     expect((await mara.api.me.get()).rating).toBe(expectedRating);
   });
 
+  test('a dispute can be closed after all its players have deleted their accounts', async () => {
+    const { mara, lena } = await createDirectChat(server);
+    const match = await playMatch(mara, lena);
+    await lena.api.disputes.dispute({ matchId: match.id });
+    await mara.api.account.delete();
+    await lena.api.account.delete();
+
+    await resolveFirstRecord('uphold');
+
+    expect(await listOpenRecordIds()).toEqual([]);
+  });
+
   test('an action that does not fit the subject names those that do', async () => {
     await reportMessage();
 

@@ -1,7 +1,7 @@
 import type { ServerContext } from '../../context';
 import type { ModerationAction, ModerationSubject } from '../../database/schema.generated';
 import { removeMessage } from '../chat/removeMessage';
-import { deleteClub } from '../clubs/membership';
+import { deleteClub } from '../clubs/deleteClub';
 import { reinstateDisputedResult, upholdDispute } from '../disputes/moderation';
 import { findSubjectDetails, type SubjectKey } from './subjects';
 import { suspendUser } from './suspension';
@@ -48,13 +48,20 @@ export async function resolveRecord(
 }
 
 async function applyAction(context: ServerContext, key: SubjectKey, action: ModerationAction): Promise<void> {
+  const subjectDetails = await findSubjectDetails(context.db, key);
+  if (action === 'suspend') {
+    if (!subjectDetails?.responsibleUserId)
+      throw new Error(`No existing user is responsible for ${key.subject} ${key.subjectId}`);
+    return suspendUser(context, subjectDetails.responsibleUserId);
+  }
+
+  // A deleted subject leaves nothing to change, but its record must still be closed.
+  if (subjectDetails === undefined) return;
   switch (action) {
     case 'dismiss':
       return;
     case 'remove':
       return removeSubject(context, key);
-    case 'suspend':
-      return suspendResponsibleUser(context, key);
     case 'reinstate':
       return reinstateDisputedResult(context, key.subjectId);
     case 'uphold':
@@ -62,14 +69,7 @@ async function applyAction(context: ServerContext, key: SubjectKey, action: Mode
   }
 }
 
-async function suspendResponsibleUser(context: ServerContext, key: SubjectKey): Promise<void> {
-  const userId = (await findSubjectDetails(context.db, key))?.responsibleUserId ?? null;
-  if (userId === null) throw new Error(`No existing user is responsible for ${key.subject} ${key.subjectId}`);
-  await suspendUser(context, userId);
-}
-
 async function removeSubject(context: ServerContext, key: SubjectKey): Promise<void> {
-  if ((await findSubjectDetails(context.db, key)) === undefined) return;
   if (key.subject === 'message') return removeMessage(context, key.subjectId);
   if (key.subject === 'club') return deleteClub(context, key.subjectId);
   await context.db

@@ -1,11 +1,22 @@
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
+import { runTransaction } from '../../database/transactions';
 import { createNotFoundError } from '../../errors';
-import { revokeUserSessions } from '../auth/sessions';
+import { deleteUserSessions } from '../auth/sessions';
+import { lockClub } from '../clubs/access';
+import { ensureClubHasAdmin, selectOwnClubId } from '../clubs/membership';
+import { publishClubUpdate } from '../clubs/publishClubUpdate';
 
 export async function suspendUser(context: ServerContext, userId: string): Promise<void> {
-  await setSuspendedAt(context.db, userId, context.clock.getNow());
-  await revokeUserSessions(context, userId);
+  const clubId = await selectOwnClubId(context.db, userId);
+  const sessionIds = await runTransaction(context.db, async (transaction) => {
+    if (clubId !== null) await lockClub(transaction, clubId);
+    await setSuspendedAt(transaction, userId, context.clock.getNow());
+    if (clubId !== null) await ensureClubHasAdmin(transaction, clubId);
+    return deleteUserSessions(transaction, userId);
+  });
+  context.realtime.revokeCredentials(sessionIds);
+  if (clubId !== null) await publishClubUpdate(context, clubId);
 }
 
 export function unsuspendUser(context: ServerContext, userId: string): Promise<void> {

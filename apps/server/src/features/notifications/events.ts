@@ -20,7 +20,7 @@ export const NotificationEventSchema = v.variant('kind', [
     adminIds: v.array(v.string()),
   }),
 ]);
-type NotificationEvent = v.InferOutput<typeof NotificationEventSchema>;
+export type NotificationEvent = v.InferOutput<typeof NotificationEventSchema>;
 
 export function composeNotifications(db: Database, event: NotificationEvent): Promise<Notification[]> {
   if (event.kind === 'result') return composeResultNotifications(db, event.matchId);

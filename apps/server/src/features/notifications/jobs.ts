@@ -7,7 +7,7 @@ import { sendPushes } from './sendPushes';
 // With graphile-worker's backoff, these attempts span about half an hour.
 const MAX_PUSH_ATTEMPTS = 8;
 
-const sendPushesJob = defineJob('sendPushes', NotificationEventSchema, async (context, event) =>
+export const sendPushesJob = defineJob('sendPushes', NotificationEventSchema, async (context, event) =>
   sendPushes(context, await composeNotifications(context.db, event)),
 );
 

@@ -2,7 +2,7 @@ import type { Database } from '../../database/connection';
 import { selectRecipients, type Notification } from './recipients';
 import { NOTIFICATION_TEXTS } from './texts';
 
-export type JoinRequestEvent = { clubId: string; requesterId: string; adminIds: string[] };
+type JoinRequestEvent = { clubId: string; requesterId: string; adminIds: string[] };
 
 export async function composeJoinRequestNotifications(
   db: Database,

@@ -1,10 +1,11 @@
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
+import { runTransaction } from '../../database/transactions';
 
 /** Replaces the session's token. A token identifies a phone, so it moves here from any earlier session on that phone. */
 export async function savePushToken({ db, clock }: ServerContext, sessionId: string, token: string): Promise<void> {
   const registration = { sessionId, registeredAt: clock.getNow() };
-  await db.transaction().execute(async (transaction) => {
+  await runTransaction(db, async (transaction) => {
     // The lock orders this against a concurrent registration or sign-out.
     const session = await transaction
       .selectFrom('sessions')

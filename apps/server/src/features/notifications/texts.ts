@@ -1,6 +1,6 @@
 import type { Language, ProposalAnswer } from '@table-tennis/contract';
 
-export type NotificationTexts = {
+type NotificationTexts = {
   formatProposalTitle: (senderName: string) => string;
   formatChallengeTitle: (senderName: string) => string;
   formatJoinRequest: (requesterName: string) => string;

@@ -7,7 +7,7 @@ const MAX_RESULT_COUNT = 20;
 const HIGHEST_CODE_POINT = '\u{10FFFF}';
 
 /** Returns the name once for each of its words, starting at that word: 'mara keller', 'keller mara'. */
-export function getSearchTerms(displayName: string): string[] {
+function getSearchTerms(displayName: string): string[] {
   const words = normalizeSearchText(displayName).split(' ');
   return [...new Set(words.map((_word, index) => [...words.slice(index), ...words.slice(0, index)].join(' ')))];
 }

@@ -1,6 +1,7 @@
 import type { PlayerSummary } from '@table-tennis/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { createNotFoundError } from '../../errors';
 import { isPlayerVisibleTo } from './visibility';
 
 /** Selects a `PlayerSummary` from the query's `players` row. */
@@ -27,4 +28,11 @@ export async function selectVisiblePlayers(
     .where(isPlayerVisibleTo(viewerId))
     .execute();
   return players.sort((first, second) => userIds.indexOf(first.userId) - userIds.indexOf(second.userId));
+}
+
+/** Throws NOT_FOUND for the first of `userIds` that `viewerId` may not see. */
+export async function requireVisiblePlayers(db: Database, viewerId: string, userIds: string[]): Promise<void> {
+  const players = await selectVisiblePlayers(db, viewerId, userIds);
+  const hiddenUserId = userIds.find((userId) => !players.some((player) => player.userId === userId));
+  if (hiddenUserId !== undefined) throw createNotFoundError('userId', hiddenUserId);
 }

@@ -7,6 +7,7 @@ import {
 } from '@table-tennis/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { ServerContext } from '../../context';
+import { PAGE_QUERY_LIMIT } from '../../database/paging';
 import type { DB } from '../../database/schema.generated';
 import { addMilliseconds, DAY_MS } from '../../time';
 import { PLAYER_SUMMARY_COLUMNS } from '../players/summaries';
@@ -61,7 +62,7 @@ async function listEntries(
   let pageQuery = selectRankedPlayers(context, ranking)
     .select(isPlayerVisibleTo(viewerId).as('isVisible'))
     .orderBy(RANKING_ORDER)
-    .limit(LIMITS.pageSize + 1);
+    .limit(PAGE_QUERY_LIMIT);
   if (cursor !== undefined) pageQuery = pageQuery.where(isAfterCursor(cursor));
 
   const pageOrder = sql`rating DESC, rated_match_count DESC, user_id`;

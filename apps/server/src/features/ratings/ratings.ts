@@ -1,19 +1,14 @@
 import type { RatingOutcome } from '@table-tennis/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
-import { createNotFoundError } from '../../errors';
-import { selectVisiblePlayers } from '../players/summaries';
+import { requireVisiblePlayers } from '../players/summaries';
 
 export async function previewRatingOutcomes(
   db: Database,
   viewerId: string,
   { sideA, sideB }: { sideA: string[]; sideB: string[] },
 ): Promise<RatingOutcome[]> {
-  const userIds = [...sideA, ...sideB];
-  const visiblePlayers = await selectVisiblePlayers(db, viewerId, userIds);
-  const unknownUserId = userIds.find((userId) => !visiblePlayers.some((player) => player.userId === userId));
-  if (unknownUserId !== undefined) throw createNotFoundError('userId', unknownUserId);
-
+  await requireVisiblePlayers(db, viewerId, [...sideA, ...sideB]);
   const { rows } =
     await sql<RatingOutcome>`SELECT * FROM calculate_rating_outcomes(${sideA}::uuid[], ${sideB}::uuid[])`.execute(db);
   return rows;

@@ -5,6 +5,7 @@ import { createNotFoundError } from '../../errors';
 import { addMilliseconds, MINUTE_MS } from '../../time';
 import type { ScreenCaller } from '../auth/callers';
 import { isPlayerVisibleTo } from '../players/visibility';
+import { RANKING_ORDER } from '../rankings/ranks';
 import type { TableRow } from '../tables/access';
 import { selectTableRows } from '../tables/tableQueries';
 
@@ -62,9 +63,7 @@ function selectTopPlayers(db: Database, screen: ScreenCaller): Promise<ScreenCon
     .where('clubId', '=', screen.clubId)
     .where('ratedMatchCount', '>=', RATED_MATCHES_TO_RANK)
     .where(isPlayerVisibleTo(screen.id))
-    .orderBy('rating', 'desc')
-    .orderBy('ratedMatchCount', 'desc')
-    .orderBy('id')
+    .orderBy(RANKING_ORDER)
     .limit(TOP_PLAYER_COUNT)
     .execute();
 }

@@ -6,6 +6,7 @@ import {
 } from '@table-tennis/contract';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
+import { runTransaction } from '../../database/transactions';
 import { createApiError, createNotFoundError } from '../../errors';
 import type { RateLimit } from '../../rateLimiter';
 import { addMilliseconds } from '../../time';
@@ -54,7 +55,7 @@ export async function pairScreen(
   const now = context.clock.getNow();
   const screenToken = generateScreenToken();
 
-  const { screen, replacedScreens } = await context.db.transaction().execute(async (transaction) => {
+  const { screen, replacedScreens } = await runTransaction(context.db, async (transaction) => {
     const target = await transaction
       .deleteFrom('pairingCodes')
       .where('codeHash', '=', context.keys.computeKeyedHash(pairingCode))

@@ -1,4 +1,5 @@
 import type { ServerContext } from '../../context';
+import { runTransaction } from '../../database/transactions';
 import { createNotFoundError } from '../../errors';
 import type { ScreenCaller } from '../auth/callers';
 import { createTableInUseError, isTableInUse, occupyTable } from '../tables/occupancy';
@@ -9,19 +10,21 @@ import { publishTableUpdate } from '../tables/publishTableUpdate';
  * long. This puts the match that the screen was scoring back on the table, so that it can upload its points.
  */
 export async function resumeMatch(context: ServerContext, screen: ScreenCaller, matchId: string): Promise<void> {
-  const tableId = await context.db.transaction().execute(async (transaction) => {
+  const tableId = await runTransaction(context.db, async (transaction) => {
+    // The lock keeps the match from ending before it occupies the table, which nothing would then release.
+    const match = await transaction
+      .selectFrom('matches')
+      .select('tableId')
+      .where('id', '=', matchId)
+      .where('scorerId', '=', screen.id)
+      .where('endedAt', 'is', null)
+      .forShare()
+      .executeTakeFirstOrThrow(() => createNotFoundError('matchId', matchId));
     const table = await transaction
       .selectFrom('clubTables')
       .select(['id', 'currentMatchId'])
+      .where('id', '=', match.tableId)
       .where('isTouchScoringEnabled', '=', true)
-      .where('id', '=', (expression) =>
-        expression
-          .selectFrom('matches')
-          .select('matches.tableId')
-          .where('matches.id', '=', matchId)
-          .where('matches.scorerId', '=', screen.id)
-          .where('matches.endedAt', 'is', null),
-      )
       .forNoKeyUpdate()
       .executeTakeFirst();
     if (table === undefined) throw createNotFoundError('matchId', matchId);

@@ -1,14 +1,12 @@
 import type { HeadToHead } from '@table-tennis/contract';
 import type { Database } from '../../database/connection';
-import { createNotFoundError } from '../../errors';
-import { selectVisiblePlayers } from '../players/summaries';
+import { requireVisiblePlayers } from '../players/summaries';
 import { buildColumnTally, buildMatchTally, selectCountedResults } from './tallies';
 
 const RECENT_RESULT_COUNT = 5;
 
 export async function getHeadToHead(db: Database, userId: string, opponentId: string): Promise<HeadToHead> {
-  const [opponent] = await selectVisiblePlayers(db, userId, [opponentId]);
-  if (opponent === undefined) throw createNotFoundError('opponentId', opponentId);
+  await requireVisiblePlayers(db, userId, [opponentId]);
 
   const results = selectCountedResults(db, userId).where('opponentId', '=', opponentId);
   const { matches, games, servePoints, receivePoints } = await results

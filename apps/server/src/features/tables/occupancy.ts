@@ -3,7 +3,9 @@ import { replayMatch } from '@table-tennis/scoring';
 import * as v from 'valibot';
 import type { Database } from '../../database/connection';
 import { createApiError, createNotFoundError } from '../../errors';
-import { selectMatchEvents } from '../matches/eventQueries';
+import { MATCH_EVENT_LOG } from '../matches/eventQueries';
+
+type TableOccupancy = { currentMatchId: string | null };
 
 type TableAssignment = {
   matchId: string;
@@ -39,16 +41,24 @@ export function createTableInUseError(tableId: string): Error {
   return createApiError('TABLE_IN_USE', `tableId ${tableId} has a match in progress`);
 }
 
+export async function isTableInUse(db: Database, table: TableOccupancy): Promise<boolean> {
+  return (await selectFreeTables(db, [table])).length === 0;
+}
+
 /** A complete match stays on its table until it is confirmed, but does not block the next one. */
-export async function isTableInUse(db: Database, table: { currentMatchId: string | null }): Promise<boolean> {
-  if (table.currentMatchId === null) return false;
-  const match = await db
+export async function selectFreeTables<Table extends TableOccupancy>(db: Database, tables: Table[]): Promise<Table[]> {
+  const matchIds = tables.flatMap((table) => table.currentMatchId ?? []);
+  if (matchIds.length === 0) return tables;
+
+  const matches = await db
     .selectFrom('matches')
-    .select(['type', 'bestOf', 'firstServingSide'])
-    .where('id', '=', table.currentMatchId)
-    .executeTakeFirstOrThrow();
-  const events = await selectMatchEvents(db, table.currentMatchId);
-  return replayMatch(v.parse(MatchSetupSchema, match), events).winningSide === null;
+    .select(['id', 'type', 'bestOf', 'firstServingSide', MATCH_EVENT_LOG.as('events')])
+    .where('id', 'in', matchIds)
+    .execute();
+  const completeMatchIds = matches
+    .filter((match) => replayMatch(v.parse(MatchSetupSchema, match), match.events ?? []).winningSide !== null)
+    .map((match) => match.id);
+  return tables.filter(({ currentMatchId }) => currentMatchId === null || completeMatchIds.includes(currentMatchId));
 }
 
 /** The transaction must hold the table's lock. */

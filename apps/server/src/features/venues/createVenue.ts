@@ -1,6 +1,6 @@
 import type { NewVenue, Venue } from '@table-tennis/contract';
-import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
+import { acquireAdvisoryLock, runTransaction } from '../../database/transactions';
 import { createApiError } from '../../errors';
 import type { RateLimit } from '../../rateLimiter';
 import { isWithinRadius } from './earthDistance';
@@ -16,9 +16,9 @@ export async function createVenue(
 ): Promise<Venue> {
   await rateLimiter.consume(NEW_VENUE_LIMIT, creatorId);
 
-  return db.transaction().execute(async (transaction) => {
-    // No constraint can express the duplicate check, so concurrent additions take turns.
-    await sql`SELECT pg_advisory_xact_lock(hashtext('createVenue'))`.execute(transaction);
+  return runTransaction(db, async (transaction) => {
+    // No constraint can express the duplicate check, so concurrent additions are serialized.
+    await acquireAdvisoryLock(transaction, 'createVenue');
     const neighbors = await selectListedVenues(transaction)
       .where(isWithinRadius('venues.earthPoint', venue, SAME_VENUE_RADIUS_METERS))
       .execute();

@@ -3,7 +3,7 @@ import { getDistance } from 'geolib';
 
 export const SAME_VENUE_RADIUS_METERS = 25;
 
-export type NamedPosition = Coordinates & { name: string | null };
+type NamedPosition = Coordinates & { name: string | null };
 
 /** Two records close to each other describe one venue, unless they have different names. */
 export function isSameVenue(first: NamedPosition, second: NamedPosition): boolean {

@@ -1,6 +1,8 @@
 import { normalizeSearchText } from '@table-tennis/contract';
 import { sql } from 'kysely';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { createTestClub } from '../../../test/clubs';
+import { MATCH_TO_A, startMatch } from '../../../test/matches';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 
 const server = await setUpTestServer();
@@ -59,7 +61,7 @@ describe('nearby venues', () => {
     },
   );
 
-  test.each(['Jardin d’Éole', 'Łódź', 'Œuvre St.-Ægidius', 'MÜNCHEN', 'Теннисный стол'])(
+  test.each(['Jardin d’Éole', 'Łódź', 'Œuvre St.-Ægidius', 'MÜNCHEN', 'Теннисный стол', 'Ping+Pong $5'])(
     'the database and the app normalize %j alike',
     async (text) => {
       const { rows } = await sql`SELECT normalize_search_text(${text}) AS key`.execute(server.db);
@@ -133,3 +135,18 @@ describe('adding a venue', () => {
     await expect(api.venues.create(NEW_VENUE)).rejects.toMatchObject({ code: 'TOO_MANY_REQUESTS' });
   });
 });
+
+test.each([
+  { progress: 'incomplete', points: 'A', expectedCount: 0 },
+  { progress: 'complete', points: MATCH_TO_A, expectedCount: 1 },
+])(
+  'a club whose only table has an unconfirmed, $progress match has $expectedCount free',
+  async ({ points, expectedCount }) => {
+    const { admin, clubId, tableCode } = await createTestClub(await server.createPlayer());
+    onTestFinished(() => admin.api.clubs.delete({ clubId }));
+
+    await startMatch(admin, viewer, { points, tableCode });
+
+    expect((await viewer.api.venues.getForClub({ clubId })).freeTableCount).toBe(expectedCount);
+  },
+);

@@ -1,15 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection';
+import { runTransaction } from '../../../database/transactions';
 import type { VenueRow } from './parseVenue';
 import type { VenueFile } from './readVenueFile';
 import { createVenueIndex } from './venueIndex';
 
-export type ImportCounts = { addedCount: number; updatedCount: number; unchangedCount: number; removedCount: number };
+type ImportCounts = { addedCount: number; updatedCount: number; unchangedCount: number; removedCount: number };
 
 /** Stores the whole file or nothing. Saving the same file again changes no row. */
 export function saveVenueFile(db: Database, file: VenueFile, now: Date): Promise<ImportCounts> {
-  return db.transaction().execute(async (transaction) => {
+  return runTransaction(db, async (transaction) => {
     const removedCount = await removePrivateVenues(transaction, file, now);
     const findStoredVenue = await loadStoredVenues(transaction, file);
 

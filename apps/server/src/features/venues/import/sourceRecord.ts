@@ -28,7 +28,7 @@ const FIELD_NAMES = {
   osmId: ['osm id', 'id'],
 };
 
-export type FieldName = keyof typeof FIELD_NAMES;
+type FieldName = keyof typeof FIELD_NAMES;
 
 const KEYS_BY_FIELD = new Map(Object.entries(FIELD_NAMES).map(([field, names]) => [field, names.map(normalizeKey)]));
 

@@ -1,0 +1,23 @@
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { setUpTestServer } from '../../test/setUpTestServer';
+import { revokeAppleRefreshTokenJob } from '../features/auth/appleRefreshTokens';
+import { addMilliseconds, HOUR_MS } from '../time';
+import { deleteFailedJobsJob, FAILED_JOB_RETENTION_MS } from './deleteFailedJobs';
+import { enqueueJob } from './job';
+
+const server = await setUpTestServer({ environment: { LOG_LEVEL: 'silent' } });
+
+test.each([
+  { ageMs: FAILED_JOB_RETENTION_MS + HOUR_MS, expectedJobCount: 0 },
+  { ageMs: FAILED_JOB_RETENTION_MS - HOUR_MS, expectedJobCount: 1 },
+])('$expectedJobCount failed jobs remain after $ageMs ms', async ({ ageMs, expectedJobCount }) => {
+  await enqueueJob(server.db, revokeAppleRefreshTokenJob, { encryptedRefreshToken: 'invalid' }, { maxAttempts: 1 });
+  await server.waitForJobs();
+  server.clock.setTime(addMilliseconds(new Date(), ageMs));
+
+  await deleteFailedJobsJob.run(server.context);
+
+  const { rows } = await sql`SELECT FROM graphile_worker.jobs WHERE last_error IS NOT NULL`.execute(server.db);
+  expect(rows).toHaveLength(expectedJobCount);
+});
