@@ -3,7 +3,6 @@ import {
   ClientMessageSchema,
   isErrorCode,
   LIMITS,
-  UNAUTHORIZED_CLOSE_CODE,
   type Channel,
   type ClientMessage,
   type ErrorCode,
@@ -17,6 +16,8 @@ import { markScreensConnected } from '../features/screens/presence';
 import { canSubscribe } from './channelAccess';
 import type { Connection } from './connection';
 
+// A device has one socket. The rest allows for dead ones that the heartbeat has not yet dropped.
+export const MAX_SOCKETS_PER_TOKEN = 32;
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
 const INTERNAL_ERROR_CLOSE_CODE = 1011;
 
@@ -83,7 +84,7 @@ async function authenticateConnection(context: ServerContext, connection: Connec
 
   const caller = await findCaller(context, token);
   if (caller === null) {
-    connection.socket.close(UNAUTHORIZED_CLOSE_CODE, 'The token is invalid, expired or revoked');
+    connection.closeAsUnauthorized();
     return;
   }
   await context.rateLimiter.consumeRequest(caller.id);
@@ -91,6 +92,10 @@ async function authenticateConnection(context: ServerContext, connection: Connec
 
   connection.caller = caller;
   connection.isAwaitingPong = false;
+  if (context.realtime.addCredentialSocket(caller.credentialId, connection) > MAX_SOCKETS_PER_TOKEN) {
+    connection.socket.close(POLICY_VIOLATION_CLOSE_CODE, `A token may have at most ${MAX_SOCKETS_PER_TOKEN} sockets`);
+    return;
+  }
   if (caller.kind === 'screen') await markScreensConnected(context, [caller.id]);
   connection.sendMessage({ type: 'authenticated' });
 }

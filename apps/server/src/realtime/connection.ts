@@ -1,10 +1,10 @@
-import type { Channel, ServerMessage } from '@table-tennis/contract';
+import { UNAUTHORIZED_CLOSE_CODE, type Channel, type ServerMessage } from '@table-tennis/contract';
 import type { WebSocket } from 'ws';
 import type { Caller } from '../features/auth/callers';
 import type { Metrics } from '../metrics';
 import type { Subscriber } from './hub';
 
-export const MAX_SEND_BUFFER_BYTES = 256 * 1024;
+const MAX_SEND_BUFFER_BYTES = 256 * 1024;
 
 /** The state of one socket. It is a class so that thousands of idle sockets share its methods. */
 export class Connection implements Subscriber {
@@ -31,6 +31,10 @@ export class Connection implements Subscriber {
       return;
     }
     this.socket.send(text);
+  }
+
+  closeAsUnauthorized(): void {
+    this.socket.close(UNAUTHORIZED_CLOSE_CODE, 'The token is invalid, expired or revoked');
   }
 
   sendMessage(message: ServerMessage): void {

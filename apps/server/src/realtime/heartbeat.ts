@@ -1,5 +1,4 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { UNAUTHORIZED_CLOSE_CODE } from '@table-tennis/contract';
 import type { ServerContext } from '../context';
 import { selectValidCredentialIds } from '../features/auth/callers';
 import { selectMatchProgress } from '../features/matches/eventQueries';
@@ -46,7 +45,7 @@ async function sendHeartbeatBatch(context: ServerContext, connections: Connectio
       const matches = getSubscribedMatchIds(connection).flatMap((matchId) => progressByMatchId.get(matchId) ?? []);
       connection.sendMessage({ type: 'heartbeat', matches });
     } else {
-      connection.socket.close(UNAUTHORIZED_CLOSE_CODE, 'The token is expired or revoked');
+      connection.closeAsUnauthorized();
     }
   }
 }

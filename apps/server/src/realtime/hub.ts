@@ -3,7 +3,7 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 import { createPeerNotifier, type PeerMessage } from './peerNotifier';
 
-export type Subscriber = { sendText: (text: string) => void };
+export type Subscriber = { sendText: (text: string) => void; closeAsUnauthorized: () => void };
 
 export type RealtimeHub = {
   instanceId: string;
@@ -13,7 +13,9 @@ export type RealtimeHub = {
   revokeCredentials: (credentialIds: string[]) => void;
   addSubscriber: (channel: Channel, subscriber: Subscriber) => void;
   removeSubscriber: (channel: Channel, subscriber: Subscriber) => void;
-  setRevocationListener: (listener: (credentialId: string) => void) => void;
+  /** Both return how many sockets the session or screen then has on this instance. */
+  addCredentialSocket: (credentialId: string, subscriber: Subscriber) => number;
+  removeCredentialSocket: (credentialId: string, subscriber: Subscriber) => number;
   deliverLocally: (message: PeerMessage) => void;
   /** Resolves when the other instances have been sent everything published so far. */
   flush: () => Promise<void>;
@@ -24,17 +26,31 @@ export function getUserChannels(userIds: readonly string[]): Channel[] {
 }
 
 export function createRealtimeHub(pool: pg.Pool, logger: Logger): RealtimeHub {
-  const subscribersByChannel = new Map<Channel, Set<Subscriber>>();
+  // A key is a channel or a credential id.
+  const subscribersByKey = new Map<string, Set<Subscriber>>();
   const peerNotifier = createPeerNotifier(pool, logger);
-  let revocationListener: ((credentialId: string) => void) | undefined;
+
+  function addSubscriber(key: string, subscriber: Subscriber): number {
+    const subscribers = subscribersByKey.get(key) ?? new Set<Subscriber>();
+    subscribersByKey.set(key, subscribers.add(subscriber));
+    return subscribers.size;
+  }
+
+  function removeSubscriber(key: string, subscriber: Subscriber): number {
+    const subscribers = subscribersByKey.get(key);
+    subscribers?.delete(subscriber);
+    if (subscribers?.size === 0) subscribersByKey.delete(key);
+    return subscribers?.size ?? 0;
+  }
 
   function deliverLocally(message: PeerMessage): void {
     if ('revokedCredentialId' in message) {
-      revocationListener?.(message.revokedCredentialId);
+      for (const subscriber of subscribersByKey.get(message.revokedCredentialId) ?? [])
+        subscriber.closeAsUnauthorized();
       return;
     }
     for (const channel of message.channels) {
-      const subscribers = subscribersByChannel.get(channel);
+      const subscribers = subscribersByKey.get(channel);
       if (subscribers === undefined) continue;
       const text = JSON.stringify({ type: 'publication', channel, payload: message.payload } satisfies ServerMessage);
       for (const subscriber of subscribers) subscriber.sendText(text);
@@ -52,17 +68,10 @@ export function createRealtimeHub(pool: pg.Pool, logger: Logger): RealtimeHub {
     revokeCredentials(credentialIds) {
       for (const revokedCredentialId of credentialIds) broadcastMessage({ revokedCredentialId });
     },
-    addSubscriber(channel, subscriber) {
-      subscribersByChannel.set(channel, (subscribersByChannel.get(channel) ?? new Set<Subscriber>()).add(subscriber));
-    },
-    removeSubscriber(channel, subscriber) {
-      const subscribers = subscribersByChannel.get(channel);
-      subscribers?.delete(subscriber);
-      if (subscribers?.size === 0) subscribersByChannel.delete(channel);
-    },
-    setRevocationListener(listener) {
-      revocationListener = listener;
-    },
+    addSubscriber,
+    removeSubscriber,
+    addCredentialSocket: addSubscriber,
+    removeCredentialSocket: removeSubscriber,
     deliverLocally,
     flush: peerNotifier.flush,
   };

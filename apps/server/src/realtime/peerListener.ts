@@ -28,7 +28,12 @@ export async function startPeerListener(
     client.on('error', (error) => logger.warn({ err: error }, 'LISTEN connection failed'));
     client.on('notification', handleNotification);
     await client.connect();
-    await client.query(`LISTEN ${NOTIFY_CHANNEL}`);
+    try {
+      await client.query(`LISTEN ${NOTIFY_CHANNEL}`);
+    } catch (error) {
+      await client.end();
+      throw error;
+    }
     client.once('end', scheduleReconnect);
   }
 

@@ -4,6 +4,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { startMatch } from '../../test/matches';
 import { setUpTestServer } from '../../test/setUpTestServer';
 import { openTestSocket } from '../../test/testSocket';
+import { MAX_SOCKETS_PER_TOKEN } from './clientMessages';
 
 const server = await setUpTestServer();
 const otherInstance = await server.startInstance();
@@ -101,6 +102,16 @@ describe('limits', () => {
     await Promise.all(matches.map(({ matchId }) => socket.subscribeTo(`match:${matchId}`)));
 
     expect(await socket.subscribeTo(`user:${mara.id}`)).toMatchObject({ code: 'LIMIT_EXCEEDED' });
+  });
+
+  test('a socket past MAX_SOCKETS_PER_TOKEN is closed', async () => {
+    const { token } = await server.createPlayer();
+    await Promise.all(Array.from({ length: MAX_SOCKETS_PER_TOKEN }, () => openTestSocket(server, token)));
+    const socket = await openTestSocket(server, null);
+
+    socket.sendMessage({ type: 'authenticate', token });
+
+    expect(await socket.closeCode).toBe(1008);
   });
 
   test('a socket that stops reading is dropped', async () => {

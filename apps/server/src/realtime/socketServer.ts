@@ -1,5 +1,5 @@
 import type { Server } from 'node:http';
-import { HEARTBEAT_INTERVAL_MS, LIMITS, REALTIME_PATH, UNAUTHORIZED_CLOSE_CODE } from '@table-tennis/contract';
+import { HEARTBEAT_INTERVAL_MS, LIMITS, REALTIME_PATH } from '@table-tennis/contract';
 import { WebSocketServer, type WebSocket } from 'ws';
 import type { ServerContext } from '../context';
 import { markScreenDisconnected } from '../features/screens/presence';
@@ -54,13 +54,11 @@ export function attachSocketServer(httpServer: Server, context: ServerContext): 
     for (const channel of connection.channels) unsubscribeConnection(context, connection, channel);
 
     const { caller } = connection;
-    if (caller?.kind === 'screen' && findConnections(caller.credentialId).length === 0) {
+    if (caller === null) return;
+    const remainingSocketCount = context.realtime.removeCredentialSocket(caller.credentialId, connection);
+    if (caller.kind === 'screen' && remainingSocketCount === 0) {
       trackTask(markScreenDisconnected(context, caller.id));
     }
-  }
-
-  function findConnections(credentialId: string): Connection[] {
-    return [...connections].filter((connection) => connection.caller?.credentialId === credentialId);
   }
 
   function disconnectAll(): void {
@@ -70,10 +68,7 @@ export function attachSocketServer(httpServer: Server, context: ServerContext): 
   httpServer.on('upgrade', (request, socket, head) =>
     webSocketServer.handleUpgrade(request, socket, head, addConnection),
   );
-  context.realtime.setRevocationListener((credentialId) => {
-    for (const connection of findConnections(credentialId))
-      connection.socket.close(UNAUTHORIZED_CLOSE_CODE, 'The token was revoked');
-  });
+
   const heartbeatTimer = setInterval(() => trackTask(sendHeartbeats(context, [...connections])), HEARTBEAT_INTERVAL_MS);
 
   return {
