@@ -6,7 +6,14 @@ import { MATCH_TO_A, startMatch } from '../apps/server/test/matches';
 import { UPDATE_CHECK_INTERVAL_MS } from '../apps/table-screen/src/updates';
 import { expect, test } from './support/fixtures';
 import { getButton, getScoreHalf, tapPoint } from './support/phoneActions';
-import { decodeQrCode, expectScreenScore, getScreenHalf, pairTableScreen, scanQrCode } from './support/tableScreen';
+import {
+  decodeQrCode,
+  expectScreenScore,
+  getScreenHalf,
+  pairTableScreen,
+  replaceScreenScore,
+  scanQrCode,
+} from './support/tableScreen';
 
 async function openIdleScreen(page: Page) {
   const club = await createTestClub(await createPlayer({ displayName: 'Mara Keller' }));
@@ -19,6 +26,16 @@ async function openLiveScreen(page: Page, points: string) {
   const jonas = await createPlayer({ displayName: 'Jonas Weber' });
   const position = await startMatch(setup.admin, jonas, { tableCode: setup.tableCode, points });
   return { ...setup, position, matchId: position.matchId };
+}
+
+/** From 1–0, the screen scores a point for Jonas offline, and meanwhile a phone takes over. */
+async function openScreenWithReplacedScore(page: Page) {
+  const setup = await openLiveScreen(page, 'A');
+  await setup.admin.api.tables.update({ tableId: setup.tableId, isTouchScoringEnabled: true });
+  await getButton(page, 'Score here').click();
+  await replaceScreenScore(page, 'Jonas Weber', setup.admin.api, setup.matchId);
+  await page.getByText('This screen had 1–1 (0–0)').waitFor();
+  return setup;
 }
 
 async function addGuest(phone: Page, slotName: string, guestName: string) {
@@ -152,6 +169,23 @@ test('points and an undo on the screen reach the phone', async ({ openPage, open
   await expect(getScoreHalf(phone, 'Jonas Weber')).toHaveAccessibleName(/1 point,/);
   const { events } = await admin.api.matches.listEvents({ matchId, afterSeq: 1 });
   expect(events.map((event) => event.sourceDevice)).toEqual(['screen', 'screen', 'screen', 'screen']);
+});
+
+test('“Use that score” uploads the point that a takeover replaced', async ({ openPage }) => {
+  const { admin, matchId, tableScreen } = await openScreenWithReplacedScore(await openPage());
+
+  await getButton(tableScreen, 'Use that score').click();
+
+  await expect.poll(() => admin.api.matches.get({ matchId })).toMatchObject({ games: [{ a: 1, b: 1 }] });
+});
+
+test('“Score here” returns only after the replaced score is discarded', async ({ openPage }) => {
+  const { tableScreen } = await openScreenWithReplacedScore(await openPage());
+  await expect(getButton(tableScreen, 'Score here')).toBeHidden();
+
+  await getButton(tableScreen, 'Discard').click();
+
+  await expect(getButton(tableScreen, 'Score here')).toBeVisible();
 });
 
 test('a match is finished on the screen', async ({ openPage }) => {

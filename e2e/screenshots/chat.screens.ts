@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { createPlayer, createSessionFor, runSql } from '../../apps/server/test/backend/backendClient';
 import { openChat, sendProposal, sendText } from '../../apps/server/test/chat';
@@ -101,6 +102,17 @@ test('a proposal at a venue, with a past time', async ({ openPhone }) => {
   await getButton(phone, 'Send proposal').click();
   await getButton(phone, 'Call off').waitFor();
   await captureScreen(phone, 'chat/own-proposal');
+});
+
+test('a proposal at a venue that the server lacks', async ({ openPhone }) => {
+  const { player, other } = await createChat();
+  await playMatch(player, other, { rated: false });
+  const phone = await openPhone({ player, path: `/chats/new?venueId=${randomUUID()}&venueName=Nordpark` });
+  await getButton(phone, new RegExp(other.displayName)).last().click();
+  await getButton(phone, 'Choose a time').click();
+  await getButton(phone, 'Send proposal').click();
+  await getButton(phone, 'Send without it').waitFor();
+  await captureScreen(phone, 'chat/proposal-refused');
 });
 
 test('earlier pages of a long conversation', async ({ openPhone }) => {

@@ -116,6 +116,16 @@ test('managing tables', async ({ openPage, openPhone }) => {
   await getButton(phone, 'Release table').click();
   await captureScreen(phone, 'tables/release');
   await getButton(phone, 'Close').click();
+  await getButton(phone, /^Show pairing code/).click();
+  await phone.getByText('Works once').waitFor();
+  await captureScreen(phone, 'tables/pairing-replacement');
+  await pairScreen();
+  await getButton(phone, 'Done').waitFor();
+  await captureScreen(phone, 'tables/paired');
+  await getButton(phone, 'Done').click();
+  await getButton(phone, 'Remove table').click();
+  await captureScreen(phone, 'tables/remove');
+  await getButton(phone, 'Close').click();
   await getButton(phone, 'Back').click();
 
   await getButton(phone, /^Wettkampftisch/).click();
@@ -143,8 +153,11 @@ test('scanning a table', async ({ openPhone }) => {
   }
 
   await phone.context().setOffline(false);
+  await phone.evaluate(() => window.preview.adapters.camera.reportError());
+  await captureScreen(phone, 'scan/camera-failed');
   await phone.evaluate(() => {
     window.preview.adapters.camera.setPermission('denied');
+    window.preview.adapters.appState.setState({ isInForeground: false });
     window.preview.adapters.appState.setState({ isInForeground: true });
   });
   await phone.getByLabel('Table code').fill('K7M');

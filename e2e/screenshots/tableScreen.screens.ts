@@ -6,7 +6,7 @@ import { createTestClub } from '../../apps/server/test/clubs';
 import { startMatch } from '../../apps/server/test/matches';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/phoneActions';
-import { pairTableScreen } from '../support/tableScreen';
+import { pairTableScreen, replaceScreenScore } from '../support/tableScreen';
 import { checkAccessibility, OUTPUT_DIRECTORY } from './captureScreen';
 
 const DISPLAYS = {
@@ -97,7 +97,11 @@ test('a German best of 7 with the longest names and touch scoring', async ({ ope
   await getButton(tableScreen, 'Rückgängig').click({ trial: true });
   await captureDisplays(tableScreen, 'long-time-out');
 
-  await getButton(tableScreen, /^Maximiliane/).click();
+  await replaceScreenScore(tableScreen, 'Maximiliane-Theodora & Konstantinos', admin.api, matchId);
+  await getButton(tableScreen, 'Stand übernehmen').click({ trial: true });
+  await tableScreen.getByText('Warten auf Verbindung').waitFor({ state: 'detached' });
+  await captureDisplays(tableScreen, 'long-replaced-score');
+  await getButton(tableScreen, 'Stand übernehmen').click();
   await getButton(tableScreen, 'Ergebnis bestätigen').click({ trial: true });
   await captureDisplays(tableScreen, 'long-result');
 

@@ -1,4 +1,6 @@
 import { expect, type Page } from '@playwright/test';
+import type { ApiClient } from '@table-tennis/client';
+import { createEvent } from '@table-tennis/scoring/test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import { getBackendUrl } from '../../apps/server/test/backend/backendClient';
@@ -30,6 +32,20 @@ export async function scanQrCode(phone: Page, text: string) {
 
 export function getScreenHalf(tableScreen: Page, sideName: string) {
   return tableScreen.getByRole('button', { name: new RegExp(`^${sideName} \\d`) });
+}
+
+/** After the screen's takeover, taps a point for `sideName` offline and lets the phone of `api` take over without it. */
+export async function replaceScreenScore(tableScreen: Page, sideName: string, api: ApiClient, matchId: string) {
+  const listEvents = async () => (await api.matches.listEvents({ matchId, afterSeq: 0 })).events;
+  await expect.poll(async () => (await listEvents()).at(-1)?.type).toBe('takeover');
+  await tableScreen.context().setOffline(true);
+  await tableScreen.locator('.connection-banner').waitFor();
+  await getScreenHalf(tableScreen, sideName).click();
+
+  const afterSeq = (await listEvents()).length;
+  const events = [createEvent({ type: 'takeover', afterSeq })];
+  await api.matches.appendEvents({ matchId, expectedSeq: afterSeq, events });
+  await tableScreen.context().setOffline(false);
 }
 
 /** Each element of `expectedHalves` is a name and its points, such as 'Mara Keller 7', from left to right. */

@@ -8,7 +8,9 @@ declare global {
   }
 }
 
-/** The browser releases the wake lock whenever the page is hidden, and may grant it only after a tap. */
+const WAKE_LOCK_RETRY_INTERVAL_MS = 15_000;
+
+/** The browser releases the wake lock when the page is hidden or the battery is low, and may grant it only after a tap. */
 export function keepDisplayAwake(): void {
   if (!('wakeLock' in navigator)) return;
   let wakeLock: WakeLockSentinel | undefined;
@@ -22,6 +24,7 @@ export function keepDisplayAwake(): void {
 
   document.addEventListener('visibilitychange', requestWakeLock);
   document.addEventListener('click', requestWakeLock);
+  setInterval(requestWakeLock, WAKE_LOCK_RETRY_INTERVAL_MS);
   requestWakeLock();
 }
 

@@ -9,9 +9,7 @@ import { App } from './App';
 import { createBrowserHost, getBrowserLanguage } from './browserHost';
 import { keepDisplayAwake } from './display';
 import { createScreenSession } from './runtime/screenSession';
-import { fetchIsUpdateAvailable, startUpdateChecks } from './updates';
-
-const CRASH_RELOAD_DELAY_MS = 10_000;
+import { fetchIsUpdateAvailable, scheduleCrashReload, startUpdateChecks, type ReloadOptions } from './updates';
 
 const rootElement = document.getElementById('root');
 if (rootElement === null) throw new Error('index.html has no element with id root');
@@ -20,22 +18,21 @@ for (const [name, color] of Object.entries(colors)) document.documentElement.sty
 
 const host = createBrowserHost();
 const session = createScreenSession(host);
-const reloadPage = (): void => location.reload();
+const reloadOptions: ReloadOptions = {
+  clock: host.clock,
+  fetchIsUpdateAvailable: () => fetchIsUpdateAvailable(import.meta.env.BASE_URL, import.meta.url),
+  reloadPage: () => location.reload(),
+};
 
 for (const eventName of ['online', 'offline']) {
   window.addEventListener(eventName, () => session.state.getState().runtime?.reconnect());
 }
 keepDisplayAwake();
-startUpdateChecks({
-  clock: host.clock,
-  isIdle: () => session.state.getState().runtime?.isIdle() ?? false,
-  fetchIsUpdateAvailable: () => fetchIsUpdateAvailable(import.meta.env.BASE_URL, import.meta.url),
-  reloadPage,
-});
+startUpdateChecks({ ...reloadOptions, isIdle: () => session.state.getState().runtime?.isIdle() ?? false });
 
 createRoot(rootElement, {
   onUncaughtError(error) {
     console.error(error);
-    host.clock.setTimer(reloadPage, CRASH_RELOAD_DELAY_MS);
+    scheduleCrashReload(reloadOptions);
   },
 }).render(<App session={session} browserLanguage={getBrowserLanguage()} />);

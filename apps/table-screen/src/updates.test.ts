@@ -1,6 +1,6 @@
 import { createManualClock } from '@table-tennis/client/test';
 import { expect, test } from 'vitest';
-import { startUpdateChecks, UPDATE_CHECK_INTERVAL_MS } from './updates';
+import { CRASH_RELOAD_DELAY_MS, scheduleCrashReload, startUpdateChecks, UPDATE_CHECK_INTERVAL_MS } from './updates';
 
 function startScreen(initialState: { isIdle: boolean; isUpdateAvailable: boolean }) {
   const clock = createManualClock();
@@ -24,6 +24,25 @@ test.each([
   await runNextCheck();
 
   expect(screen.hasReloaded).toBe(isReloadExpected);
+});
+
+test('after a crash, the reload waits until the server answers', async () => {
+  const clock = createManualClock();
+  const reloadTimesMs = [];
+  const outageEndMs = clock.getNowMs() + 3 * CRASH_RELOAD_DELAY_MS;
+  scheduleCrashReload({
+    clock,
+    fetchIsUpdateAvailable: () =>
+      clock.getNowMs() < outageEndMs ? Promise.reject(new TypeError('Failed to fetch')) : Promise.resolve(false),
+    reloadPage: () => void reloadTimesMs.push(clock.getNowMs()),
+  });
+
+  for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {
+    clock.advanceBy(CRASH_RELOAD_DELAY_MS);
+    await new Promise(setImmediate);
+  }
+
+  expect(reloadTimesMs).toEqual([outageEndMs]);
 });
 
 test('an update that arrives during a match is loaded after it', async () => {

@@ -2,12 +2,13 @@ import type { Clock } from '@table-tennis/client';
 import * as v from 'valibot';
 
 export const UPDATE_CHECK_INTERVAL_MS = 5 * 60_000;
+export const CRASH_RELOAD_DELAY_MS = 10_000;
 
 const BuildManifestSchema = v.object({ 'index.html': v.object({ file: v.string() }) });
 
-type UpdateOptions = {
+export type ReloadOptions = {
   clock: Clock;
-  isIdle: () => boolean;
+  /** Rejects if the server is unreachable. */
   fetchIsUpdateAvailable: () => Promise<boolean>;
   reloadPage: () => void;
 };
@@ -20,7 +21,7 @@ export async function fetchIsUpdateAvailable(basePath: string, runningScriptUrl:
 }
 
 /** Reloads for a new release, but only while no match is shown and the server has just answered. */
-export function startUpdateChecks(options: UpdateOptions): void {
+export function startUpdateChecks(options: ReloadOptions & { isIdle: () => boolean }): void {
   async function reloadIfOutdated(): Promise<void> {
     if ((await options.fetchIsUpdateAvailable()) && options.isIdle()) options.reloadPage();
   }
@@ -29,4 +30,11 @@ export function startUpdateChecks(options: UpdateOptions): void {
     reloadIfOutdated().catch(console.warn);
     startUpdateChecks(options);
   }, UPDATE_CHECK_INTERVAL_MS);
+}
+
+/** Reloads once the server answers. A reload during an outage would end on the browser's error page. */
+export function scheduleCrashReload(options: ReloadOptions): void {
+  options.clock.setTimer(() => {
+    options.fetchIsUpdateAvailable().then(options.reloadPage, () => scheduleCrashReload(options));
+  }, CRASH_RELOAD_DELAY_MS);
 }

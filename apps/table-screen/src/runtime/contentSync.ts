@@ -17,7 +17,7 @@ import type { ServerClock } from './serverClock';
 import { createSubscriptionSet } from './subscriptionSet';
 
 /** Catches a missed message, a result whose display time is over, and changes to the club's top three. */
-export const CONTENT_REFRESH_INTERVAL_MS = 30_000;
+const CONTENT_REFRESH_INTERVAL_MS = 30_000;
 
 export type ContentState = {
   /** The last content that the server sent, also from before a reload. */
@@ -55,8 +55,9 @@ export function startContentSync({ api, realtime, matchStore, storage, clock }: 
   );
 
   async function refreshContent(): Promise<void> {
+    const requestedAtMs = clock.getNowMs();
     const content = v.parse(ScreenContentSchema, await api.screens.getContent());
-    clock.synchronizeWith(content.serverTime);
+    clock.synchronizeWith(content.serverTime, clock.getNowMs() - requestedAtMs);
     const matchIds = content.boards.flatMap((board) => board.matchId ?? []);
     if (isStopped) return;
     // Following comes first, because the store may evict a match that nobody follows.

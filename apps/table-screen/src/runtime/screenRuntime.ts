@@ -13,6 +13,9 @@ import type { ScreenCredentials } from '@table-tennis/contract';
 import { startContentSync, type ContentState } from './contentSync';
 import { createServerClock } from './serverClock';
 
+// About two minutes of retries.
+const MAX_FAILED_REFRESH_COUNT = 10;
+
 export type ScreenHost = {
   baseUrl: string;
   fetch: Fetch;
@@ -29,7 +32,10 @@ export type ScreenRuntime = {
   matchStore: MatchStore;
   /** Follows the server's time. */
   clock: Clock;
-  /** Whether no board shows a match or a result. */
+  /**
+   * Whether no board shows a current match or result. Boards whose refreshes keep failing are not current: a
+   * release whose responses this script cannot parse would otherwise never be loaded.
+   */
   isIdle: () => boolean;
   reconnect: () => void;
   stop: () => void;
@@ -64,7 +70,11 @@ export function startScreenRuntime(
     socketStatus: realtime.status,
     matchStore,
     clock,
-    isIdle: () => contentSync.state.getState().content?.boards.every((board) => board.matchId === null) ?? true,
+    isIdle() {
+      const { content, failedRefreshCount } = contentSync.state.getState();
+      if (content === null || failedRefreshCount >= MAX_FAILED_REFRESH_COUNT) return true;
+      return content.boards.every((board) => board.matchId === null);
+    },
     reconnect() {
       realtime.disconnect();
       realtime.connect();

@@ -32,6 +32,10 @@ export function createScreenSession(host: ScreenHost): ScreenSession {
       for (const key of storage.getAllKeys()) storage.removeItem(key);
       state.setState({ runtime: null, revocation: { language: runtime.contentState.getState().content?.language } });
     });
+    // A browser may evict the storage of a page that nobody touches, which would unpair it at the next reload.
+    runtime.contentState.subscribe(({ content }, previousState) => {
+      if (content !== previousState.content) storedCredentials.write(credentials);
+    });
     state.setState({ runtime, revocation: null });
   }
 

@@ -34,7 +34,7 @@ export const fr: Texts = {
   undo: 'Annuler',
   ownScore: (score) => `Cet écran indiquait ${score}`,
   useOwnScore: 'Utiliser ce score',
-  discard: 'Ignorer',
+  discard: 'Supprimer',
   confirmResult: 'Confirmer le résultat',
   winner: 'Victoire',
   winners: 'Victoire',

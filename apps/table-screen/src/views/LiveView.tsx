@@ -43,7 +43,8 @@ export function LiveView({ table, label, view }: { table: ScreenTable; label: st
               <li key={index}>{formatScore(game, leftSide)}</li>
             ))}
           </ol>
-          {table.isTouchScoringEnabled && <ScoringButton view={view} />}
+          {/* A takeover would discard the replaced score that MatchNotice asks about. */}
+          {table.isTouchScoringEnabled && view.ownVersionState === null && <ScoringButton view={view} />}
           <div className="match-clock">
             {state.firstPointAt !== null && <ElapsedTime startedAt={state.firstPointAt} />}
             <h1>{label}</h1>

@@ -2,6 +2,7 @@ import type { MatchView } from '@table-tennis/client';
 import { formatCountdown, formatScore, getRemainingBreakMs, type MatchHint, type Side } from '@table-tennis/scoring';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTexts } from '../texts/TextsProvider';
+import { DelayedButton } from './DelayedButton';
 import { getFittedStyle } from './fitText';
 import { getSideName } from './matchLabels';
 import { useNowMs, useRuntime } from './runtimeHooks';
@@ -21,12 +22,12 @@ export function MatchNotice({ view, leftSide, isTouchScoringEnabled }: MatchNoti
     const score = `${formatScore(ownVersionState.currentGame, leftSide)} (${formatScore(ownVersionState.gamesWon, leftSide)})`;
     return (
       <Notice label={texts.ownScore(score)}>
-        <button type="button" className="button" onClick={() => matchStore.restoreOwnVersion(match.id)}>
+        <DelayedButton className="button" onClick={() => matchStore.restoreOwnVersion(match.id)}>
           {texts.useOwnScore}
-        </button>
-        <button type="button" className="button" onClick={() => matchStore.discardOwnVersion(match.id)}>
+        </DelayedButton>
+        <DelayedButton className="button" onClick={() => matchStore.discardOwnVersion(match.id)}>
           {texts.discard}
-        </button>
+        </DelayedButton>
       </Notice>
     );
   }

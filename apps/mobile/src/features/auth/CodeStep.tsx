@@ -66,7 +66,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         isLoading={createSession.isPending}
         onPress={() => createSession.mutate(code)}
       />
-      <ResendCodeButton email={email} />
+      <ResendCodeButton email={email} onCodeSent={() => handleCodeChange('')} />
     </>
   );
 }
@@ -75,7 +75,7 @@ function isCompleteCode(code: string): boolean {
   return v.safeParse(SignInCodeSchema, code).success;
 }
 
-function ResendCodeButton({ email }: { email: string }): ReactNode {
+function ResendCodeButton({ email, onCodeSent }: { email: string; onCodeSent: () => void }): ReactNode {
   const { t } = useLingui();
   const { clock } = useAppRuntime().adapters;
   const getErrorMessage = useErrorMessage();
@@ -84,12 +84,17 @@ function ResendCodeButton({ email }: { email: string }): ReactNode {
   const elapsedSeconds = Math.max(Math.floor((useNowMs(1_000) - sentAtMs) / 1_000), 0);
   const remainingSeconds = SIGN_IN_CODE_RESEND_SECONDS - elapsedSeconds;
 
+  function handleCodeSent(): void {
+    setSentAtMs(clock.getNowMs());
+    onCodeSent();
+  }
+
   return (
     <>
       <TextButton
         label={remainingSeconds > 0 ? t`Send a new code in ${remainingSeconds} s` : t`Send a new code`}
         isDisabled={remainingSeconds > 0 || sendCode.isPending}
-        onPress={() => sendCode.mutate(email, { onSuccess: () => setSentAtMs(clock.getNowMs()) })}
+        onPress={() => sendCode.mutate(email, { onSuccess: handleCodeSent })}
       />
       {sendCode.isSuccess && <Banner tone="positive" message={t`A new code is on its way.`} />}
       {sendCode.isError && <Banner tone="negative" message={getErrorMessage(sendCode.error)} />}

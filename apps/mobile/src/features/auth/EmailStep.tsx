@@ -5,16 +5,14 @@ import { EmailSchema, SIGN_IN_CODE_RESEND_SECONDS } from '@table-tennis/contract
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
 import * as v from 'valibot';
-import { Banner, Button, Column, DisplayText, FormTextField, TableIllustration, Text } from '../../ui';
+import { Banner, Button, Column, DisplayText, FormTextField, TableIllustration, Text, useWindowClass } from '../../ui';
 import { useErrorMessage } from '../common/errorMessages';
 import { ProviderSignInButtons } from './ProviderSignInButtons';
 import { TermsNotice } from './TermsNotice';
 import { useSendCodeMutation } from './useSendCodeMutation';
 
 const EmailFormSchema = v.object({ email: EmailSchema });
-const SHORT_WINDOW_HEIGHT = 700;
 
 export function EmailStep({
   initialEmail,
@@ -26,7 +24,7 @@ export function EmailStep({
   const { t } = useLingui();
   const getErrorMessage = useErrorMessage();
   const sendCode = useSendCodeMutation();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { isShort } = useWindowClass();
   const { control, handleSubmit } = useForm({
     resolver: standardSchemaResolver(EmailFormSchema),
     defaultValues: { email: initialEmail },
@@ -46,10 +44,10 @@ export function EmailStep({
   return (
     <>
       <Column align="center" justify="center" style={{ flexGrow: 1 }}>
-        <TableIllustration width={isShortWindow ? 150 : 310} />
+        <TableIllustration width={isShort ? 150 : 310} />
       </Column>
-      <Column gap={4} style={{ marginBottom: isShortWindow ? 0 : 20 }}>
-        <DisplayText role="heading" size={isShortWindow ? 38 : 52} color="onHero">
+      <Column gap={4} style={{ marginBottom: isShort ? 0 : 20 }}>
+        <DisplayText role="heading" size={isShort ? 38 : 52} color="onHero">
           {t`Every point counts.`}
         </DisplayText>
         <Text color="onHeroMuted">{t`Keep score, earn a rating and find your next opponent.`}</Text>

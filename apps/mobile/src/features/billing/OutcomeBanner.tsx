@@ -3,6 +3,7 @@ import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { Banner, type Tone } from '../../ui';
+import { useOpenPage } from '../account/PageLink';
 import type { PurchaseOutcome } from './purchaseSync';
 
 const NOTICES: Record<Exclude<PurchaseOutcome, 'recorded'>, { tone: Tone; message: MessageDescriptor }> = {
@@ -40,6 +41,10 @@ const NOTICES: Record<Exclude<PurchaseOutcome, 'recorded'>, { tone: Tone; messag
 
 export function OutcomeBanner({ outcome }: { outcome: PurchaseOutcome | undefined }): ReactNode {
   const { t } = useLingui();
+  const openPage = useOpenPage();
   if (outcome === undefined || outcome === 'recorded') return null;
-  return <Banner tone={NOTICES[outcome].tone} message={t(NOTICES[outcome].message)} />;
+
+  const { tone, message } = NOTICES[outcome];
+  const action = outcome === 'invalid' ? { label: t`Contact us`, onPress: () => openPage('/contact') } : undefined;
+  return <Banner tone={tone} message={t(message)} action={action} />;
 }

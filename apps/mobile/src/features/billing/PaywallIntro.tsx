@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { FREE_MATCHES_PER_MONTH, isSamePlan, type Subscription } from '@table-tennis/contract';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Column, DisplayText, TableIllustration, Text } from '../../ui';
+import { Column, DisplayText, TableIllustration, Text, useWindowClass } from '../../ui';
 import { useFormat } from '../common/useFormat';
 import { useAllowance } from '../me/useAllowance';
 import { useCurrentUserQuery } from '../me/useCurrentUserQuery';
@@ -20,6 +20,7 @@ export function PaywallIntro({ reason, subscription }: PaywallIntroProps): React
   const { t } = useLingui();
   const { formatDate } = useFormat();
   const { tier = 'free', remainingMatchCount } = useAllowance() ?? {};
+  const { isNarrow } = useWindowClass();
   const hasRoomForIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   const { data: user } = useCurrentUserQuery();
 
@@ -63,7 +64,7 @@ export function PaywallIntro({ reason, subscription }: PaywallIntroProps): React
           <TableIllustration width={200} />
         </Column>
       )}
-      <DisplayText role="heading" size={40}>
+      <DisplayText role="heading" size={isNarrow ? 32 : 40}>
         {title}
       </DisplayText>
       <Text color="textMuted">{message}</Text>

@@ -29,7 +29,7 @@ export function PurchaseButton({ offering, isPlanChange, isLoading, onPress }: P
           ? t`Renews yearly until you cancel in the store.`
           : t`Renews monthly until you cancel in the store.`}{' '}
         <PageLink path="/terms">{t`Terms`}</PageLink>
-        {' · '}
+        {'\u00a0·\u00a0'}
         <PageLink path="/privacy">{t`Privacy`}</PageLink>
       </Text>
     </>

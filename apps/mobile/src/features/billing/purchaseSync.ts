@@ -4,7 +4,7 @@ import type { StoreFailure, StorePurchase, StoreResult } from '../../adapters/bi
 import type { UserContext } from '../../runtime/userRuntime';
 import { deliverPurchases, type DeliveryStatus } from './purchaseDelivery';
 
-const RETRY_DELAY_MS = 60_000;
+export const RETRY_DELAY_MS = 60_000;
 
 export type PurchaseOutcome = Exclude<DeliveryStatus, 'expired'> | StoreFailure | 'nothingToRestore';
 
@@ -24,16 +24,19 @@ export function startPurchaseSync(context: UserContext): PurchaseSync {
 
   async function deliverWithRetry(purchases: StorePurchase[]): Promise<DeliveryStatus | null> {
     const status = await deliverPurchases(context, purchases);
-    if (status === 'unconfirmed' && !isStopped) {
-      cancelRetry?.();
-      cancelRetry = clock.setTimer(syncPurchases, RETRY_DELAY_MS);
-    }
+    if (status === 'unconfirmed') scheduleRetry();
     return status;
   }
 
   const deliverUnfinishedPurchases = coalesceCalls(async () => {
     await deliverWithRetry(await billing.getUnfinishedPurchases());
   });
+
+  function scheduleRetry(): void {
+    cancelRetry?.();
+    if (isStopped) return;
+    cancelRetry = clock.setTimer(() => void deliverUnfinishedPurchases().catch(scheduleRetry), RETRY_DELAY_MS);
+  }
 
   function syncPurchases(): void {
     // A running flow delivers its own purchase.
@@ -45,7 +48,11 @@ export function startPurchaseSync(context: UserContext): PurchaseSync {
     isStoreFlowRunning = true;
     try {
       const result = await startFlow();
-      if (result.status !== 'completed') return result.status;
+      if (result.status !== 'completed') {
+        // The store may have reported another purchase during the flow.
+        deliverUnfinishedPurchases().catch(console.warn);
+        return result.status;
+      }
       const status = await deliverWithRetry(result.purchases);
       return status === 'expired' ? null : status;
     } finally {

@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useAdapters } from '../../runtime/contexts';
@@ -18,7 +18,7 @@ const CORNER_MARKS_PATH =
 
 type QrScannerProps = {
   onScan: (text: string) => void;
-  /** The camera keeps running, but codes count as out of view. */
+  /** The camera keeps running without reporting. A code that is still in view afterwards is reported again. */
   isPaused?: boolean;
 };
 
@@ -31,6 +31,10 @@ export function QrScanner({ onScan, isPaused = false }: QrScannerProps): ReactNo
   const isFocused = useIsFocused();
   const [hasFailed, setHasFailed] = useState(false);
   const lastDetection = useRef<{ text: string; detectedAtMs: number } | null>(null);
+
+  useEffect(() => {
+    if (isPaused) lastDetection.current = null;
+  }, [isPaused]);
 
   function handleDetection(text: string): void {
     if (isPaused) return;

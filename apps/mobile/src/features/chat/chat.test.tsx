@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createPointEvents } from '@table-tennis/scoring/test';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
@@ -127,6 +128,18 @@ test('the proposal form refuses a time in the past', async () => {
   await pressButton('Send proposal');
 
   expect(await screen.findByText('Choose a time in the future.')).toBeOnTheScreen();
+});
+
+test('a proposal at a venue that the server lacks can be sent without the venue', async () => {
+  const { lena, conversationId, url } = await openConversation();
+  act(() => router.push(`${url}/proposal?venueId=${randomUUID()}&venueName=Nordpark`));
+  await pressButton('Send proposal');
+
+  await pressButton('Send without it');
+
+  await screen.findByRole('button', { name: 'Call off' });
+  const proposals = (await listContents(lena, conversationId)).filter(({ kind }) => kind === 'proposal');
+  expect(proposals).toMatchObject([{ venue: null }]);
 });
 
 test("an accepted proposal appears on its sender's Home", async () => {

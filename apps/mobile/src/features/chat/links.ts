@@ -26,7 +26,7 @@ export function getCoachingRequestHref(userId: string): Href {
   return `/chats/with/${userId}?intent=coaching`;
 }
 
-/** Asks whom to play, then opens the proposal form with the venue. `venue.id` must be known to the server. */
+/** Asks whom to play, then opens the proposal form with the venue. */
 export function getVenueProposalHref(venue: ProposalVenue): Href {
   return { pathname: '/chats/new', params: { venueId: venue.id, venueName: venue.name } };
 }

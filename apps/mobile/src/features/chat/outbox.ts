@@ -36,7 +36,7 @@ export type Outbox = {
   entries: ReadonlyStore<OutboxEntry[]>;
   /** Stores the message before it returns, and throws if that fails. */
   enqueueMessage: (message: Pick<OutboxEntry, 'conversationId' | 'content' | 'venueName'>) => void;
-  /** Moves a refused message to the end of the queue. */
+  /** Moves a refused message to the end of the queue. A proposal that was refused for its venue goes without it. */
   retryMessage: (messageId: string) => void;
   discardMessage: (messageId: string) => void;
   /** It never rejects. Failures other than a refusal are retried with backoff, without limit. */
@@ -56,6 +56,11 @@ type OutboxDependencies = {
 function isRefusal(code: RequestErrorCode): boolean {
   if (code === 'UNREACHABLE' || code === 'UNAUTHORIZED' || code === 'TOO_MANY_REQUESTS') return false;
   return ERROR_STATUSES[code] < 500;
+}
+
+function removeRefusedVenue(entry: OutboxEntry): OutboxEntry {
+  if (entry.refusalCode !== 'PROPOSAL_VENUE_NOT_FOUND' || entry.content.kind !== 'proposal') return entry;
+  return { ...entry, content: { ...entry.content, venueId: undefined }, venueName: undefined };
 }
 
 /** Sends each conversation's messages one at a time, in order. The server ignores a repeated `messageId`. */
@@ -128,7 +133,7 @@ export function createOutbox({ storage, clock, generateId, sendMessage, onSent }
     enqueueMessage: (message) => appendEntry({ ...message, messageId: generateId() }),
     retryMessage(messageId) {
       const entry = entries.getState().find((candidate) => candidate.messageId === messageId);
-      if (entry !== undefined && entry.refusalCode !== null) appendEntry(entry);
+      if (entry !== undefined && entry.refusalCode !== null) appendEntry(removeRefusedVenue(entry));
     },
     discardMessage: (messageId) => entries.setValue(listOtherEntries(messageId)),
     stop() {

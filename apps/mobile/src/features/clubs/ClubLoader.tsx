@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { getErrorCode } from '@table-tennis/client';
 import type { Club } from '@table-tennis/contract';
 import { radii } from '@table-tennis/theme';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -7,6 +6,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { Button, MessageCard, ScreenHeader, ScrollScreen, SkeletonBlock, SkeletonList } from '../../ui';
+import { isUnknownIdError } from '../common/isUnknownIdError';
 import { QueryPlaceholder } from '../common/QueryPlaceholder';
 import { useClubQuery } from './clubQueries';
 
@@ -18,7 +18,7 @@ export function ClubLoader({ requiresAdmin = false, children }: ClubLoaderProps)
   const { clubId } = useLocalSearchParams<{ clubId: string }>();
   const query = useClubQuery(clubId);
   const club = query.data;
-  const isMissing = query.isError && ['NOT_FOUND', 'BAD_REQUEST'].includes(getErrorCode(query.error));
+  const isMissing = isUnknownIdError(query.error);
   if (!isMissing && club !== undefined && (club.role === 'admin' || !requiresAdmin)) return children(club);
 
   function renderPlaceholder(): ReactNode {

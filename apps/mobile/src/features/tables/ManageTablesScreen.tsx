@@ -11,6 +11,7 @@ import { CodeSheetRow } from './CodeSheetRow';
 import { ManagedTablesFrame, type ClubTableData } from './ManagedTablesFrame';
 import { getScreenStatus } from './screenStatus';
 import { TableLabelSheet } from './TableLabelSheet';
+import { findTableNumber } from './tableNumber';
 import { TableTile } from './TableTile';
 
 export function ManageTablesScreen(): ReactNode {
@@ -24,7 +25,7 @@ function TableOverview({ clubId, tables, hallScreen }: ClubTableData): ReactNode
   const [isAddingTable, setIsAddingTable] = useState(false);
 
   function suggestLabel(): string {
-    const labelNumbers = tables.map((table) => Number(/\d{1,3}/.exec(table.label)?.[0] ?? 0));
+    const labelNumbers = tables.map((table) => findTableNumber(table.label) ?? 0);
     const tableNumber = Math.max(0, ...labelNumbers) + 1;
     return t`Table ${tableNumber}`;
   }

@@ -10,6 +10,7 @@ import { radii } from '@table-tennis/theme';
 import { useMutation } from '@tanstack/react-query';
 import MonitorCheck from 'lucide-react-native/icons/monitor-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useUserRuntime } from '../../runtime/contexts';
 import { Banner, Button, Card, DisplayText, HeroCard, Sheet, SkeletonBlock, Text } from '../../ui';
@@ -32,7 +33,16 @@ export function PairingSheet({ target, screen, onClose }: PairingSheetProps): Re
           <Button label={t`Done`} onPress={onClose} />
         </>
       ) : (
-        <PairingInstructions {...target} />
+        <>
+          {screen !== null && target.tableId !== null && (
+            <Banner
+              tone="warning"
+              icon={TriangleAlert}
+              message={t`This code unpairs the current screen. Points that it hasn’t sent yet are lost.`}
+            />
+          )}
+          <PairingInstructions {...target} />
+        </>
       )}
     </Sheet>
   );

@@ -16,6 +16,11 @@ export function ScreenCard({ target, screen }: { target: PairingTarget; screen: 
   const [isPairing, setIsPairing] = useState(false);
   const status = getScreenStatus(screen);
 
+  function describeUnpairing(): string {
+    if (target.tableId === null) return t`It stops showing scores until you pair it again.`;
+    return t`It stops showing scores until you pair it again. Points that it hasn’t sent yet are lost.`;
+  }
+
   function getAdvice(): string | undefined {
     if (screen === null) return t`Any tablet or TV with a browser will do.`;
     return screen.isConnected ? undefined : t`Check its power and Wi-Fi. It reconnects by itself.`;
@@ -44,7 +49,7 @@ export function ScreenCard({ target, screen }: { target: PairingTarget; screen: 
             isDestructive
             label={t`Unpair screen`}
             question={t`Unpair the screen?`}
-            consequence={t`It stops showing scores until you pair it again. Points that it hasn’t sent yet are lost.`}
+            consequence={describeUnpairing()}
             sendRequest={() => api.screens.unpair({ screenId: screen.id })}
           />
         )}

@@ -9,7 +9,7 @@ import { CardList, ListRow, navigateBack } from '../../ui';
 import { ConfirmedActionRow } from '../clubs/ConfirmedActionRow';
 import { TableLabelSheet } from './TableLabelSheet';
 
-export function TableActions({ table: { id: tableId, label } }: { table: ManagedTable }): ReactNode {
+export function TableActions({ table: { id: tableId, label, screen } }: { table: ManagedTable }): ReactNode {
   const { t } = useLingui();
   const { api } = useUserRuntime();
   const [isRenaming, setIsRenaming] = useState(false);
@@ -29,7 +29,11 @@ export function TableActions({ table: { id: tableId, label } }: { table: Managed
           isDestructive
           label={t`Remove table`}
           question={t`Remove ${label}?`}
-          consequence={t`Its code stops working and its screen is unpaired. Matches played on it are kept.`}
+          consequence={
+            screen === null
+              ? t`Its code stops working. Matches played on it are kept.`
+              : t`Its code stops working and its screen is unpaired. Matches played on it are kept, but points that the screen hasn’t sent yet are lost.`
+          }
           sendRequest={() => api.tables.delete({ tableId })}
           onSuccess={navigateBack}
         />

@@ -3,6 +3,7 @@ import { radii } from '@table-tennis/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DisplayText, useColors } from '../../ui';
+import { findTableNumber } from './tableNumber';
 
 /** The number in the table's label, or else its initial. It is blue while the table is in use. */
 export function TableTile({ table: { label, liveMatch } }: { table: ClubTable }): ReactNode {
@@ -11,7 +12,7 @@ export function TableTile({ table: { label, liveMatch } }: { table: ClubTable })
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: isFree ? colors.surfaceMuted : colors.primaryMuted }]}>
       <DisplayText size={22} color={isFree ? 'text' : 'primary'} allowFontScaling={false}>
-        {/\d{1,3}/.exec(label)?.[0] ?? Array.from(label)[0]?.toUpperCase()}
+        {findTableNumber(label) ?? Array.from(label)[0]?.toUpperCase()}
       </DisplayText>
     </View>
   );

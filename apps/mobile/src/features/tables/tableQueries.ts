@@ -1,7 +1,8 @@
+import { coalesceCalls } from '@table-tennis/client';
 import type { ClubTable, ManagedTables } from '@table-tennis/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 import { useUserRuntime } from '../../runtime/contexts';
 
@@ -34,7 +35,9 @@ export function useManagedTablesQuery(clubId: string): UseQueryResult<ManagedTab
 function useTableUpdates(query: TablesQuery, { followsPoints }: UpdateOptions): void {
   const { realtime } = useUserRuntime();
   const isFocused = useIsFocused();
-  const refetchTables = useThrottledCallback(() => void query.refetch(), MIN_REFETCH_INTERVAL_MS, { leading: false });
+  // `refetch` cancels a running request, so in a busy hall with a slow network none would ever complete.
+  const [queueRefetch] = useState(() => coalesceCalls(async () => void (await query.refetch())));
+  const refetchTables = useThrottledCallback(() => void queueRefetch(), MIN_REFETCH_INTERVAL_MS, { leading: false });
   // A string, so that a new score does not restart the subscriptions.
   const joinedTableIds = query.data?.tables.map((table) => table.id).join(',') ?? '';
 

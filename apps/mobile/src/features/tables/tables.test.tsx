@@ -60,6 +60,33 @@ test('the camera starts when the player returns with the permission', async () =
   expect(await screen.findByLabelText('Camera viewfinder')).toBeOnTheScreen();
 });
 
+test('the camera is not reported as off while its permission prompt is open', async () => {
+  const adapters = createTestAdapters();
+  adapters.camera.setPermission('denied');
+  adapters.camera.requestPermission = () => new Promise(() => {});
+  renderApp({ player: await createPlayer(), adapters, url: '/scan' });
+  await screen.findByLabelText('Camera viewfinder');
+
+  await act(async () => adapters.appState.setState({ isInForeground: true }));
+
+  expect(screen.queryAllByText('Camera access is off').length).toBe(0);
+});
+
+test('Try again accepts the code that is still in view', async () => {
+  const { adapters, scanTable } = await openScanner();
+  act(() => adapters.network.setState({ isOnline: false }));
+  await scanTable();
+  await pressButton('Try again');
+  act(() => adapters.network.setState({ isOnline: true }));
+
+  await waitFor(async () => {
+    await scanTable();
+    expect(screen.getByRole('button', { name: 'Open table' })).toBeDisabled();
+  });
+
+  expect(await screen.findByText('Table 1')).toBeOnTheScreen();
+});
+
 test('a foreign QR code has its own message', async () => {
   const { scanQrCode } = await openScanner();
 
@@ -124,6 +151,16 @@ test('a taken table name is reported beside the field', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Another table already has this name.')).toBeOnTheScreen();
+});
+
+test.each([/^Show pairing code/, /^Remove table/])('%s warns about the screen’s unsent points', async (buttonName) => {
+  const { admin, clubId, tableId, pairScreen } = await createTestClub(await createPlayer());
+  await pairScreen();
+  renderApp({ player: admin, url: `/clubs/${clubId}/tables/${tableId}` });
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByText(/hasn’t sent yet are lost/)).toBeOnTheScreen();
 });
 
 test('an admin releases a table after confirming', async () => {

@@ -10,12 +10,14 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useUserRuntime } from '../../runtime/contexts';
 import type { IconSource } from '../../ui';
 import { useErrorMessage } from '../common/errorMessages';
+import { isUnknownIdError } from '../common/isUnknownIdError';
 import { getNewMatchHref } from '../newMatch/preset';
 
 export type TableProblem = { icon: IconSource; title: string; message: string };
 
 type TableOpener = {
   openTable: (code: string) => void;
+  /** Stays true after a success, until this screen has been replaced. */
   isPending: boolean;
   /** Why the latest code did not open anything. */
   problem: TableProblem | null;
@@ -42,23 +44,23 @@ export function useOpenTable(): TableOpener {
     }
     if (!lookup.isError) return null;
 
-    const errorCode = getErrorCode(lookup.error);
-    if (errorCode === 'NOT_FOUND' || errorCode === 'BAD_REQUEST') {
+    if (isUnknownIdError(lookup.error)) {
       const message = t`No table has this code. Check it, or ask the club whether it has been replaced.`;
       return { icon: SearchX, title: t`Unknown table code`, message };
     }
-    if (errorCode === 'UNREACHABLE') {
+    if (getErrorCode(lookup.error) === 'UNREACHABLE') {
       const message = t`The table can’t be looked up right now. You can still keep score on your phone.`;
       return { icon: CloudOff, title: t`No connection`, message };
     }
     return { icon: TriangleAlert, title: t`That didn’t work`, message: getErrorMessage(lookup.error) };
   }
 
+  const problem = describeProblem();
   return {
     // A callback of `mutate` does not run once the user has left this screen.
     openTable: (code) => lookup.mutate({ code }, { onSuccess: navigateToMatch }),
-    isPending: lookup.isPending,
-    problem: describeProblem(),
+    isPending: !lookup.isIdle && problem === null,
+    problem,
     clearProblem: lookup.reset,
   };
 }

@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { getErrorCode } from '@table-tennis/client';
 import type { Conversation } from '@table-tennis/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUserRuntime } from '../../../runtime/contexts';
 import { ScreenHeader, ScrollScreen } from '../../../ui';
+import { isUnknownIdError } from '../../common/isUnknownIdError';
 import { QueryPlaceholder } from '../../common/QueryPlaceholder';
 import { listCachedConversations } from '../chatCache';
 import { UnavailableConversation } from './UnavailableConversation';
@@ -19,9 +19,7 @@ export function ConversationLoader({ skeleton, children }: ConversationLoaderPro
   const { conversationId } = useLocalSearchParams<{ conversationId: string }>();
   const query = useQuery(user.queries.chat.getConversation.queryOptions({ input: { conversationId }, staleTime: 0 }));
 
-  const errorCode = query.isError ? getErrorCode(query.error) : null;
-  if (errorCode === 'NOT_FOUND' || errorCode === 'BAD_REQUEST')
-    return <UnavailableConversation conversationId={conversationId} />;
+  if (isUnknownIdError(query.error)) return <UnavailableConversation conversationId={conversationId} />;
 
   const conversation = query.data ?? listCachedConversations(user).find(({ id }) => id === conversationId);
   if (conversation !== undefined) return children(conversation);

@@ -60,7 +60,8 @@ export function MessageList({ conversation, listRef }: MessageListProps): ReactN
         renderItem={({ item }) => <MessageRow item={item} conversation={conversation} onSelect={setSelectedItem} />}
         ListFooterComponent={<View>{query.hasNextPage ? olderMessagesControl : placeholder}</View>}
         initialNumToRender={20}
-        onEndReached={loadOlderMessages}
+        // The event repeats whenever the footer's height changes, so after a failure only the button retries.
+        onEndReached={query.isFetchNextPageError ? undefined : loadOlderMessages}
         onEndReachedThreshold={1}
         onScroll={({ nativeEvent }) => setIsScrolledBack(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)}
         maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE }}

@@ -34,6 +34,8 @@ function Refusal({ item }: { item: TimelineItem }): ReactNode {
   const outbox = useOutbox();
   const guardStorage = useStorageErrorGuard();
 
+  const retryLabel = item.refusalCode === 'PROPOSAL_VENUE_NOT_FOUND' ? t`Send without it` : t`Send again`;
+
   function describeRefusal(): string {
     switch (item.refusalCode) {
       case 'NOT_FOUND':
@@ -55,14 +57,14 @@ function Refusal({ item }: { item: TimelineItem }): ReactNode {
       <Text role="alert" variant="captionStrong" color="negative" align="right">
         {describeRefusal()}
       </Text>
-      <Row gap={20}>
+      <Row justify="flex-end" style={styles.actions}>
         <TextButton
           color="negative"
           label={t`Delete`}
           onPress={() => guardStorage(() => outbox.discardMessage(item.id))}
         />
         {item.refusalCode !== 'PROPOSAL_EXPIRED' && (
-          <TextButton label={t`Send again`} onPress={() => guardStorage(() => outbox.retryMessage(item.id))} />
+          <TextButton label={retryLabel} onPress={() => guardStorage(() => outbox.retryMessage(item.id))} />
         )}
       </Row>
     </Column>
@@ -72,4 +74,5 @@ function Refusal({ item }: { item: TimelineItem }): ReactNode {
 const styles = StyleSheet.create({
   status: { maxWidth: '100%', paddingHorizontal: 4 },
   label: { flexShrink: 1 },
+  actions: { maxWidth: '100%', flexWrap: 'wrap', columnGap: 20 },
 });

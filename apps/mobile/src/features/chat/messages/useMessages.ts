@@ -1,6 +1,6 @@
 import type { ChannelPayload, ChatMessage } from '@table-tennis/contract';
 import { useInfiniteQuery, useMutation, type UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useUserRuntime } from '../../../runtime/contexts';
 import { useChannel } from '../../common/useChannel';
 import { discardOlderMessagePages, invalidateChatSummaries, refetchMessages, refreshMessage } from '../chatCache';
@@ -42,10 +42,13 @@ export function useMessages(conversationId: string): { messages: ChatMessage[]; 
 function useMarkAsRead(conversationId: string, seq: number | undefined, fetchedAtMs: number): void {
   const user = useUserRuntime();
   const isScreenVisible = useIsScreenVisible();
+  const reportedSeq = useRef<number>(undefined);
   const { mutate: markRead } = useMutation(
     user.queries.chat.markRead.mutationOptions({ onSuccess: () => invalidateChatSummaries(user) }),
   );
   useEffect(() => {
-    if (isScreenVisible && seq !== undefined) markRead({ conversationId, seq });
+    if (!isScreenVisible || seq === undefined || seq === reportedSeq.current) return;
+    reportedSeq.current = seq;
+    markRead({ conversationId, seq }, { onError: () => (reportedSeq.current = undefined) });
   }, [isScreenVisible, conversationId, seq, fetchedAtMs, markRead]);
 }

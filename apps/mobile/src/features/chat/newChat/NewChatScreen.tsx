@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ConversationLoader } from '../conversation/ConversationLoader';
 import type { ProposalParams } from '../links';
 import { MemberSelectionScreen } from './MemberSelectionScreen';
 
@@ -16,20 +15,5 @@ export function NewChatScreen(): ReactNode {
       submitLabel={t`Choose a time`}
       proposalParams={{ venueId, venueName }}
     />
-  );
-}
-
-export function AddPlayersScreen(): ReactNode {
-  const { t } = useLingui();
-  return (
-    <ConversationLoader>
-      {({ otherMembers }) => (
-        <MemberSelectionScreen
-          title={t`Add players`}
-          submitLabel={t`Start group chat`}
-          fixedMembers={otherMembers.map(({ userId, displayName }) => ({ userId, name: displayName }))}
-        />
-      )}
-    </ConversationLoader>
   );
 }

@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { getErrorCode } from '@table-tennis/client';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { ScreenHeader, ScrollScreen } from '../../../ui';
+import { isUnknownIdError } from '../../common/isUnknownIdError';
 import { QueryPlaceholder } from '../../common/QueryPlaceholder';
 import { UnavailableChatCard } from '../conversation/UnavailableConversation';
 import { MessagesSkeleton } from '../messages/MessagesSkeleton';
@@ -24,10 +24,9 @@ export function OpenChatScreen(): ReactNode {
   const openChatOnMount = useEffectEvent(openChat);
   useEffect(() => openChatOnMount(), []);
 
-  const errorCode = isError ? getErrorCode(error) : null;
   return (
     <ScrollScreen header={<ScreenHeader />}>
-      {errorCode === 'NOT_FOUND' || errorCode === 'BAD_REQUEST' ? (
+      {isUnknownIdError(error) ? (
         <UnavailableChatCard />
       ) : (
         <QueryPlaceholder

@@ -34,6 +34,11 @@ export function ProposalActions({ messageKey, canAccept }: { messageKey: Message
     return getErrorMessage(mutation.error);
   }
 
+  function openConfirmation(): void {
+    mutation.reset();
+    setIsConfirmationOpen(true);
+  }
+
   if (canAccept) {
     return (
       <>
@@ -60,7 +65,7 @@ export function ProposalActions({ messageKey, canAccept }: { messageKey: Message
   }
   return (
     <>
-      <Button variant="outline" isCompact label={t`Call off`} onPress={() => setIsConfirmationOpen(true)} />
+      <Button variant="outline" isCompact label={t`Call off`} onPress={openConfirmation} />
       {isConfirmationOpen && (
         <ConfirmationSheet
           title={t`Call off this match?`}

@@ -64,7 +64,7 @@ export function VenueField({ venue, onChange }: VenueFieldProps): ReactNode {
           <Column flex={1}>
             <ListRow
               icon={MapPin}
-              title={venue?.name ?? t`Add a venue`}
+              title={venue?.name ?? t`Choose a venue`}
               hasChevron={venue === null}
               onPress={() => setIsPickerOpen(true)}
             />

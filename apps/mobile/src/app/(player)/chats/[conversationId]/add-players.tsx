@@ -1,1 +1,1 @@
-export { AddPlayersScreen as default } from '../../../../features/chat/newChat/NewChatScreen';
+export { AddPlayersScreen as default } from '../../../../features/chat/newChat/AddPlayersScreen';
