@@ -59,8 +59,9 @@ test('match while loading', async ({ openPhone }) => {
   await captureScreen(phone, 'home/match-loading');
 });
 
-test('unknown match', async ({ openPhone }) => {
-  const phone = await openPhone({ player: await createPlayer(), path: `/matches/${randomUUID()}` });
+test('match without a server or a cache', async ({ openPhone }) => {
+  const path = `/matches/${randomUUID()}`;
+  const phone = await openPhone({ player: await createPlayer(), path, beforeLoad: failRequests() });
   await phone.getByText('Couldn’t load the match').waitFor();
   await captureScreen(phone, 'home/match-error');
 });
@@ -69,6 +70,9 @@ test('unknown link', async ({ openPhone }) => {
   const phone = await openPhone({ player: await createPlayer(), path: '/unknown' });
   await phone.getByText('This link doesn’t work').waitFor();
   await captureScreen(phone, 'home/not-found');
+
+  await getButton(phone, 'Go to Home').click();
+  await getButton(phone, 'New match').waitFor();
 });
 
 test('crash screen', async ({ openPhone }) => {
@@ -80,6 +84,10 @@ test('crash screen', async ({ openPhone }) => {
   });
   await phone.getByText('Your matches and points are saved on this phone.').waitFor();
   await captureScreen(phone, 'home/crash');
+
+  await phone.unrouteAll();
+  await getButton(phone, 'Try again').click();
+  await phone.getByText('10 of 10 matches left').waitFor();
 });
 
 test('settings', async ({ openPhone }) => {

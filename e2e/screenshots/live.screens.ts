@@ -27,7 +27,7 @@ test('live singles and result', async ({ openPhone }) => {
   await captureScreen(phone, 'live/options');
   await getButton(phone, 'Retire').click();
   await captureScreen(phone, 'live/retire');
-  await getButton(phone, 'Cancel').click();
+  await getButton(phone, 'Keep playing').click();
 
   await getButton(phone, 'Match options').click();
   await getButton(phone, 'Time-out: Jan').click();
@@ -93,7 +93,7 @@ test('hints in the deciding game', async ({ openPhone }) => {
 test('coin toss against a guest', async ({ openPhone }) => {
   const phone = await openPhone({ player: await createPlayer({ displayName: 'Mira Kessler' }), path: '/new-match' });
   await getButton(phone, 'Choose opponent').click();
-  await phone.getByLabel('Player or guest name').fill('Uncle Bob');
+  await phone.getByLabel('Player or guest name').fill('Bob Marsh');
   await getButton(phone, /as a guest/).click();
   await phone.getByRole('radio', { name: 'Toss a coin' }).click();
   await holdLongTimers(phone);

@@ -8,6 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './Button';
 import { DisplayText, Text } from './Text';
 
+const MAX_LARGE_TITLE_LENGTH = 15;
+
 /** A screen that a link or a notification opened has no screen behind it, so it leads to Home. */
 export function navigateBack(): void {
   if (router.canGoBack()) router.back();
@@ -60,7 +62,7 @@ export function TabHeader({
             {overline}
           </Text>
         )}
-        <DisplayText role="heading" size={34} numberOfLines={1}>
+        <DisplayText role="heading" size={title.length > MAX_LARGE_TITLE_LENGTH ? 26 : 34} numberOfLines={2}>
           {title}
         </DisplayText>
       </View>

@@ -4,6 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { Touchable } from './Touchable';
+import { useWindowClass } from './useWindowClass';
+
+// On a narrow phone, more segments in one row would be smaller than a touch target.
+const MAX_NARROW_ROW_LENGTH = 5;
 
 export type SegmentOption<Value> = {
   value: Value;
@@ -27,8 +31,13 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const colors = useColors();
+  const isWrapped = useWindowClass().isNarrow && options.length > MAX_NARROW_ROW_LENGTH;
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isWrapped && styles.wrappedTrack, { backgroundColor: colors.surfaceMuted }]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -38,7 +47,11 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             // A label with a space can wrap between words, so it gives up its width first.
-            style={[styles.target, option.label.includes(' ') && { flexShrink: 10_000 }]}
+            style={[
+              styles.target,
+              isWrapped && styles.wrappedTarget,
+              option.label.includes(' ') && { flexShrink: 10_000 },
+            ]}
           >
             <View
               style={[styles.segment, isSelected && [styles.selected, { backgroundColor: colors.surfaceSelected }]]}
@@ -64,7 +77,9 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', paddingHorizontal: 3, borderRadius: 14 },
-  target: { flexGrow: 1, flexShrink: 1, minWidth: 35, minHeight: sizes.touchTarget + 2, paddingVertical: 3 },
+  target: { flexGrow: 1, flexShrink: 1, minWidth: 43, minHeight: sizes.touchTarget + 2, paddingVertical: 3 },
+  wrappedTrack: { flexWrap: 'wrap' },
+  wrappedTarget: { flexBasis: '24%', maxWidth: '25%' },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -78,6 +78,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
 type ConfirmationProps = {
   message: string;
   confirmLabel: string;
+  /** Replaces 'Cancel' where that could be mistaken for the action itself. */
+  cancelLabel?: string;
   onConfirm: () => void;
   onClose: () => void;
   isLoading?: boolean;
@@ -88,6 +90,7 @@ type ConfirmationProps = {
 export function Confirmation({
   message,
   confirmLabel,
+  cancelLabel,
   onConfirm,
   onClose,
   isLoading,
@@ -99,7 +102,7 @@ export function Confirmation({
       <Text color="textMuted">{message}</Text>
       {errorMessage !== undefined && <Banner tone="negative" message={errorMessage} />}
       <Button variant="destructive" label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
-      <Button variant="outline" label={t`Cancel`} onPress={onClose} />
+      <Button variant="outline" label={cancelLabel ?? t`Cancel`} onPress={onClose} />
     </>
   );
 }

@@ -3,6 +3,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 import { useTodayMs } from './time';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 type DateInput = string | number | Date;
 
 export type Format = {
@@ -39,7 +41,7 @@ export function useFormat(): Format {
     },
     formatDuration: (seconds) => {
       const minutes = Math.max(Math.round(seconds / 60), 1);
-      return t`${minutes} min`;
+      return t`${minutes} min`.replace(' ', NO_BREAK_SPACE);
     },
     formatNumber: (value, options) => i18n.number(value, options),
     formatPercent: (ratio) => i18n.number(ratio, { style: 'percent', maximumFractionDigits: 0 }),

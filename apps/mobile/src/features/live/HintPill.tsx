@@ -1,81 +1,54 @@
 import { useLingui } from '@lingui/react/macro';
 import type { MatchView } from '@table-tennis/client';
 import { formatCountdown, getRemainingBreakMs, type MatchHint } from '@table-tennis/scoring';
-import { radii, sizes } from '@table-tennis/theme';
+import { radii } from '@table-tennis/theme';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Copy from 'lucide-react-native/icons/copy';
 import Timer from 'lucide-react-native/icons/timer';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { DisplayText, Icon, Row, TextButton, useColors, useIosAnnouncement, type IconSource } from '../../ui';
+import { StyleSheet } from 'react-native';
+import {
+  DisplayText,
+  Icon,
+  Row,
+  TextButton,
+  useColors,
+  useIosAnnouncement,
+  useWindowClass,
+  type IconSource,
+} from '../../ui';
 import { useNowMs } from '../common/time';
 import { getShortSideName } from '../matches/matchPlayers';
 
-/** Floats over the scoreboard and lets taps through, so that a hint never blocks scoring. */
-export function HintPill({
-  view,
-  isLandscape,
-  onUndo,
-}: {
+type HintPillProps = {
   view: MatchView;
-  isLandscape: boolean;
-  onUndo: () => void;
-}): ReactNode {
-  return (
-    <View style={[styles.overlay, !isLandscape && !view.isScoringDevice && styles.aboveTakeoverButton]}>
-      <CurrentHint view={view} onUndo={onUndo} isFullWidth={!isLandscape} />
-    </View>
-  );
-}
+  /** Adds a button to 'Counted twice?'. */
+  onUndo?: () => void;
+};
 
-function CurrentHint({
-  view: { match, state, isScoringDevice },
-  onUndo,
-  isFullWidth,
-}: {
-  view: MatchView;
-  onUndo: () => void;
-  isFullWidth: boolean;
-}): ReactNode {
+/** Covers the MatchStrip that contains it, so that a hint never hides a score or takes a tap meant for one. */
+export function HintPill({ view: { match, state, isScoringDevice }, onUndo }: HintPillProps): ReactNode {
   const { t, i18n } = useLingui();
   const { hint } = state;
 
   if (state.suspectedDuplicateEventId !== null) {
     return (
-      <Pill icon={Copy} label={t`Counted twice?`} isFullWidth={isFullWidth}>
-        {isScoringDevice && <TextButton label={t`Undo one`} color="accent" onPress={onUndo} />}
+      <Pill icon={Copy} label={t`Counted twice?`}>
+        {isScoringDevice && onUndo !== undefined && <TextButton label={t`Undo one`} color="accent" onPress={onUndo} />}
       </Pill>
     );
   }
-  if (hint?.type === 'changeEnds')
-    return <Pill icon={ArrowLeftRight} label={t`Change ends`} isFullWidth={isFullWidth} />;
+  if (hint?.type === 'changeEnds') return <Pill icon={ArrowLeftRight} label={t`Change ends`} />;
   if (hint?.type === 'timeOut') {
     const name = getShortSideName(i18n, match, hint.side);
-    return (
-      <CountdownPill
-        key={hint.eventId}
-        hint={hint}
-        icon={Timer}
-        label={t`Time-out: ${name}`}
-        isFullWidth={isFullWidth}
-      />
-    );
+    return <CountdownPill key={hint.eventId} hint={hint} icon={Timer} label={t`Time-out: ${name}`} />;
   }
-  if (hint?.type === 'interval' && !isScoringDevice) {
-    return (
-      <CountdownPill
-        key={hint.eventId}
-        hint={hint}
-        icon={ArrowLeftRight}
-        label={t`Change ends`}
-        isFullWidth={isFullWidth}
-      />
-    );
-  }
+  if (hint?.type === 'interval' && !isScoringDevice)
+    return <CountdownPill key={hint.eventId} hint={hint} icon={ArrowLeftRight} label={t`Change ends`} />;
   return null;
 }
 
-type PillProps = PropsWithChildren<{ icon: IconSource; label: string; isFullWidth: boolean }>;
+type PillProps = PropsWithChildren<{ icon: IconSource; label: string }>;
 
 function CountdownPill({ hint, ...pillProps }: PillProps & { hint: MatchHint }): ReactNode {
   const remainingMs = getRemainingBreakMs(hint, useNowMs(500));
@@ -89,38 +62,22 @@ function CountdownPill({ hint, ...pillProps }: PillProps & { hint: MatchHint }):
   );
 }
 
-function Pill({ icon, label, isFullWidth, children }: PillProps): ReactNode {
+function Pill({ icon, label, children }: PillProps): ReactNode {
   const colors = useColors();
+  const { isNarrow } = useWindowClass();
   useIosAnnouncement(label);
   return (
-    <Row gap={12} style={[styles.pill, isFullWidth && styles.fullWidth, { backgroundColor: colors.surfaceMuted }]}>
-      <Row gap={8} aria-live="polite" style={styles.label}>
-        <Icon source={icon} color="warning" size={20} />
-        <DisplayText size={22} numberOfLines={1} style={styles.label}>
-          {label}
-        </DisplayText>
-      </Row>
+    <Row gap={8} style={[styles.pill, { backgroundColor: colors.surfaceMuted }]}>
+      <Icon source={icon} color="warning" size={20} />
+      <DisplayText aria-live="polite" size={isNarrow ? 19 : 22} numberOfLines={1} style={styles.label}>
+        {label}
+      </DisplayText>
       {children}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-    pointerEvents: 'box-none',
-  },
-  aboveTakeoverButton: { bottom: sizes.buttonHeight + sizes.cardGap },
-  pill: {
-    maxWidth: '100%',
-    height: sizes.touchTarget,
-    paddingHorizontal: 16,
-    borderRadius: radii.pill,
-    pointerEvents: 'box-none',
-  },
-  fullWidth: { alignSelf: 'stretch' },
-  label: { flexGrow: 1, flexShrink: 1, pointerEvents: 'none' },
+  pill: { position: 'absolute', inset: 0, paddingHorizontal: 14, borderRadius: radii.pill },
+  label: { flex: 1 },
 });

@@ -6,10 +6,12 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Radio from 'lucide-react-native/icons/radio';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Badge, Button, IconButton, navigateBack, Row, Text, useWindowClass } from '../../ui';
 import { DeviceIcons } from './DeviceIcons';
 import { useScorerDescription } from './Takeover';
+
+const MIN_WIDTH_FOR_SCORER_AND_CHILDREN = 840;
 
 type LiveHeaderProps = PropsWithChildren<{ view: MatchView; onUndo: () => void; onOpenMenu: () => void }>;
 
@@ -17,7 +19,7 @@ type LiveHeaderProps = PropsWithChildren<{ view: MatchView; onUndo: () => void; 
 export function LiveHeader({ view, onUndo, onOpenMenu, children }: LiveHeaderProps): ReactNode {
   const { t } = useLingui();
   const { isNarrow } = useWindowClass();
-  const scorerDescription = useScorerDescription(view.match);
+  const { width } = useWindowDimensions();
   const undoProps = {
     variant: 'muted',
     icon: Undo2,
@@ -44,13 +46,23 @@ export function LiveHeader({ view, onUndo, onOpenMenu, children }: LiveHeaderPro
         </>
       ) : (
         <>
-          <Badge tone="positive" icon={Radio} label={t({ message: 'Live', comment: 'The match is in progress' })} />
-          <Text variant="caption" color="textMuted" numberOfLines={2} maxFontSizeMultiplier={1.3} style={{ flex: 1 }}>
-            {view.state.winningSide === null ? scorerDescription : t`Waiting for the result to be confirmed`}
-          </Text>
+          {(!hasChildren || width >= MIN_WIDTH_FOR_SCORER_AND_CHILDREN) && <ScorerStatus view={view} />}
           {children}
         </>
       )}
     </Row>
+  );
+}
+
+function ScorerStatus({ view: { match, state } }: { view: MatchView }): ReactNode {
+  const { t } = useLingui();
+  const scorerDescription = useScorerDescription(match);
+  return (
+    <>
+      <Badge tone="positive" icon={Radio} label={t({ message: 'Live', comment: 'The match is in progress' })} />
+      <Text variant="caption" color="textMuted" numberOfLines={2} maxFontSizeMultiplier={1.3} style={{ flex: 1 }}>
+        {state.winningSide === null ? scorerDescription : t`Waiting for the result to be confirmed`}
+      </Text>
+    </>
   );
 }

@@ -1,17 +1,19 @@
 import { useLingui } from '@lingui/react/macro';
 import type { MatchView } from '@table-tennis/client';
-import { SIDES, type ScoringInput } from '@table-tennis/scoring';
+import { SIDES, type ScoringInput, type Side } from '@table-tennis/scoring';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Flag from 'lucide-react-native/icons/flag';
 import RefreshCcw from 'lucide-react-native/icons/refresh-ccw';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button, CardList, Confirmation, ListRow, Sheet, Text } from '../../ui';
 import { getShortSideName } from '../matches/matchPlayers';
 import { SpokenScoreRow } from '../speech/SpokenScoreRow';
 import { ServeCorrection } from './ServeCorrection';
 import type { ScoringActions } from './useScoringActions';
+import { useTapThroughGuard } from './useTapThroughGuard';
 
 type Step = 'menu' | 'serve' | 'retire' | 'abandon';
 type MatchMenuProps = { view: MatchView; actions: ScoringActions; onClose: () => void };
@@ -19,6 +21,7 @@ type MatchMenuProps = { view: MatchView; actions: ScoringActions; onClose: () =>
 export function MatchMenuSheet({ view, actions, onClose }: MatchMenuProps): ReactNode {
   const { t, i18n } = useLingui();
   const [step, setStep] = useState<Step>('menu');
+  const { startGuard, isGuardActive } = useTapThroughGuard();
   const titles = {
     menu: t`Match options`,
     serve: t`Correct the serve`,
@@ -26,9 +29,17 @@ export function MatchMenuSheet({ view, actions, onClose }: MatchMenuProps): Reac
     abandon: t`Abandon the match?`,
   };
 
+  function retireSide(retiringSide: Side): void {
+    if (!isGuardActive()) actions.endMatch({ outcome: 'retired', retiringSide });
+  }
+
   return (
     <Sheet title={titles[step]} onClose={onClose}>
-      {step === 'menu' && <MenuOptions view={view} actions={actions} onClose={onClose} onSelectStep={setStep} />}
+      {step === 'menu' && (
+        <View onTouchEnd={startGuard}>
+          <MenuOptions view={view} actions={actions} onClose={onClose} onSelectStep={setStep} />
+        </View>
+      )}
       {step === 'serve' && (
         <>
           <ServeCorrection view={view} actions={actions} />
@@ -47,17 +58,18 @@ export function MatchMenuSheet({ view, actions, onClose }: MatchMenuProps): Reac
                 key={side}
                 variant="destructive"
                 label={t`Retirement by ${name}`}
-                onPress={() => actions.endMatch({ outcome: 'retired', retiringSide: side })}
+                onPress={() => retireSide(side)}
               />
             );
           })}
-          <Button variant="outline" label={t`Cancel`} onPress={onClose} />
+          <Button variant="outline" label={t`Keep playing`} onPress={onClose} />
         </>
       )}
       {step === 'abandon' && (
         <Confirmation
           message={t`Nobody wins and no rating changes. The score so far stays in everyone’s history.`}
           confirmLabel={t`Abandon match`}
+          cancelLabel={t`Keep playing`}
           onConfirm={() => actions.endMatch({ outcome: 'abandoned' })}
           onClose={onClose}
         />

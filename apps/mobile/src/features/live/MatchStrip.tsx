@@ -1,26 +1,30 @@
 import { useLingui } from '@lingui/react/macro';
 import type { MatchView } from '@table-tennis/client';
 import { formatElapsedTime, formatScore, type MatchState, type Side } from '@table-tennis/scoring';
+import { sizes } from '@table-tennis/theme';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useUserRuntime } from '../../runtime/contexts';
-import { Badge, DisplayText, Row } from '../../ui';
+import { Badge, DisplayText, Row, useWindowClass } from '../../ui';
 import { useNowMs } from '../common/time';
+import { joinDetails } from '../common/useFormat';
 import { useIsOffline } from '../common/useIsOffline';
 
-/** The game number, the earlier games or the sync state, and the elapsed time. It takes no taps. */
+const GAMES_PER_LINE = 3;
+
+type MatchStripProps = PropsWithChildren<{ view: MatchView; firstSide: Side; isInHeader?: boolean }>;
+
+/** The game number, the earlier games or the sync state, and the elapsed time. `children` are drawn over them. */
 export function MatchStrip({
   view: { match, state },
   firstSide,
   isInHeader = false,
-}: {
-  view: MatchView;
-  firstSide: Side;
-  isInHeader?: boolean;
-}): ReactNode {
+  children,
+}: MatchStripProps): ReactNode {
   const { t } = useLingui();
+  const { isNarrow } = useWindowClass();
   const isOffline = useIsOffline();
   const uploadErrorCode = useStore(useUserRuntime().matchStore.uploadErrors, (errors) => errors.get(match.id));
   const gameNumber = state.games.length;
@@ -37,24 +41,32 @@ export function MatchStrip({
       <DisplayText size={24}>{t`Game ${gameNumber}`}</DisplayText>
       <Row flex={1} justify="center" aria-live="polite">
         {syncProblem === null ? (
-          <DisplayText
-            size={state.games.length > 4 ? 16 : 20}
-            isLight
-            color="textMuted"
-            align="center"
-            numberOfLines={2}
-          >
-            {state.games
-              .slice(0, -1)
-              .map((game) => formatScore(game, firstSide))
-              .join(' · ')}
-          </DisplayText>
+          <EarlierGames state={state} firstSide={firstSide} />
         ) : (
-          <Badge tone="warning" icon={CloudOff} label={syncProblem} style={styles.badge} />
+          <Badge tone="warning" icon={isNarrow ? undefined : CloudOff} label={syncProblem} style={styles.badge} />
         )}
       </Row>
       <ElapsedTime state={state} />
+      {children}
     </Row>
+  );
+}
+
+/** Breaks its lines itself, because automatic wrapping can split a score at its dash. */
+function EarlierGames({ state, firstSide }: { state: MatchState; firstSide: Side }): ReactNode {
+  const scores = state.games.slice(0, -1).map((game) => formatScore(game, firstSide));
+  const lines = [scores.slice(0, GAMES_PER_LINE), scores.slice(GAMES_PER_LINE)].map(joinDetails).filter(Boolean);
+  return (
+    <DisplayText
+      size={lines.length > 1 ? 17 : 20}
+      isLight
+      color="textMuted"
+      align="center"
+      numberOfLines={lines.length}
+      allowFontScaling={false}
+    >
+      {lines.join('\n')}
+    </DisplayText>
   );
 }
 
@@ -69,7 +81,7 @@ function ElapsedTime({ state: { firstPointAt, lastPointAt, winningSide } }: { st
 }
 
 const styles = StyleSheet.create({
-  betweenHalves: { height: 56, paddingHorizontal: 8 },
-  inHeader: { flex: 2, paddingHorizontal: 4 },
+  betweenHalves: { height: sizes.touchTarget, marginVertical: 6, paddingHorizontal: 8 },
+  inHeader: { flex: 2, height: sizes.touchTarget, paddingHorizontal: 8 },
   badge: { flexShrink: 1, minHeight: 30 },
 });

@@ -59,7 +59,7 @@ export function ScoreHalf({ match, state, side, onPress }: ScoreHalfProps): Reac
       style={({ pressed }) => [styles.half, { backgroundColor: colors[`side${side}`] }, pressed && styles.pressed]}
     >
       <Row gap={12} style={styles.header}>
-        <DisplayText size={28} color="onSide" numberOfLines={1} style={styles.label}>
+        <DisplayText size={isNarrow ? 24 : 28} color="onSide" numberOfLines={1} style={styles.label}>
           {name}
         </DisplayText>
         <View style={[styles.gameCount, { backgroundColor: colors.sideOverlay }]}>

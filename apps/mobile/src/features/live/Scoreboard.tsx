@@ -41,6 +41,10 @@ export function Scoreboard({ view }: { view: MatchView }): ReactNode {
     if (!isGuardActive()) actions.recordInput({ type: 'point', side });
   }
 
+  function undoPoint(): void {
+    if (!isGuardActive()) actions.recordInput({ type: 'undo' });
+  }
+
   // Sideways, the halves follow the players' ends. Upright, the user's own half stays under their thumb.
   const ownSide = findOwnSide(match, userId) ?? 'A';
   const firstSide = isLandscape ? state.leftSide : getOpposingSide(ownSide);
@@ -59,13 +63,17 @@ export function Scoreboard({ view }: { view: MatchView }): ReactNode {
     <View style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top }]}>
       <ScreenStatusBar />
       <View style={{ paddingLeft: insets.left + EDGE_MARGIN, paddingRight: insets.right + EDGE_MARGIN }}>
-        <LiveHeader
-          view={view}
-          onUndo={() => actions.recordInput({ type: 'undo' })}
-          onOpenMenu={() => setIsMenuOpen(true)}
-        >
-          {isLandscape && <MatchStrip view={view} firstSide={firstSide} isInHeader />}
-          {isLandscape && !isScoringDevice && <TakeoverButton matchId={match.id} isCompact />}
+        <LiveHeader view={view} onUndo={undoPoint} onOpenMenu={() => setIsMenuOpen(true)}>
+          {isLandscape && (
+            <MatchStrip view={view} firstSide={firstSide} isInHeader>
+              <HintPill view={view} />
+            </MatchStrip>
+          )}
+          {isLandscape && !isScoringDevice && (
+            <View onTouchEnd={startGuard}>
+              <TakeoverButton matchId={match.id} isCompact />
+            </View>
+          )}
         </LiveHeader>
       </View>
       <View style={styles.screen}>
@@ -81,16 +89,17 @@ export function Scoreboard({ view }: { view: MatchView }): ReactNode {
           ]}
         >
           {renderHalf(firstSide)}
-          {!isLandscape && <MatchStrip view={view} firstSide={ownSide} />}
+          {!isLandscape && (
+            <MatchStrip view={view} firstSide={ownSide}>
+              <HintPill view={view} onUndo={undoPoint} />
+            </MatchStrip>
+          )}
           {renderHalf(getOpposingSide(firstSide))}
           {!isLandscape && !isScoringDevice && (
             <View onTouchEnd={startGuard}>
               <TakeoverButton matchId={match.id} />
             </View>
           )}
-          <View onTouchEnd={startGuard} style={styles.overlay}>
-            <HintPill view={view} isLandscape={isLandscape} onUndo={() => actions.recordInput({ type: 'undo' })} />
-          </View>
         </View>
         <View onTouchEnd={startGuard} style={styles.overlay}>
           {canScore && state.hint?.type === 'interval' && (
@@ -100,11 +109,11 @@ export function Scoreboard({ view }: { view: MatchView }): ReactNode {
             <MatchCompletePanel view={view} winningSide={state.winningSide} actions={actions} />
           )}
           {view.ownVersionState !== null && <ScoreConflictPanel view={view} ownVersionState={view.ownVersionState} />}
+          {isMenuOpen && isScoringDevice && (
+            <MatchMenuSheet view={view} actions={actions} onClose={() => setIsMenuOpen(false)} />
+          )}
         </View>
       </View>
-      {isMenuOpen && isScoringDevice && (
-        <MatchMenuSheet view={view} actions={actions} onClose={() => setIsMenuOpen(false)} />
-      )}
     </View>
   );
 }

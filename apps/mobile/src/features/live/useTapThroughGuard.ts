@@ -6,8 +6,8 @@ const GUARD_DURATION_MS = 500;
 type TapThroughGuard = { startGuard: () => void; isGuardActive: () => boolean };
 
 /**
- * Buttons such as 'Undo last point' disappear when pressed and uncover a score half.
- * The guard keeps the second tap of a double tap on them from counting as a point.
+ * Buttons such as 'Undo last point' disappear when pressed and uncover another control, such as a score half.
+ * The guard lets that control ignore the second tap of a double tap.
  */
 export function useTapThroughGuard(): TapThroughGuard {
   const { clock } = useAdapters();

@@ -1,9 +1,10 @@
+import { useLingui } from '@lingui/react/macro';
 import type { MatchView } from '@table-tennis/client';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUserRuntime } from '../../runtime/contexts';
 import { ScreenHeader, ScrollScreen, Text } from '../../ui';
-import { useFormat } from '../common/useFormat';
+import { joinDetails, useFormat } from '../common/useFormat';
 import { DisputeSection } from '../disputes/DisputeSection';
 import { ReportAbandonedMatchButton } from '../safety/ReportAbandonedMatchButton';
 import { ShareResultButton } from '../sharing/ShareResultButton';
@@ -24,7 +25,9 @@ export function MatchDetailScreen(): ReactNode {
 }
 
 function MatchDetail({ view }: { view: MatchView }): ReactNode {
+  const { t } = useLingui();
   const { match } = view;
+  const { bestOf } = match;
   const { matchStore } = useUserRuntime();
   const { formatDay, formatTime } = useFormat();
   const summary = useMatchSummary(match);
@@ -42,11 +45,9 @@ function MatchDetail({ view }: { view: MatchView }): ReactNode {
     >
       <OwnVersionCard view={view} />
       <ScoreTable match={match} />
-      {summary !== '' && (
-        <Text variant="caption" color="textMuted" align="center">
-          {summary}
-        </Text>
-      )}
+      <Text variant="caption" color="textMuted" align="center">
+        {joinDetails([match.type === 'singles' ? t`Singles` : t`Doubles`, t`Best of ${bestOf}`, summary])}
+      </Text>
       <RatingChanges view={view} />
       <DisputeSection match={match} />
       <PointAnalysis view={view} />

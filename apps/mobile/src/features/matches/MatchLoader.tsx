@@ -3,7 +3,9 @@ import type { MatchView } from '@table-tennis/client';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScreenHeader, ScrollScreen, SkeletonList } from '../../ui';
+import { isUnknownIdError } from '../common/isUnknownIdError';
 import { QueryPlaceholder } from '../common/QueryPlaceholder';
+import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { useMatch } from './useMatch';
 
 /** Shows the loading or error screen for the route's `matchId` until the match is on this phone. */
@@ -12,6 +14,7 @@ export function MatchLoader({ children }: { children: (view: MatchView) => React
   const { matchId } = useLocalSearchParams<{ matchId: string }>();
   const { view, query } = useMatch(matchId);
   if (view !== undefined) return children(view);
+  if (query.isError && isUnknownIdError(query.error)) return <NotFoundScreen />;
   return (
     <ScrollScreen header={<ScreenHeader />}>
       <QueryPlaceholder

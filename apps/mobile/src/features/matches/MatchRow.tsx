@@ -33,7 +33,7 @@ export function MatchRow({ match }: { match: Match }): ReactNode {
     return hasWon ? t`Won` : t`Lost`;
   }
 
-  const duration = match.durationSeconds ? formatDuration(match.durationSeconds) : null;
+  const duration = match.durationSeconds && !isNarrow ? formatDuration(match.durationSeconds) : null;
   return (
     <ListRow
       leading={<Avatar userId={opponent?.userId ?? null} name={opponent?.name ?? null} />}

@@ -52,7 +52,7 @@ function SideRow({ match, side }: ScoreTableProps & { side: Side }): ReactNode {
                 color={hasWonGame ? 'text' : 'textMuted'}
                 align={isStacked ? undefined : 'center'}
                 allowFontScaling={false}
-                style={{ width: 28 }}
+                style={isStacked ? styles.stackedPoints : styles.points}
               >
                 {getSideScore(game, side)}
               </DisplayText>
@@ -75,5 +75,7 @@ const styles = StyleSheet.create({
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
   stackedContent: { flex: 1 },
   name: { flex: 1 },
+  points: { width: 28 },
+  stackedPoints: { flex: 1, maxWidth: 38 },
   gameCount: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
 });

@@ -17,6 +17,9 @@ import { ConnectionBanner } from '../shell/ConnectionBanner';
 import { ResultHighlights } from '../statistics/ResultHighlights';
 import { ResultHero } from './ResultHero';
 
+// The small padding leaves room for large text in three buttons on a narrow phone.
+const FOOTER_BUTTON_STYLE = { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4 };
+
 export function ResultScreen({ view }: { view: MatchView }): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
@@ -43,11 +46,11 @@ export function ResultScreen({ view }: { view: MatchView }): ReactNode {
         style={{ paddingHorizontal: sizes.screenMargin, paddingTop: 8, paddingBottom: insets.bottom + sizes.cardGap }}
       >
         <Row gap={8}>
-          <RematchButton match={match} style={{ flexGrow: 1, flexShrink: 1 }} />
+          <RematchButton match={match} style={FOOTER_BUTTON_STYLE} />
           <Button
             variant="outline"
             label={t`Details`}
-            style={{ flexGrow: 1 }}
+            style={FOOTER_BUTTON_STYLE}
             onPress={() => router.push(`/matches/${match.id}`)}
           />
           <ShareResultButton match={match} placement="footer" />

@@ -8,7 +8,7 @@ export function NotFoundScreen(): ReactNode {
   return (
     <ScrollScreen header={<ScreenHeader />}>
       <MessageCard title={t`This link doesn’t work`} message={t`It may be incomplete or out of date.`}>
-        <Button isCompact label={t`Go to Home`} onPress={() => router.replace('/')} />
+        <Button isCompact label={t`Go to Home`} onPress={() => router.dismissTo('/')} />
       </MessageCard>
     </ScrollScreen>
   );

@@ -75,7 +75,8 @@ export function RatingHistoryCard({ statistics, period }: RatingHistoryCardProps
           </Text>
           <View
             accessible
-            role="slider"
+            // With role="slider", iOS does not set the trait that enables VoiceOver's swipe up and down.
+            accessibilityRole="adjustable"
             aria-label={t`Rating over time`}
             aria-valuemin={0}
             aria-valuemax={ratingHistory.length}

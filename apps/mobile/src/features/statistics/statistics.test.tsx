@@ -37,7 +37,7 @@ test("stepping back through the rating chart shows each result's change", async 
   const { player, jonas } = await playAgainstJonas();
   await playMatch(player, jonas, { points: MATCH_TO_B });
   renderApp({ player, url: '/stats' });
-  const chart = await screen.findByRole('slider');
+  const chart = await screen.findByRole('adjustable');
 
   fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
   fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
