@@ -116,6 +116,7 @@ export function createWatchHarness({ draft = MATCH_DRAFT, watchClockOffsetMs = 0
   return {
     clock,
     conditions,
+    storage: memoryStorage,
     sentSnapshots,
     matchId,
     getView,

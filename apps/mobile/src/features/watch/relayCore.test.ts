@@ -62,6 +62,18 @@ test('an input that the phone cannot store stays pending on the watch', () => {
   expect(harness.getWatchState().pendingInputs).toHaveLength(1);
 });
 
+test('the watch accepts the snapshots of a phone that was restored from a backup', () => {
+  const backup = harness.storage.getItem('watchRelay');
+  harness.scoreOnWatch('AAAAA');
+  harness.storage.setItem('watchRelay', backup);
+  harness.clock.advanceBy(60_000);
+  harness.restartPhoneApp();
+
+  harness.scoreOnWatch('B');
+
+  expect(harness.getWatchState().snapshot?.match?.sideB.pointCount).toBe(1);
+});
+
 test('confirming on the watch finishes the match', () => {
   finishMatch();
 

@@ -56,7 +56,7 @@ export function startRelayCore(options: RelayCoreOptions): RelayCore {
     try {
       const snapshot: Snapshot = {
         protocolVersion: PROTOCOL_VERSION,
-        ...state.allocateSnapshotSeq(),
+        ...state.allocateSnapshotSeq(options.clock.getNowMs()),
         language: options.getLanguage(),
         acknowledgements,
         match,

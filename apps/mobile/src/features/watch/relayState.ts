@@ -5,6 +5,8 @@ import { AcknowledgementSchema, type Acknowledgement, type Snapshot } from './pr
 
 // Each installation of a watch app has its own watchId.
 const MAX_WATCH_COUNT = 5;
+// Keeps a snapshotSeq that is derived from the clock within the watches' 32-bit integers.
+const MS_PER_SNAPSHOT_SEQ = 5_000;
 
 const RelayStateSchema = v.object({
   relayId: v.string(),
@@ -17,7 +19,7 @@ export type RelayState = {
   /** Has an entry for each watch that has sent a message, the most recent last. */
   listAcknowledgements: () => Acknowledgement[];
   saveAcknowledgement: (acknowledgement: Acknowledgement) => void;
-  allocateSnapshotSeq: () => Pick<Snapshot, 'relayId' | 'snapshotSeq'>;
+  allocateSnapshotSeq: (nowMs: number) => Pick<Snapshot, 'relayId' | 'snapshotSeq'>;
 };
 
 export function createRelayState(storage: KeyValueStorage, generateId: () => string): RelayState {
@@ -35,9 +37,10 @@ export function createRelayState(storage: KeyValueStorage, generateId: () => str
       const others = state.acknowledgements.filter(({ watchId }) => watchId !== acknowledgement.watchId);
       store.setValue({ ...state, acknowledgements: [...others, acknowledgement].slice(-MAX_WATCH_COUNT) });
     },
-    allocateSnapshotSeq() {
+    allocateSnapshotSeq(nowMs) {
       const state = store.getState();
-      const snapshotSeq = state.snapshotSeq + 1;
+      // Restoring the phone from a backup lowers the stored value, and a watch ignores a snapshotSeq below its own.
+      const snapshotSeq = Math.max(state.snapshotSeq + 1, Math.floor(nowMs / MS_PER_SNAPSHOT_SEQ));
       store.setValue({ ...state, snapshotSeq });
       return { relayId: state.relayId, snapshotSeq };
     },
