@@ -1,5 +1,5 @@
 // Espruino firmware for Puck.js. docs/buttons.md describes the protocol and how to flash it.
-/* global Bluetooth, BTN, digitalPulse, E, LED1, LED2, NRF, setWatch */
+/* global Bluetooth, BTN, digitalPulse, E, getTime, LED1, LED2, NRF, setWatch */
 
 const DOUBLE_PRESS_GAP_MS = 400;
 const LONG_PRESS_MS = 800;
@@ -13,11 +13,18 @@ const GREEN_LED = LED2;
 // The last two bytes of an address such as 'c3:5a:61:d8:4f:2a'.
 const buttonId = NRF.getAddress().substr(12, 5).replace(':', '');
 
+const startTimeSeconds = getTime();
+
 let isConnected = false;
 let gesture = null;
 
+function sendPress(press) {
+  const uptimeMs = Math.round((getTime() - startTimeSeconds) * 1000);
+  Bluetooth.write(JSON.stringify({ buttonId: buttonId, press: press, uptimeMs: uptimeMs }) + '\n');
+}
+
 function endGesture(press) {
-  if (gesture.isDeliverable) Bluetooth.write(JSON.stringify({ buttonId: buttonId, press: press }) + '\n');
+  if (gesture.isDeliverable) sendPress(press);
   digitalPulse(gesture.isDeliverable ? GREEN_LED : RED_LED, 1, BLINK_PATTERNS[press]);
   gesture = null;
 }
@@ -51,6 +58,8 @@ NRF.on('disconnect', () => {
   if (gesture !== null) gesture.isDeliverable = false;
 });
 
+// In milliseconds. By default an idle connection slows to 200, and a line takes three notifications.
+NRF.setConnectionInterval({ minInterval: 60, maxInterval: 90 });
 NRF.setAdvertising({}, { name: 'Score Button ' + buttonId });
 NRF.setServices(getBatteryService());
 setInterval(() => NRF.updateServices(getBatteryService()), BATTERY_UPDATE_INTERVAL_MS);

@@ -11,6 +11,7 @@ const SOURCE = readFileSync(new URL('button.js', import.meta.url), 'utf8');
 function startFirmware() {
   const clock = createManualClock(0);
   const pressKinds = [];
+  const sentLines = [];
   const blinkedLeds = [];
   const handlers = {};
   const decoder = createUartDecoder(clock, (press) => pressKinds.push(press.kind));
@@ -20,14 +21,21 @@ function startFirmware() {
     BTN: 'button',
     LED1: 'red',
     LED2: 'green',
-    Bluetooth: { write: (text) => splitIntoNotifications(text).forEach(decoder.decodeNotification) },
+    Bluetooth: {
+      write(line) {
+        sentLines.push(line);
+        splitIntoNotifications(line).forEach(decoder.decodeNotification);
+      },
+    },
     E: { getBattery: () => 90, setConsole: ignoreCall },
     NRF: {
       getAddress: () => 'c3:5a:61:d8:4f:2a',
       on: (name, handler) => (handlers[name] = handler),
       setAdvertising: ignoreCall,
+      setConnectionInterval: ignoreCall,
       setServices: ignoreCall,
     },
+    getTime: () => clock.getNowMs() / 1_000,
     digitalPulse: (led) => blinkedLeds.push(led),
     setWatch: (handler) => (handlers.edge = handler),
     setTimeout: clock.setTimer,
@@ -44,7 +52,7 @@ function startFirmware() {
     }
   }
 
-  return { clock, pressKinds, blinkedLeds, handlers, operateButton };
+  return { clock, pressKinds, sentLines, blinkedLeds, handlers, operateButton };
 }
 
 test.each([
@@ -67,6 +75,14 @@ test.each([
   operateButton(durationsMs);
 
   expect(pressKinds).toEqual(expectedKinds);
+});
+
+test('a line names the button, the press and the uptime', () => {
+  const { sentLines, operateButton } = startFirmware();
+
+  operateButton([100, 400]);
+
+  expect(sentLines).toEqual(['{"buttonId":"4f2a","press":"single","uptimeMs":500}\n']);
 });
 
 test('a press made while disconnected blinks red and is not sent after the reconnect', () => {

@@ -54,9 +54,9 @@ export function splitIntoNotifications(text: string): number[][] {
   return notifications;
 }
 
-/** The notifications that the firmware sends for one press. */
-export function encodeUartPress(kind: PressKind): number[][] {
-  return splitIntoNotifications(`${JSON.stringify({ buttonId: '4f2a', press: kind })}\n`);
+/** The notifications for one press. Without `uptimeMs`, the app takes the arrival as the time of the press. */
+export function encodeUartPress(kind: PressKind, uptimeMs?: number): number[][] {
+  return splitIntoNotifications(`${JSON.stringify({ buttonId: '4f2a', press: kind, uptimeMs })}\n`);
 }
 
 export function createFakeButton({ name, model, rssi = -52, batteryPercent }: FakeButtonOptions): FakeButton {

@@ -42,6 +42,8 @@ export function getNoticeContent({ type, buttonName }: ButtonNotice): NoticeCont
         tone: 'primary',
         icon: CircleDot,
       };
+    case 'matchComplete':
+      return { ...failure, message: msg`The match is over. Confirm its result before you play on.` };
     case 'notScoringDevice':
       return { ...failure, message: msg`Another device is keeping score.` };
     case 'tooManyEvents':

@@ -71,6 +71,33 @@ describe('scoring', () => {
     expect(phone.noticeTypes).toEqual(['matchEnded']);
   });
 
+  test('a press after the last point is reported', () => {
+    phone.startMatch();
+
+    phone.sendPresses(button, Array(23).fill('single'));
+
+    expect(phone.noticeTypes).toEqual(['matchComplete']);
+  });
+
+  test('a long press after the last point reopens the match', () => {
+    phone.startMatch();
+
+    phone.sendPresses(button, [...Array(22).fill('single'), 'long']);
+
+    expect(phone.getGames().at(-1)).toEqual({ a: 10, b: 0 });
+  });
+
+  test.each([
+    [[1_000, 9_000, 17_000], 3],
+    [[1_000, 1_200], 1],
+  ])('presses made at %j ms that arrive together give %i points', (uptimesMs, expectedPointCount) => {
+    phone.startMatch();
+
+    for (const uptimeMs of uptimesMs) encodeUartPress('single', uptimeMs).forEach(button.sendBytes);
+
+    expect(phone.getGames()).toEqual([{ a: expectedPointCount, b: 0 }]);
+  });
+
   test('a press that cannot be stored is reported', () => {
     phone.startMatch();
     vi.spyOn(console, 'error').mockImplementation(() => undefined);

@@ -7,7 +7,7 @@ import type { ButtonPress, PressKind } from './buttonDecoder';
 export const BUTTON_SIDES = ['own', 'opponent'] as const;
 export type ButtonSide = (typeof BUTTON_SIDES)[number];
 
-export type PressResult = InputResult | 'noMatch';
+export type PressResult = InputResult | 'noMatch' | 'matchComplete';
 
 type PressContext = { matchStore: Pick<MatchStore, 'getCurrentMatch' | 'recordInput'>; userId: string };
 
@@ -27,11 +27,13 @@ export function recordButtonPress(
   button: { deviceId: string; side: ButtonSide },
   press: ButtonPress,
 ): PressResult {
-  const match = matchStore.getCurrentMatch()?.match;
-  if (match === undefined) return 'noMatch';
+  const view = matchStore.getCurrentMatch();
+  if (view === undefined) return 'noMatch';
+  if (view.hasEnded) return 'matchEnded';
 
-  const input = getScoringInput(press.kind, getAssignedSide(match, userId, button.side));
-  return matchStore.recordInput(match.id, input, {
+  const input = getScoringInput(press.kind, getAssignedSide(view.match, userId, button.side));
+  if (input.type === 'point' && view.state.winningSide !== null) return 'matchComplete';
+  return matchStore.recordInput(view.match.id, input, {
     sourceDevice: 'button',
     deviceId: button.deviceId,
     capturedAt: new Date(press.pressedAtMs).toISOString(),

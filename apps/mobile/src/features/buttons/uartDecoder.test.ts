@@ -19,7 +19,7 @@ test('the presses do not depend on how the bytes are split into notifications', 
       fc.array(fc.constantFrom(...PRESS_KINDS)),
       fc.integer({ min: 1, max: 244 }),
       (pressKinds, chunkSize) => {
-        const bytes = pressKinds.flatMap(encodeUartPress).flat();
+        const bytes = pressKinds.flatMap((kind) => encodeUartPress(kind)).flat();
         const notifications = [];
         while (bytes.length > 0) notifications.push(bytes.splice(0, chunkSize));
 
