@@ -1,10 +1,12 @@
 import Constants from 'expo-constants';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, useColorScheme } from 'react-native';
-import NativeMap, { Marker } from 'react-native-maps';
-import type { MapAdapter, MapMarker, MapViewProps } from '../map';
+import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
+import NativeMap, { Marker, type MapPressEvent } from 'react-native-maps';
+import type { MapAdapter, MapMarker, MapRegion, MapViewProps } from '../map';
 
 const MARKER_DRAW_DURATION_MS = 500;
+/** Apple's map can report a marker's press as its own too, after it has waited for a double tap. */
+const REPEATED_PRESS_WINDOW_MS = 600;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 export function createNativeMap(): MapAdapter {
@@ -19,6 +21,11 @@ export function createNativeMap(): MapAdapter {
   };
 }
 
+/** Google's map reports a negative `longitudeDelta` for a region that spans the antimeridian. */
+function normalizeRegion(region: MapRegion): MapRegion {
+  return region.longitudeDelta < 0 ? { ...region, longitudeDelta: region.longitudeDelta + 360 } : region;
+}
+
 function NativeMapView({
   targetRegion,
   markers,
@@ -29,11 +36,23 @@ function NativeMapView({
 }: MapViewProps): ReactNode {
   const colorScheme = useColorScheme();
   const map = useRef<NativeMap>(null);
+  const markerPressedAtMs = useRef(-Infinity);
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
     if (isReady) map.current?.animateToRegion(targetRegion);
   }, [isReady, targetRegion]);
+
+  function handleMarkerPress(marker: MapMarker, pressedAtMs: number): void {
+    markerPressedAtMs.current = pressedAtMs;
+    marker.onPress?.();
+  }
+
+  function handleMapPress({ nativeEvent, timeStamp }: MapPressEvent): void {
+    const isMarkerPress =
+      nativeEvent.action === 'marker-press' || timeStamp - markerPressedAtMs.current < REPEATED_PRESS_WINDOW_MS;
+    if (!isMarkerPress) onPress?.(nativeEvent.coordinate);
+  }
 
   return (
     <NativeMap
@@ -51,19 +70,19 @@ function NativeMapView({
       moveOnMarkerPress={false}
       showsPointsOfInterests={false}
       onMapReady={() => setIsReady(true)}
-      onRegionChangeComplete={(region) => onRegionChange?.(region)}
-      onPress={({ nativeEvent }) => {
-        if (nativeEvent.action !== 'marker-press') onPress?.(nativeEvent.coordinate);
-      }}
+      onRegionChangeComplete={(region) => onRegionChange?.(normalizeRegion(region))}
+      onPress={handleMapPress}
     >
       {markers.map((marker) => (
-        <NativeMarker key={marker.key} marker={marker} />
+        <NativeMarker key={marker.key} marker={marker} onPress={handleMarkerPress} />
       ))}
     </NativeMap>
   );
 }
 
-function NativeMarker({ marker }: { marker: MapMarker }): ReactNode {
+type NativeMarkerProps = { marker: MapMarker; onPress: (marker: MapMarker, pressedAtMs: number) => void };
+
+function NativeMarker({ marker, onPress }: NativeMarkerProps): ReactNode {
   // Android copies a tracked marker to a bitmap on every frame, so tracking stops once the content is drawn.
   const [isDrawn, setIsDrawn] = useState(false);
   useEffect(() => {
@@ -78,9 +97,12 @@ function NativeMarker({ marker }: { marker: MapMarker }): ReactNode {
       accessibilityLabel={marker.label}
       tracksViewChanges={!isDrawn}
       stopPropagation
-      onPress={() => marker.onPress?.()}
+      onPress={({ timeStamp }) => onPress(marker, timeStamp)}
     >
-      {marker.content}
+      {/* A marker takes the size of its first native child, so view flattening would clip a pin with padding. */}
+      <View collapsable={false} accessible role={marker.onPress ? 'button' : 'img'} aria-label={marker.label}>
+        {marker.content}
+      </View>
     </Marker>
   );
 }
