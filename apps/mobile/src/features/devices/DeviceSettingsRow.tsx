@@ -1,8 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ListRow, useWindowClass, type IconSource } from '../../ui';
+import { Badge, ListRow, useWindowClass, type IconSource, type Tone } from '../../ui';
 import type { DeviceConnection } from '../common/deviceConnection';
+
+const CONNECTION_TONES: Record<DeviceConnection, Tone> = {
+  none: 'primary',
+  connected: 'positive',
+  lowBattery: 'warning',
+  disconnected: 'neutral',
+};
 
 type DeviceSettingsRowProps = {
   icon: IconSource;
@@ -26,7 +33,7 @@ export function DeviceSettingsRow({ icon, title, connection, section }: DeviceSe
       icon={icon}
       title={title}
       subtitle={isNarrow ? labels[connection] : undefined}
-      value={isNarrow ? undefined : labels[connection]}
+      trailing={!isNarrow && <Badge tone={CONNECTION_TONES[connection]} label={labels[connection]} />}
       onPress={() => router.push(`/settings/devices?section=${section}`)}
     />
   );

@@ -46,7 +46,7 @@ export function CoachList({ query, origin, selection, filters, onFiltersChange }
     return (
       <MessageCard
         icon={GraduationCap}
-        title={t`No coach matches`}
+        title={t`No matching coach`}
         message={t`No coach nearby has this specialisation.`}
       >
         <Button

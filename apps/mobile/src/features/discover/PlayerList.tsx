@@ -40,7 +40,7 @@ export function PlayerList({ query, filters, onFiltersChange }: PlayerListProps)
     if (query.data === undefined) return <QueryPlaceholder query={query} errorTitle={t`Couldn’t load the players`} />;
     if (isRatingFiltered || filters.level !== undefined) {
       return (
-        <MessageCard icon={Users} title={t`No player matches`} message={t`Nobody nearby fits these filters.`}>
+        <MessageCard icon={Users} title={t`No matching player`} message={t`Nobody nearby fits these filters.`}>
           <Button
             variant="outline"
             isCompact

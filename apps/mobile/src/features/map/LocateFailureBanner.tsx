@@ -12,7 +12,7 @@ export function LocateFailureBanner({ locate }: { locate: LocateMutation }): Rea
       <Banner
         tone="warning"
         message={t`Location access is off.`}
-        action={{ label: t`Settings`, onPress: externalLinks.openSystemSettings }}
+        action={{ label: t`Allow`, onPress: externalLinks.openSystemSettings }}
       />
     );
   if (locate.data === 'unavailable' || locate.isError)

@@ -6,6 +6,7 @@ import { radii } from '@table-tennis/theme';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Flag from 'lucide-react-native/icons/flag';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import {
@@ -15,6 +16,7 @@ import {
   Column,
   DisplayText,
   ListRow,
+  MessageCard,
   Row,
   ScreenHeader,
   ScrollScreen,
@@ -41,7 +43,18 @@ export function VenueScreen(): ReactNode {
   const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
   const [isReportOpen, setIsReportOpen] = useState(false);
   const header = <ScreenHeader title={t`Venue`} />;
+  const isListed = getErrorCode(query.error) !== 'NOT_FOUND';
+  const unlistedMessage = t`This venue is no longer listed. It may be closed or private.`;
 
+  if (venue === undefined && !isListed) {
+    return (
+      <ScrollScreen header={header}>
+        <MessageCard icon={MapPin} title={t`No venue found`} message={unlistedMessage}>
+          <Button variant="outline" isCompact label={t`Show the map`} onPress={() => router.dismissTo('/discover')} />
+        </MessageCard>
+      </ScrollScreen>
+    );
+  }
   if (venue === undefined) {
     const skeleton = (
       <Column accessible role="progressbar" aria-label={t`Loading`} gap={12}>
@@ -59,7 +72,6 @@ export function VenueScreen(): ReactNode {
   if (venue.clubId !== null) return <Redirect href={`/clubs/${venue.clubId}`} />;
 
   const name = getVenueName(venue);
-  const isListed = getErrorCode(query.error) !== 'NOT_FOUND';
   const footer = isListed && (
     <Button
       icon={CalendarPlus}
@@ -69,7 +81,7 @@ export function VenueScreen(): ReactNode {
   );
   return (
     <ScrollScreen header={header} footer={footer} onRefresh={query.refetch}>
-      {!isListed && <Banner tone="warning" message={t`This venue is no longer listed. It may be closed or private.`} />}
+      {!isListed && <Banner tone="warning" message={unlistedMessage} />}
       <VenueMap venue={venue} height={mapHeight} />
       <Column>
         <DisplayText role="heading" size={32}>
