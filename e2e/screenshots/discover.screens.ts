@@ -118,7 +118,7 @@ test('venue page and new venue', async ({ openPhone }) => {
 test('venue page without data', async ({ openPhone }) => {
   const options = { player: await signInAsMara(), path: `/venues/${randomUUID()}` };
   await captureWhenShown(await openPhone({ ...options, beforeLoad: stallRequests() }), /^Venue$/, 'venues/loading');
-  await captureWhenShown(await openPhone(options), 'Couldn’t load the venue', 'venues/error');
+  await captureWhenShown(await openPhone(options), 'No venue found', 'venues/removed');
 });
 
 test('location sharing', async ({ openPhone }) => {

@@ -100,9 +100,7 @@ function NativeMarker({ marker, onPress }: NativeMarkerProps): ReactNode {
       onPress={({ timeStamp }) => onPress(marker, timeStamp)}
     >
       {/* A marker takes the size of its first native child, so view flattening would clip a pin with padding. */}
-      <View collapsable={false} accessible role={marker.onPress ? 'button' : 'img'} aria-label={marker.label}>
-        {marker.content}
-      </View>
+      <View collapsable={false}>{marker.content}</View>
     </Marker>
   );
 }

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ActivityIndicator, useWindowDimensions } from 'react-native';
-import { DisplayText, HeroCard, Row, Text, useColors, type IconSource } from '../../ui';
+import { DisplayText, HeroCard, Row, Text, useColors, useIosAnnouncement, type IconSource } from '../../ui';
 import { ButtonIllustration } from './ButtonIllustration';
 
 // The illustration's size, as a share of the window's height.
@@ -25,6 +25,7 @@ export function ButtonHero({
   children,
 }: ButtonHeroProps): ReactNode {
   const colors = useColors();
+  useIosAnnouncement(isFullHeight ? title : undefined);
   const illustrationSize =
     useWindowDimensions().height * (isFullHeight ? FULL_HEIGHT_ILLUSTRATION_RATIO : ILLUSTRATION_RATIO);
   return (

@@ -8,7 +8,7 @@
   <string name="rematch">Revancha</string>
   <string name="ok">Vale</string>
   <string name="winner">Victoria de %1$s</string>
-  <string name="abandoned">Partido suspendido</string>
+  <string name="abandoned">Partido anulado</string>
   <string name="rating_change">Rating %1$s</string>
   <string name="pending_count">%1$d en espera</string>
   <string name="no_phone">Sin móvil</string>
@@ -17,8 +17,8 @@
   <string name="hint_counted_twice">¿Contado dos veces?</string>
   <string name="hint_change_ends">Cambio de lado</string>
   <string name="hint_time_out">Tiempo muerto</string>
-  <string name="hint_match_point">Punto de partido</string>
-  <string name="hint_game_point">Punto de juego</string>
+  <string name="hint_match_point">Bola de partido</string>
+  <string name="hint_game_point">Bola de juego</string>
   <string name="no_match">Aún no hay partido</string>
   <string name="no_match_message">Empieza un partido en el móvil y anota los puntos aquí.</string>
   <string name="out_of_reach">Móvil fuera de alcance</string>
