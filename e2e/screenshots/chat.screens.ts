@@ -25,7 +25,7 @@ function setOnline(phone: Page, isOnline: boolean) {
 }
 
 /** For `beforeLoad`: keeps the demo data's messages unread for other scenarios. */
-const keepUnread = stallRequests('**/read-position');
+const keepUnread = (page: Page) => page.route('**/read-position', (route) => route.fulfill({ json: {} }));
 
 test('the demo chats', async ({ openPhone }) => {
   const player = await createSessionFor('mara@example.com');

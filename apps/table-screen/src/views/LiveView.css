@@ -123,4 +123,13 @@
   .match-clock {
     max-width: 4.6rem;
   }
+
+  .notice {
+    flex-wrap: wrap;
+    row-gap: 0.2rem;
+  }
+
+  .notice .button {
+    margin-bottom: 0.3rem;
+  }
 }

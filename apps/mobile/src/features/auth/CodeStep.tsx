@@ -3,10 +3,10 @@ import { getErrorCode } from '@table-tennis/client';
 import { SIGN_IN_CODE_RESEND_SECONDS, SignInCodeSchema } from '@table-tennis/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import * as v from 'valibot';
 import { useAppRuntime } from '../../runtime/contexts';
-import { Banner, Button, DisplayText, FONTS, Text, TextButton, TextField } from '../../ui';
+import { Banner, Button, DisplayText, FONTS, Text, TextButton, TextField, useWindowClass } from '../../ui';
 import { useErrorMessage } from '../common/errorMessages';
 import { useNowMs } from '../common/time';
 import { useSendCodeMutation } from './useSendCodeMutation';
@@ -15,6 +15,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
   const { t } = useLingui();
   const { publicApi, signIn } = useAppRuntime();
   const getErrorMessage = useErrorMessage();
+  const { isShort } = useWindowClass();
   const [code, setCode] = useState('');
   const createSession = useMutation({
     mutationFn: (typedCode: string) => publicApi.auth.createSession({ provider: 'email', email, code: typedCode }),
@@ -22,6 +23,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
   });
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onBack();
       return true;
@@ -45,7 +47,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
 
   return (
     <>
-      <DisplayText role="heading" size={40} color="onHero">
+      <DisplayText role="heading" size={isShort ? 30 : 40} color="onHero">
         {t`Check your email`}
       </DisplayText>
       <Text color="onHeroMuted">{t`We sent a 6-digit code to ${email}. It is valid for 10 minutes.`}</Text>

@@ -24,7 +24,7 @@ export function EmailStep({
   const { t } = useLingui();
   const getErrorMessage = useErrorMessage();
   const sendCode = useSendCodeMutation();
-  const { isShort } = useWindowClass();
+  const { isShort, isNarrow } = useWindowClass();
   const { control, handleSubmit } = useForm({
     resolver: standardSchemaResolver(EmailFormSchema),
     defaultValues: { email: initialEmail },
@@ -50,7 +50,10 @@ export function EmailStep({
         <DisplayText role="heading" size={isShort ? 38 : 52} color="onHero">
           {t`Every point counts.`}
         </DisplayText>
-        <Text color="onHeroMuted">{t`Keep score, earn a rating and find your next opponent.`}</Text>
+        {/* On the smallest phones, this line would push the terms out of view. */}
+        {!(isShort && isNarrow) && (
+          <Text color="onHeroMuted">{t`Keep score, earn a rating and find your next opponent.`}</Text>
+        )}
       </Column>
       <FormTextField
         control={control}

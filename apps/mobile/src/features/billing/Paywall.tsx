@@ -93,6 +93,7 @@ export function Paywall({ reason, onSubscribed }: { reason?: PaywallReason; onSu
     if (offerings.length === 0)
       return (
         <MessageCard
+          icon={Store}
           title={t`Subscriptions aren’t available yet`}
           message={t`Matches that another player starts never count towards your free matches.`}
         />

@@ -89,9 +89,9 @@ function PairingInstructions({ clubId, tableId }: PairingTarget): ReactNode {
     <>
       <Text color="textMuted">{t`Open this address in the screen’s browser:`}</Text>
       <Card>
-        <Text variant="heading" color="primary" align="center" selectable>
+        <DisplayText size={20} isLight color="primary" align="center" selectable>
           {pairing.screenUrl}
-        </Text>
+        </DisplayText>
       </Card>
       <Text color="textMuted">{t`Then type this code there:`}</Text>
       <HeroCard>

@@ -107,7 +107,7 @@ export function MemberSelectionScreen(props: MemberSelectionScreenProps): ReactN
           <ListRow
             leading={<IconTile source={Search} size={40} />}
             title={t`Find a player`}
-            subtitle={t`One for singles, or three for doubles`}
+            subtitle={fixedMembers.length === 0 ? t`One for singles, or three for doubles` : undefined}
             onPress={() => setIsPickerOpen(true)}
           />
         )}
