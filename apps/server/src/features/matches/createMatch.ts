@@ -61,6 +61,7 @@ async function insertMatch(
       scoringDeviceId,
       scorerId: creatorId,
       createdAt,
+      receivedAt: now,
     })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
