@@ -22,14 +22,21 @@ export async function listTextsOutsideCatalogs(phone: Page): Promise<string[]> {
       });
 
     const { locale } = window.preview.runtime;
-    locale.setLanguage('en');
-    const { i18n } = locale.getState();
-    const englishMessages = { ...i18n.messages };
-    i18n.load(
-      'en',
+    const waitForRender = () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve)));
+
+    // Lingui renders again only when the language changes.
+    async function showEnglishMessages(messages) {
+      locale.setLanguage('fr');
+      await waitForRender();
+      locale.setLanguage('en');
+      locale.getState().i18n.load('en', messages);
+      await waitForRender();
+    }
+
+    const englishMessages = { ...locale.getState().i18n.messages };
+    await showEnglishMessages(
       Object.fromEntries(Object.entries(englishMessages).map(([id, tokens]) => [id, maskTokens(tokens)])),
     );
-    await new Promise(requestAnimationFrame);
 
     const texts = [
       ...document.querySelectorAll('body *:not(script, style, noscript, #device-panel, #device-panel *)'),
@@ -38,8 +45,7 @@ export async function listTextsOutsideCatalogs(phone: Page): Promise<string[]> {
       element.getAttribute('placeholder'),
       ...[...element.childNodes].map((node) => node.nodeValue),
     ]);
-    i18n.load('en', englishMessages);
-    locale.setLanguage('en');
+    await showEnglishMessages(englishMessages);
     return [...new Set(texts.flatMap((text) => text?.match(/[A-Za-z][^ø\d·]*[A-Za-z]/g) ?? []))];
   });
 }
