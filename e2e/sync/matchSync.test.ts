@@ -207,6 +207,15 @@ describe('another phone', () => {
     expect(jonasPhone.store.getMatch(matchId)?.state.games).toEqual([{ a: 2, b: 2 }]);
   });
 
+  test('keeps its watch and buttons on its own match while it shows this one', () => {
+    const ownMatchId = jonasPhone.store.createMatch(buildDraft(jonas, mara));
+    jonasPhone.clock.advanceBy(1_000);
+
+    jonasPhone.store.setCurrentMatch(matchId);
+
+    expect(jonasPhone.store.getCurrentMatch()?.match.id).toBe(ownMatchId);
+  });
+
   test('cannot score without taking over', () => {
     expect(jonasPhone.store.recordInput(matchId, { type: 'point', side: 'B' })).toBe('notScoringDevice');
   });

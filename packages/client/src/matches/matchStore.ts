@@ -20,11 +20,16 @@ export type MatchStore = MatchCreation &
     getMatch: (matchId: string) => MatchView | undefined;
     /** The match that watch and button input goes to: the one last used here, within two hours. It may have ended. */
     getCurrentMatch: () => MatchView | undefined;
+    /** A match that this device only shows does not replace one that it is scoring. */
     setCurrentMatch: (matchId: string) => void;
     /** Removes this device's copy of a match, unless the server lacks part of it. */
     removeUploadedMatch: (matchId: string) => void;
     stop: () => void;
   };
+
+function isBeingScored(view: MatchView | undefined): boolean {
+  return view !== undefined && view.isScoringDevice && !view.hasEnded;
+}
 
 /** Keeps matches on the device and in sync with the server. Every change works offline. */
 export function createMatchStore(options: MatchStoreOptions): MatchStore {
@@ -41,10 +46,15 @@ export function createMatchStore(options: MatchStoreOptions): MatchStore {
       .sort((first, second) => second.lastUsedAtMs - first.lastUsedAtMs);
   }
 
+  function getCurrentMatch(): MatchView | undefined {
+    const [view] = listViewsByRecency();
+    return view !== undefined && clock.getNowMs() - view.lastUsedAtMs < CURRENT_MATCH_TIMEOUT_MS ? view : undefined;
+  }
+
   /** Removes only matches that the server has in full. */
   function evictCachedMatches(): void {
     const cachedViews = listViewsByRecency().filter((view) => {
-      const isNeeded = !view.isUploaded || view.ownVersionState !== null || (view.isScoringDevice && !view.hasEnded);
+      const isNeeded = !view.isUploaded || view.ownVersionState !== null || isBeingScored(view);
       return !isNeeded && !downloader.isFollowed(view.match.id);
     });
     for (const view of cachedViews.slice(MAX_CACHED_MATCH_COUNT)) repository.removeRecord(view.match.id);
@@ -68,12 +78,11 @@ export function createMatchStore(options: MatchStoreOptions): MatchStore {
       return stopFollowing;
     },
     getMatch: (matchId) => repository.views.getState().get(matchId),
-    getCurrentMatch() {
-      const [view] = listViewsByRecency();
-      return view !== undefined && clock.getNowMs() - view.lastUsedAtMs < CURRENT_MATCH_TIMEOUT_MS ? view : undefined;
+    getCurrentMatch,
+    setCurrentMatch(matchId) {
+      if (isBeingScored(getCurrentMatch()) && !isBeingScored(repository.views.getState().get(matchId))) return;
+      repository.updateRecord(matchId, (record) => ({ ...record, lastUsedAtMs: clock.getNowMs() }));
     },
-    setCurrentMatch: (matchId) =>
-      repository.updateRecord(matchId, (record) => ({ ...record, lastUsedAtMs: clock.getNowMs() })),
     removeUploadedMatch(matchId) {
       if (repository.views.getState().get(matchId)?.isUploaded) repository.removeRecord(matchId);
     },

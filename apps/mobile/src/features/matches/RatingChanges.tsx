@@ -45,6 +45,8 @@ export function RatingChanges({
 
   if (match.status === 'abandoned' || !match.rated)
     return <Banner tone="neutral" icon={Info} message={getUnratedMessage()} />;
+  // DisputeSection explains that the changes no longer apply.
+  if (match.isReversed) return null;
   if (!isUploaded)
     return (
       <Banner tone="primary" icon={Clock} message={t`Rating pending. It updates as soon as the match has synced.`} />
@@ -58,7 +60,7 @@ export function RatingChanges({
         return (
           <ListRow
             key={player.userId}
-            leading={<Avatar userId={player.userId} name={player.name} size={34} />}
+            leading={!isNarrow && <Avatar userId={player.userId} name={player.name} size={34} />}
             title={getPlayerName(i18n, player)}
             hasChevron={false}
             onPress={() => router.push(`/players/${player.userId}`)}

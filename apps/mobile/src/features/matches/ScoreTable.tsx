@@ -41,7 +41,7 @@ function SideRow({ match, side }: ScoreTableProps & { side: Side }): ReactNode {
         <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.3} style={!isStacked && styles.name}>
           {name}
         </Text>
-        <Row>
+        <Row style={isStacked && styles.stackedGames}>
           {playedGames.map((game, gameIndex) => {
             const hasWonGame = getGameWinner(game) === side;
             return (
@@ -50,7 +50,7 @@ function SideRow({ match, side }: ScoreTableProps & { side: Side }): ReactNode {
                 size={22}
                 isLight={!hasWonGame}
                 color={hasWonGame ? 'text' : 'textMuted'}
-                align={isStacked ? undefined : 'center'}
+                align="center"
                 allowFontScaling={false}
                 style={isStacked ? styles.stackedPoints : styles.points}
               >
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
   stackedContent: { flex: 1 },
   name: { flex: 1 },
   points: { width: 28 },
-  stackedPoints: { flex: 1, maxWidth: 38 },
+  stackedGames: { marginLeft: -6 },
+  stackedPoints: { flex: 1, maxWidth: 36 },
   gameCount: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
 });

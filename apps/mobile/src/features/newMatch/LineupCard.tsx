@@ -1,12 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import type { RatingOutcome } from '@table-tennis/contract';
+import { getFirstName, type RatingOutcome } from '@table-tennis/contract';
 import type { PlayerPosition, Side } from '@table-tennis/scoring';
 import { radii } from '@table-tennis/theme';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUserRuntime } from '../../runtime/contexts';
-import { Avatar, Card, Column, DisplayText, Icon, Row, Text, Touchable, useColors } from '../../ui';
+import { Avatar, Card, Column, DisplayText, Icon, Row, Text, Touchable, useColors, useWindowClass } from '../../ui';
 import { useFormat } from '../common/useFormat';
 import { ProvisionalLabel } from '../players/ProvisionalLabel';
 import { HeadToHeadLine } from '../statistics/HeadToHeadLine';
@@ -65,6 +65,7 @@ function PlayerSlot({
   const colors = useColors();
   const player = getSlotPlayer(form, position);
   const name = player?.name ?? null;
+  const shownName = useWindowClass().isNarrow && name !== null ? getFirstName(name) : name;
   const outcome = outcomes.find(({ userId }) => userId === player?.userId);
   const sideALabel = form.type === 'doubles' ? t`Choose partner` : t`Choose a player`;
   const emptyLabel = position.side === 'A' ? sideALabel : t`Choose opponent`;
@@ -86,11 +87,11 @@ function PlayerSlot({
           variant="bodyStrong"
           color={name === null ? 'primary' : 'text'}
           align="center"
-          numberOfLines={2}
+          numberOfLines={shownName === name ? 2 : 1}
           maxFontSizeMultiplier={1.3}
           style={styles.nameText}
         >
-          {name ?? emptyLabel}
+          {shownName ?? emptyLabel}
         </Text>
         {name !== null && <Icon source={ChevronDown} color="primary" size={18} />}
       </Row>

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { DraftPlayer } from '@table-tennis/client';
 import { GuestNameSchema, LIMITS } from '@table-tennis/contract';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import Search from 'lucide-react-native/icons/search';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
@@ -9,6 +10,7 @@ import {
   Avatar,
   Banner,
   CardList,
+  IconButton,
   IconTile,
   ListRow,
   MessageCard,
@@ -17,7 +19,7 @@ import {
   SearchField,
   SkeletonList,
 } from '../../ui';
-import { ScanPlayerButton } from '../profiles/ScanPlayerButton';
+import { PlayerScanner } from '../profiles/PlayerScanner';
 import { PlayerRow } from './PlayerRow';
 import { usePlayerSearch } from './usePlayerSearch';
 import { getPlayerKey, type PlayerOption } from './usePlayerSuggestions';
@@ -34,6 +36,7 @@ type PlayerPickerProps = {
 export function PlayerPicker({ title, allowsGuests, currentUser, onSelect, onClose }: PlayerPickerProps): ReactNode {
   const { t } = useLingui();
   const [searchText, setSearchText] = useState('');
+  const [isScanning, setIsScanning] = useState(false);
   const { players, isSearching, hasFailed, retry } = usePlayerSearch(searchText);
   const hasSearchText = searchText.trim() !== '';
   const parsedGuestName = v.safeParse(GuestNameSchema, searchText);
@@ -78,27 +81,33 @@ export function PlayerPicker({ title, allowsGuests, currentUser, onSelect, onClo
     );
   }
 
-  const header = (guestName !== null || hasFailed) && (
-    <>
-      {hasFailed && (
-        <Banner
-          tone="warning"
-          message={t`Search is unavailable, so only players saved on this phone are shown.`}
-          action={{ label: t`Try again`, onPress: retry }}
-        />
-      )}
-      {guestName !== null && (
-        <CardList>
-          <ListRow
-            leading={<IconTile source={UserPlus} size={40} />}
-            title={t`Add “${guestName}” as a guest`}
-            subtitle={t`Matches with guests are unrated.`}
-            hasChevron={false}
-            onPress={() => onSelect({ userId: null, name: guestName })}
-          />
-        </CardList>
-      )}
-    </>
+  // One modal shows both steps: iOS leaves a modal open that unmounts together with a nested one.
+  if (isScanning) {
+    return (
+      <PickerModal title={t`Scan a player code`} onClose={() => setIsScanning(false)}>
+        <PlayerScanner onPlayerScanned={(player) => onSelect({ userId: player.userId, name: player.displayName })} />
+      </PickerModal>
+    );
+  }
+
+  const guestOption = guestName !== null && (
+    <CardList>
+      <ListRow
+        leading={<IconTile source={UserPlus} size={40} />}
+        title={t`Add “${guestName}” as a guest`}
+        subtitle={t`Matches with guests are unrated.`}
+        hasChevron={false}
+        onPress={() => onSelect({ userId: null, name: guestName })}
+      />
+    </CardList>
+  );
+  // Below the options, so that it does not push them under the keyboard.
+  const failureBanner = hasFailed && (
+    <Banner
+      tone="warning"
+      message={t`Search is unavailable, so only players saved on this phone are shown.`}
+      action={{ label: t`Try again`, onPress: retry }}
+    />
   );
 
   return (
@@ -115,8 +124,11 @@ export function PlayerPicker({ title, allowsGuests, currentUser, onSelect, onClo
             hasSearchText && !parsedGuestName.success ? t`Names have up to ${maxLength} characters.` : undefined
           }
           trailing={
-            <ScanPlayerButton
-              onPlayerScanned={(player) => onSelect({ userId: player.userId, name: player.displayName })}
+            <IconButton
+              variant="tonal"
+              icon={ScanQrCode}
+              label={t`Scan a player code`}
+              onPress={() => setIsScanning(true)}
             />
           }
         />
@@ -129,7 +141,8 @@ export function PlayerPicker({ title, allowsGuests, currentUser, onSelect, onClo
         ]}
         getKey={getPlayerKey}
         renderRow={renderPlayer}
-        header={header}
+        header={guestOption}
+        footer={failureBanner}
         emptyState={renderEmptyState()}
       />
     </PickerModal>

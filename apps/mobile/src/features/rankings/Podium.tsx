@@ -10,9 +10,9 @@ import { useEntryLabel } from './useEntryLabel';
 type Step = { rank: number; medalColor: string; height: number; avatarSize: number };
 
 const STEPS_FROM_LEFT: Step[] = [
-  { rank: 2, medalColor: '#C9D3EA', height: 70, avatarSize: 44 },
-  { rank: 1, medalColor: '#FFC94A', height: 86, avatarSize: 54 },
-  { rank: 3, medalColor: '#E5A36B', height: 58, avatarSize: 44 },
+  { rank: 2, medalColor: '#C9D3EA', height: 74, avatarSize: 44 },
+  { rank: 1, medalColor: '#FFC94A', height: 88, avatarSize: 54 },
+  { rank: 3, medalColor: '#E5A36B', height: 62, avatarSize: 44 },
 ];
 
 export const PODIUM_RANK_COUNT = STEPS_FROM_LEFT.length;
