@@ -39,7 +39,7 @@ export type RelayCore = {
 /** Applies the watches' inputs to the match store, and sends them a snapshot whenever the current match changes. */
 export function startRelayCore(options: RelayCoreOptions): RelayCore {
   const { matchStore, link } = options;
-  const state = createRelayState(options.storage, options.generateId);
+  const state = createRelayState(options.storage, options.clock, options.generateId);
   const estimateWatchTime = createWatchTimeEstimator(options.clock);
   let sentMatchJson: string | undefined;
   let isApplyingInputs = false;
@@ -56,7 +56,7 @@ export function startRelayCore(options: RelayCoreOptions): RelayCore {
     try {
       const snapshot: Snapshot = {
         protocolVersion: PROTOCOL_VERSION,
-        ...state.allocateSnapshotSeq(options.clock.getNowMs()),
+        ...state.allocateSnapshotSeq(),
         language: options.getLanguage(),
         acknowledgements,
         match,

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '@table-tennis/client';
+import type { Clock, KeyValueStorage } from '@table-tennis/client';
 import * as v from 'valibot';
 import { createPersistedStore } from '../../runtime/persistedStore';
 import { AcknowledgementSchema, type Acknowledgement, type Snapshot } from './protocol';
@@ -10,6 +10,7 @@ const MS_PER_SNAPSHOT_SEQ = 5_000;
 
 const RelayStateSchema = v.object({
   relayId: v.string(),
+  createdAtMs: v.number(),
   snapshotSeq: v.number(),
   acknowledgements: v.array(AcknowledgementSchema),
 });
@@ -19,15 +20,19 @@ export type RelayState = {
   /** Has an entry for each watch that has sent a message, the most recent last. */
   listAcknowledgements: () => Acknowledgement[];
   saveAcknowledgement: (acknowledgement: Acknowledgement) => void;
-  allocateSnapshotSeq: (nowMs: number) => Pick<Snapshot, 'relayId' | 'snapshotSeq'>;
+  allocateSnapshotSeq: () => Pick<Snapshot, 'relayId' | 'snapshotSeq'>;
 };
 
-export function createRelayState(storage: KeyValueStorage, generateId: () => string): RelayState {
+export function createRelayState(
+  storage: KeyValueStorage,
+  clock: Pick<Clock, 'getNowMs'>,
+  generateId: () => string,
+): RelayState {
   const store = createPersistedStore(
     storage,
     'watchRelay',
     { schema: RelayStateSchema, migrations: [] },
-    { relayId: generateId(), snapshotSeq: 0, acknowledgements: [] },
+    { relayId: generateId(), createdAtMs: clock.getNowMs(), snapshotSeq: 0, acknowledgements: [] },
   );
 
   return {
@@ -37,10 +42,11 @@ export function createRelayState(storage: KeyValueStorage, generateId: () => str
       const others = state.acknowledgements.filter(({ watchId }) => watchId !== acknowledgement.watchId);
       store.setValue({ ...state, acknowledgements: [...others, acknowledgement].slice(-MAX_WATCH_COUNT) });
     },
-    allocateSnapshotSeq(nowMs) {
+    allocateSnapshotSeq() {
       const state = store.getState();
+      const elapsedMs = clock.getNowMs() - state.createdAtMs;
       // Restoring the phone from a backup lowers the stored value, and a watch ignores a snapshotSeq below its own.
-      const snapshotSeq = Math.max(state.snapshotSeq + 1, Math.floor(nowMs / MS_PER_SNAPSHOT_SEQ));
+      const snapshotSeq = Math.max(state.snapshotSeq + 1, Math.floor(elapsedMs / MS_PER_SNAPSHOT_SEQ));
       store.setValue({ ...state, snapshotSeq });
       return { relayId: state.relayId, snapshotSeq };
     },
