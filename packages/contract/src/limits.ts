@@ -2,9 +2,8 @@ export const LIMITS = {
   requestBodyBytes: 256 * 1024,
   eventsPerAppend: 500,
   eventsPerMatch: 2_000,
-  /** Both count one creator's uploads in the last 24 hours. */
-  newMatchesPerDay: 500,
-  newMatchesWithPlayerPerDay: 50,
+  /** Counts one creator's uploads in the last 24 hours. */
+  newMatchesPerDay: 1_000,
   socketFrameBytes: 16 * 1024,
   /** The largest batch that is appended or delivered over a socket; larger ones use HTTP. */
   eventsPerSocketFrame: 10,

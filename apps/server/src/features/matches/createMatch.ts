@@ -10,7 +10,7 @@ import { preventPlayerDeletion } from '../players/preventPlayerDeletion';
 import { selectVisiblePlayers } from '../players/summaries';
 import { assignTable } from '../tables/occupancy';
 import { requireMatchAccess } from './access';
-import { assertWithinCreationLimits } from './creationLimits';
+import { assertWithinCreationLimit } from './creationLimit';
 import { selectMatch } from './matchQueries';
 import { publishMatchUpdate } from './publishMatchUpdate';
 
@@ -24,7 +24,7 @@ export async function createMatch(context: ServerContext, creatorId: string, inp
     await acquireAdvisoryLock(transaction, `createMatch:${creatorId}`);
     await preventPlayerDeletion(transaction, playerIds);
     if (!(await insertMatch(transaction, creatorId, input, now))) return false;
-    await assertWithinCreationLimits(transaction, { creatorId, playerIds, now });
+    await assertWithinCreationLimit(transaction, creatorId, now);
     if (tableCode !== undefined) await assignTable(transaction, { matchId, tableCode, tableOccupancy, now });
     return true;
   });
