@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { PlayerSummary } from '@table-tennis/contract';
 import type { ReactNode } from 'react';
-import { Avatar, Column, DisplayText, ListRow, Text } from '../../ui';
+import { Avatar, Column, DisplayText, ListRow } from '../../ui';
 import { LEVEL_NAMES } from './levels';
 import { ProvisionalLabel } from './ProvisionalLabel';
 
