@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { createStoredValue } from '@table-tennis/client';
 import { getEffectiveEvents } from '@table-tennis/scoring';
-import { generateScreenToken, hashScreenToken } from '../../apps/server/src/features/auth/screenTokens';
+import { insertTableWithScreen } from '../../apps/server/test/insertTableWithScreen';
 import { DAY_MS, HOUR_MS } from '../../apps/server/src/time';
 import type { TestServer } from '../../apps/server/test/testServer';
 import { getOwnVersionEvents, matchRecordFormat } from '../../packages/client/src/matches/matchRecord';
@@ -13,40 +12,14 @@ const CLOCK_ERRORS_MS = [0, 0, 1_700, -HOUR_MS, 5 * HOUR_MS, -45 * DAY_MS, 400 *
 
 export type Scenario = Awaited<ReturnType<typeof createScenario>>;
 
-async function createTouchScreenTable({ db }: TestServer, code: string) {
-  const table = { id: randomUUID(), clubId: randomUUID(), label: 'Table 1', code };
-  const screenToken = generateScreenToken();
-  const createdAt = new Date();
-  await db
-    .insertInto('clubs')
-    .values({
-      id: table.clubId,
-      name: 'Club',
-      city: 'Munich',
-      regionCode: 'DE-BY',
-      latitude: 48,
-      longitude: 11,
-      language: 'en',
-      createdAt,
-    })
-    .execute();
-  await db
-    .insertInto('clubTables')
-    .values({ ...table, isTouchScoringEnabled: true, createdAt })
-    .execute();
-  await db
-    .insertInto('screens')
-    .values({ clubId: table.clubId, tableId: table.id, tokenHash: hashScreenToken(screenToken), pairedAt: createdAt })
-    .execute();
-  return { table: { ...table, clubName: 'Club' }, screenToken };
-}
-
 /** One match with two phones, a watch and a button on the first phone, and a table screen. Every clock may be wrong. */
 export async function createScenario(server: TestServer, seed: number) {
   const random = createRandom(`actions-${seed}`);
   const getDeviceTimeMs = () => server.context.clock.getNow().getTime() + random.chooseItem(CLOCK_ERRORS_MS);
   const [creator, opponent] = await Promise.all([server.createPlayer(), server.createPlayer()]);
-  const { table, screenToken } = await createTouchScreenTable(server, String(seed).padStart(6, '0'));
+  const code = String(seed).padStart(6, '0');
+  const { clubId, tableId, screenToken } = await insertTableWithScreen(server.db, code);
+  const table = { id: tableId, code, label: 'Table 1', clubId, clubName: 'Club' };
 
   const devices = [creator, opponent, { id: null, token: screenToken }].map(({ id, token }, deviceIndex) => {
     const device = createDevice({ baseUrl: server.url, token, userId: id, startMs: getDeviceTimeMs() });

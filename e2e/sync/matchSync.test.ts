@@ -220,6 +220,18 @@ describe('another phone', () => {
     expect(jonasPhone.store.recordInput(matchId, { type: 'point', side: 'B' })).toBe('notScoringDevice');
   });
 
+  test.each([true, false])(
+    'with isOnline %s, its takeover is pending only until the server has it',
+    async (isOnline) => {
+      jonasPhone.setOnline(isOnline);
+
+      jonasPhone.store.takeOverScoring(matchId);
+      await jonasPhone.store.uploadPending();
+
+      expect(jonasPhone.store.getMatch(matchId)?.hasPendingTakeover).toBe(!isOnline);
+    },
+  );
+
   test('takes over at the same score without asking the first phone anything', async () => {
     jonasPhone.store.takeOverScoring(matchId);
 

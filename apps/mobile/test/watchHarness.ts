@@ -48,8 +48,8 @@ export function createWatchHarness({ draft = MATCH_DRAFT, watchClockOffsetMs = 0
     return `00000000-0000-4000-8000-${String(generatedIdCount).padStart(12, '0')}`;
   }
 
-  function transmit(deliver: () => void) {
-    if (conditions.isLinkUp) conditions.transmit(deliver);
+  function transmitMessage(deliver: () => void) {
+    if (conditions.isLinkUp) conditions.transmitMessage(deliver);
   }
 
   function setItem(key: string, value: string) {
@@ -63,7 +63,7 @@ export function createWatchHarness({ draft = MATCH_DRAFT, watchClockOffsetMs = 0
       initialState,
       clock: { ...clock, getNowMs: () => clock.getNowMs() + watchClockOffsetMs },
       generateId,
-      sendMessage: (text) => transmit(() => messageListener?.(text)),
+      sendMessage: (text) => transmitMessage(() => messageListener?.(text)),
     });
   }
 
@@ -97,7 +97,7 @@ export function createWatchHarness({ draft = MATCH_DRAFT, watchClockOffsetMs = 0
       link: {
         sendSnapshot(text) {
           sentSnapshots.push(text);
-          transmit(() => watch.receiveSnapshot(text));
+          transmitMessage(() => watch.receiveSnapshot(text));
         },
         subscribeToMessages(listener) {
           messageListener = listener;

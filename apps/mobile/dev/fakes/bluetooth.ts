@@ -6,7 +6,7 @@ export type FakeBluetooth = BluetoothAdapter & {
   uartButton: FakeButton;
   iTag: FakeButton;
   addButton: (options: FakeButtonOptions) => FakeButton;
-  /** Sets what `status` reports from `start` on. */
+  /** Sets what `status` reports from `startBluetooth` on. */
   setStatus: (status: BluetoothStatus) => void;
 };
 
@@ -24,7 +24,7 @@ export function createFakeBluetooth(): FakeBluetooth {
     return button;
   }
 
-  function start(): void {
+  function startBluetooth(): void {
     isStarted = true;
     status.setState(radioStatus);
   }
@@ -65,9 +65,9 @@ export function createFakeBluetooth(): FakeBluetooth {
       if (newStatus !== 'on') buttons.forEach(({ id }) => disconnectPeripheral(id));
     },
     status,
-    start,
+    startBluetooth,
     requestScanPermission() {
-      start();
+      startBluetooth();
       return Promise.resolve(radioStatus !== 'denied');
     },
     startScan(serviceUuids, onDiscover) {

@@ -1,6 +1,6 @@
 import type { ReadonlyStore } from '@table-tennis/client';
 
-/** 'unknown' lasts until `start` has been called and the system has answered. */
+/** 'unknown' lasts until `startBluetooth` has been called and the system has answered. */
 export type BluetoothStatus = 'unknown' | 'on' | 'off' | 'denied' | 'unsupported';
 
 /** UUIDs are in lower case, and a 16-bit UUID has four digits, such as '180f'. */
@@ -17,8 +17,8 @@ export type PeripheralListener = {
 export type BluetoothAdapter = {
   status: ReadonlyStore<BluetoothStatus>;
   /** Starts to report `status`. The first call ever shows the permission prompt on iOS. */
-  start: () => void;
-  /** Shows Android's prompt, then calls `start`. Resolves to false if it is refused; iOS reports that in `status`. */
+  startBluetooth: () => void;
+  /** Shows Android's prompt, then calls `startBluetooth`. Resolves to false if it is refused; iOS reports that in `status`. */
   requestScanPermission: () => Promise<boolean>;
   /** Finds peripherals that advertise one of `serviceUuids`, until the returned function is called. */
   startScan: (serviceUuids: string[], onDiscover: (peripheral: DiscoveredPeripheral) => void) => () => void;

@@ -17,7 +17,8 @@ export function LiveView({ table, label, view }: { table: ScreenTable; label: st
   const { match, state } = view;
   const leftSide = table.isMirrored ? getOpposingSide(state.leftSide) : state.leftSide;
   const finishedGames = state.games.slice(0, -1);
-  const canScore = table.isTouchScoringEnabled && view.isScoringDevice;
+  // After an outage, only a screen that the server knows as the scorer gets its table back to upload its points.
+  const canScore = table.isTouchScoringEnabled && view.isScoringDevice && !view.hasPendingTakeover;
 
   // The key mounts new halves when the ends change, so a double tap on a game's last point cannot score for the other side.
   const renderHalf = (side: Side): ReactNode => (
@@ -61,11 +62,11 @@ function ElapsedTime({ startedAt }: { startedAt: string }): ReactNode {
   return <p className="elapsed-time">{formatElapsedTime(useNowMs() - Date.parse(startedAt))}</p>;
 }
 
-function ScoringButton({ view: { match, isScoringDevice } }: { view: MatchView }): ReactNode {
+function ScoringButton({ view: { match, isScoringDevice, hasPendingTakeover } }: { view: MatchView }): ReactNode {
   const texts = useTexts();
   const { matchStore } = useRuntime();
   const isConnected = useIsConnected();
-  if (isScoringDevice) {
+  if (isScoringDevice && !hasPendingTakeover) {
     return (
       <DelayedButton className="button" onClick={() => matchStore.recordInput(match.id, { type: 'undo' })}>
         {texts.undo}
@@ -77,7 +78,7 @@ function ScoringButton({ view: { match, isScoringDevice } }: { view: MatchView }
     <button
       type="button"
       className="button"
-      disabled={!isConnected}
+      disabled={!isConnected || hasPendingTakeover}
       onClick={() => matchStore.takeOverScoring(match.id)}
     >
       {texts.scoreHere}

@@ -8,6 +8,8 @@ export type MatchView = {
   state: MatchState;
   events: MatchEvent[];
   isScoringDevice: boolean;
+  /** Whether this device has taken over, but the server has not acknowledged that yet. */
+  hasPendingTakeover: boolean;
   hasEnded: boolean;
   /** Whether the server has everything that this device recorded. */
   isUploaded: boolean;
@@ -28,6 +30,7 @@ export function createMatchView(record: MatchRecord, deviceId: string): MatchVie
     state,
     events,
     isScoringDevice: getScoringDeviceId(record) === deviceId,
+    hasPendingTakeover: record.pendingEvents[0]?.type === 'takeover',
     hasEnded: hasMatchEnded(match),
     isUploaded: !hasPendingOperations(record),
     unsentPointCount: countPoints(record.pendingEvents),

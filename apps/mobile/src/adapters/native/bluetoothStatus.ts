@@ -33,7 +33,10 @@ async function requestAndroidScanPermission(apiLevel: number): Promise<boolean> 
   return Object.values(results).every((result) => result === 'granted');
 }
 
-export function createNativeBluetoothStatus(): Pick<BluetoothAdapter, 'status' | 'start' | 'requestScanPermission'> {
+export function createNativeBluetoothStatus(): Pick<
+  BluetoothAdapter,
+  'status' | 'startBluetooth' | 'requestScanPermission'
+> {
   const status = createStore<BluetoothStatus>(() => 'unknown');
   let radioState = BleState.Unknown;
   let isStarted = false;
@@ -47,7 +50,7 @@ export function createNativeBluetoothStatus(): Pick<BluetoothAdapter, 'status' |
     void updateStatus();
   }
 
-  function start(): void {
+  function startBluetooth(): void {
     if (isStarted) return;
     isStarted = true;
     BleManager.onDidUpdateState(({ state }) => setRadioState(state));
@@ -61,10 +64,10 @@ export function createNativeBluetoothStatus(): Pick<BluetoothAdapter, 'status' |
 
   return {
     status,
-    start,
+    startBluetooth,
     async requestScanPermission() {
       const isGranted = Platform.OS !== 'android' || (await requestAndroidScanPermission(Platform.Version));
-      start();
+      startBluetooth();
       await updateStatus();
       return isGranted;
     },

@@ -110,7 +110,7 @@ export function openButtonConnection(
       startAttempt();
     },
   });
-  bluetooth.start();
+  bluetooth.startBluetooth();
   startAttempt();
 
   return {
