@@ -3,6 +3,8 @@ import { defineConfig } from 'vitest/config';
 // Vitest runs *.test.ts. The app's *.test.tsx files need React Native and run under Jest.
 export default defineConfig({
   test: {
+    // Server tests mostly wait for PostgreSQL. More workers would exceed its default of 100 connections.
+    maxWorkers: 3,
     projects: [
       {
         test: {

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Without this, jest-expo replaces fetch by a stub that never sends anything.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
@@ -41,6 +43,7 @@ module.exports = {
   globalSetup: '<rootDir>/test/globalSetup.js',
   globalTeardown: '<rootDir>/test/globalTeardown.js',
   testTimeout: 120_000,
+  maxWorkers: Math.min(availableParallelism(), 4),
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createProject('ios', ['**/*.test.tsx']),

@@ -37,7 +37,7 @@ export function getScreenHalf(tableScreen: Page, sideName: string) {
 /** After the screen's takeover, taps a point for `sideName` offline and lets the phone of `api` take over without it. */
 export async function replaceScreenScore(tableScreen: Page, sideName: string, api: ApiClient, matchId: string) {
   const listEvents = async () => (await api.matches.listEvents({ matchId, afterSeq: 0 })).events;
-  await expect.poll(async () => (await listEvents()).at(-1)?.type).toBe('takeover');
+  await expect(getScreenHalf(tableScreen, sideName)).toBeEnabled();
   await tableScreen.context().setOffline(true);
   await tableScreen.locator('.connection-banner').waitFor();
   await getScreenHalf(tableScreen, sideName).click();

@@ -21,7 +21,7 @@ const IsoDatabaseSchema = v.record(
   }),
 );
 
-export type SourceRegion = { code: string; countryCode: string; name: string; geonamesAdminCode: string };
+type SourceRegion = { code: string; countryCode: string; name: string; geonamesAdminCode: string };
 export type SourceCity = {
   name: string;
   aliases: string[];

@@ -6,8 +6,6 @@ import { getLatestMail } from '../../server/test/backend/backendClient';
 import { AppProviders } from '../src/features/shell/AppProviders';
 import { startTestRuntime, type PhoneOptions } from './testRuntime';
 
-export type RenderedApp = ReturnType<typeof renderApp>;
-
 /** Renders the app's real routes at `url`, signed in as `player` if one is given. */
 export function renderApp({ url = '/', ...phoneOptions }: PhoneOptions & { url?: string } = {}) {
   const phone = startTestRuntime(phoneOptions);

@@ -7,7 +7,7 @@ import { createWatchState, type WatchState } from '../dev/fakes/watchState';
 import { startRelayCore } from '../src/features/watch/relayCore';
 
 export const WATCH_ID = 'WATCH-1';
-export const START_MS = 1_800_000_000_000;
+const START_MS = 1_800_000_000_000;
 export const RALLY_DURATION_MS = 8_000;
 const USER_ID = '11111111-1111-4111-8111-111111111111';
 

@@ -18,7 +18,7 @@ import type { LocaleStore } from './locale';
 import { createQueryCache } from './queryCache';
 import type { StoredSession } from './session';
 
-export type ServerStatus = { isReachable: boolean; isUnauthorized: boolean };
+type ServerStatus = { isReachable: boolean; isUnauthorized: boolean };
 
 /** What exists for as long as one user is signed in. */
 export type UserContext = {

@@ -9,7 +9,7 @@ import { useWindowClass } from './useWindowClass';
 // On a narrow phone, more segments in one row would be smaller than a touch target.
 const MAX_NARROW_ROW_LENGTH = 5;
 
-export type SegmentOption<Value> = {
+type SegmentOption<Value> = {
   value: Value;
   label: string;
   /** Shown after the label, such as a badge. */

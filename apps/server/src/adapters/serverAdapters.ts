@@ -3,7 +3,7 @@ import type { Mailer } from './mailer';
 import type { PurchaseVerifiers } from './purchaseVerifiers';
 import type { PushSender } from './pushSender';
 
-export type Clock = { getNow: () => Date };
+type Clock = { getNow: () => Date };
 
 /** Every outside service. The entry point passes them in. */
 export type ServerAdapters = {

@@ -6,7 +6,7 @@ import type { ButtonPress } from './buttonDecoder';
 import type { ButtonPairing } from './buttonPairings';
 import { recordButtonPress, type PressResult } from './recordButtonPress';
 
-export type PressFailure = Exclude<PressResult, 'recorded' | 'duplicate'> | 'storageError';
+type PressFailure = Exclude<PressResult, 'recorded' | 'duplicate'> | 'storageError';
 
 /** What the player must be told about a paired button. */
 export type ButtonNotice = { type: 'disconnected' | 'reconnected' | 'lowBattery' | PressFailure; buttonName: string };

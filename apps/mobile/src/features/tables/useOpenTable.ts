@@ -13,7 +13,7 @@ import { useErrorMessage } from '../common/errorMessages';
 import { isUnknownIdError } from '../common/isUnknownIdError';
 import { getNewMatchHref } from '../newMatch/preset';
 
-export type TableProblem = { icon: IconSource; title: string; message: string };
+type TableProblem = { icon: IconSource; title: string; message: string };
 
 type TableOpener = {
   openTable: (code: string) => void;
