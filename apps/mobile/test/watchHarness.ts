@@ -32,7 +32,7 @@ export function createWatchHarness({ draft = MATCH_DRAFT, watchClockOffsetMs = 0
     /** After this many writes, the phone's storage throws until the app restarts. */
     remainingWriteCount: Infinity,
     /** Decides whether, when and how often one message or snapshot arrives. */
-    transmit: (deliver: () => void) => deliver(),
+    transmitMessage: (deliver: () => void) => deliver(),
   };
   const sentSnapshots: string[] = [];
   let messageListener: ((text: string) => void) | undefined;

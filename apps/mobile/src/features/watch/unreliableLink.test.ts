@@ -16,7 +16,7 @@ function createRandom(seed: number) {
 
 /** A third of the transmissions is lost and a third arrives twice. Independent delays reorder them. */
 function degradeLink({ conditions, clock }: WatchHarness, drawNumber: (count: number) => number) {
-  conditions.transmit = (deliver) => {
+  conditions.transmitMessage = (deliver) => {
     const copyCount = drawNumber(3);
     for (let index = 0; index < copyCount; index += 1) clock.setTimer(deliver, drawNumber(MAX_DELAY_MS));
   };
