@@ -75,9 +75,9 @@ test("a newcomer's first club evening, from the invitation to a subscription", a
 
   await test.step('she disputes a match that she never played, and gets her rating back', async () => {
     await playMatch(piet, nina);
-    await expect(phone.getByText('1199')).toBeVisible();
+    await expect(phone.getByText('1199', { exact: true })).toBeVisible();
     await pressButtons('Dispute', 'Dispute result');
-    await expect(phone.getByText('1216')).toBeVisible();
+    await expect(phone.getByText('1216', { exact: true })).toBeVisible();
   });
 
   await test.step('she runs out of free matches and subscribes', async () => {
