@@ -3,6 +3,7 @@ import { pino, type Logger } from 'pino';
 import type { ServerAdapters } from './adapters/serverAdapters';
 import type { ServerConfig } from './config';
 import { createDatabase, createPool, type Database } from './database/connection';
+import { createAppendBatcher, type AppendBatcher } from './features/matches/appendBatcher';
 import { deriveKeys, type Keys } from './keys';
 import { createMetrics, type Metrics } from './metrics';
 import { createRateLimiter, type RateLimiter } from './rateLimiter';
@@ -13,6 +14,7 @@ export type ServerContext = ServerAdapters & {
   config: ServerConfig;
   db: Database;
   pool: pg.Pool;
+  appendBatcher: AppendBatcher;
   keys: Keys;
   logger: Logger;
   metrics: Metrics;
@@ -33,6 +35,7 @@ export async function createServerContext(config: ServerConfig, adapters: Server
     config,
     db: createDatabase(pool),
     pool,
+    appendBatcher: createAppendBatcher(pool),
     keys,
     logger,
     metrics: createMetrics(),

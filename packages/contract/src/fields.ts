@@ -44,8 +44,9 @@ const MAX_TIMESTAMP_MS = Date.parse('2200-01-01T00:00:00Z');
 export const TimestampSchema = v.pipe(
   v.string(),
   v.isoTimestamp(),
-  v.check((text) => Date.parse(text) >= 0 && Date.parse(text) < MAX_TIMESTAMP_MS, 'must be in the years 1970 to 2199'),
-  v.transform((text) => new Date(text).toISOString()),
+  v.transform((text) => new Date(text)),
+  v.check((date) => date.getTime() >= 0 && date.getTime() < MAX_TIMESTAMP_MS, 'must be in the years 1970 to 2199'),
+  v.transform((date) => date.toISOString()),
 );
 
 /** A number in a query string, where it arrives as text. */

@@ -1,23 +1,8 @@
-import { FREE_MATCHES_PER_MONTH, LIMITS, type AppendEventsInput, type Channel } from '@table-tennis/contract';
+import { LIMITS, type AppendEventsInput, type Channel } from '@table-tennis/contract';
 import type { ServerContext } from '../../context';
 import { createApiError, createNotFoundError } from '../../errors';
+import type { AppendRow } from './appendBatcher';
 import { publishMatchUpdate } from './publishMatchUpdate';
-
-type AppendRow = {
-  result:
-    | 'appended'
-    | 'duplicate'
-    | 'notFound'
-    | 'matchEnded'
-    | 'unknownAfterSeq'
-    | 'seqMismatch'
-    | 'notScorer'
-    | 'tooManyEvents';
-  previous_seq: number;
-  new_seq: number;
-  has_match_changed: boolean;
-  occupied_table_id: string | null;
-};
 
 /** Serves both the HTTP route and the socket message. It resolves after the commit. */
 export async function appendMatchEvents(
@@ -25,23 +10,7 @@ export async function appendMatchEvents(
   callerId: string,
   input: AppendEventsInput,
 ): Promise<{ lastSeq: number }> {
-  // Every point runs this query, so it is a prepared statement.
-  const { rows } = await context.pool.query<AppendRow>({
-    name: 'append_match_events',
-    text: 'SELECT * FROM append_match_events($1, $2, $3, $4, $5, $6, $7)',
-    values: [
-      input.matchId,
-      callerId,
-      input.expectedSeq,
-      JSON.stringify(input.events),
-      context.clock.getNow().toISOString(),
-      LIMITS.eventsPerMatch,
-      FREE_MATCHES_PER_MONTH,
-    ],
-  });
-  const row = rows[0];
-  if (row === undefined) throw new Error(`append_match_events returned no row for matchId ${input.matchId}`);
-
+  const row = await context.appendBatcher.storeAppend({ ...input, callerId, receivedAt: context.clock.getNow() });
   assertAppendWasAccepted(row, input);
   if (row.result === 'appended') await publishAppend(context, row, input);
   return { lastSeq: row.new_seq };
