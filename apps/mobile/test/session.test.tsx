@@ -44,6 +44,16 @@ describe('a cached session', () => {
     expect(contactedUrls).toEqual([]);
   });
 
+  test('shows Home without loading the city list or the venue list', async () => {
+    renderApp({ player: await createPlayer() });
+    await screen.findByText('Your rating');
+
+    const listPaths = ['geography/cities', 'venues/venues', 'geography/regions'].map((name) =>
+      require.resolve(`../src/features/${name}.generated.json`),
+    );
+    expect(listPaths.map((listPath) => listPath in require.cache)).toEqual([false, false, true]);
+  });
+
   test('starts a match against a recent opponent offline, in three taps from Home', async () => {
     const [mara, jonas] = await Promise.all([createPlayer(), createPlayer({ displayName: 'Jonas Weber' })]);
     await playMatch(mara, jonas);
