@@ -48,10 +48,9 @@ describe('a cached session', () => {
     renderApp({ player: await createPlayer() });
     await screen.findByText('Your rating');
 
-    const listPaths = ['geography/cities', 'venues/venues', 'geography/regions'].map((name) =>
-      require.resolve(`../src/features/${name}.generated.json`),
-    );
-    expect(listPaths.map((listPath) => listPath in require.cache)).toEqual([false, false, true]);
+    const isLoaded = (name: string) => require.resolve(`../src/features/${name}`) in require.cache;
+    const moduleNames = ['home/HomeScreen', 'geography/cities.generated.json', 'venues/venues.generated.json'];
+    expect(moduleNames.filter(isLoaded)).toEqual(['home/HomeScreen']);
   });
 
   test('starts a match against a recent opponent offline, in three taps from Home', async () => {
