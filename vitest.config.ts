@@ -16,8 +16,6 @@ export default defineConfig({
       {
         test: {
           name: 'server',
-          // Each file has its own server and database. Loading the server's modules once per worker halves the run.
-          isolate: false,
           include: ['{apps/server,e2e}/**/*.test.ts'],
           globalSetup: 'apps/server/test/templateDatabase.ts',
           testTimeout: 60_000,
