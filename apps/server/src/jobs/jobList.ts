@@ -1,5 +1,6 @@
 import { authJobs } from '../features/auth/jobs';
 import { billingJobs } from '../features/billing/jobs';
+import { deleteExpiredSignInBansJob } from '../features/moderation/signInBans';
 import { notificationsJobs } from '../features/notifications/jobs';
 import { tablesJobs } from '../features/tables/jobs';
 import { deleteFailedJobsJob } from './deleteFailedJobs';
@@ -7,6 +8,7 @@ import type { Job, ScheduledJob } from './job';
 
 export const allJobs: (Job | ScheduledJob)[] = [
   deleteFailedJobsJob,
+  deleteExpiredSignInBansJob,
   ...authJobs,
   ...billingJobs,
   ...notificationsJobs,

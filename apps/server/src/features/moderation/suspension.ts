@@ -6,6 +6,7 @@ import { deleteUserSessions } from '../auth/sessions';
 import { lockClub } from '../clubs/access';
 import { ensureClubHasAdmin, selectOwnClubId } from '../clubs/membership';
 import { publishClubUpdate } from '../clubs/publishClubUpdate';
+import { deleteSignInBans } from './signInBans';
 
 export async function suspendUser(context: ServerContext, userId: string): Promise<void> {
   const clubId = await selectOwnClubId(context.db, userId);
@@ -19,8 +20,10 @@ export async function suspendUser(context: ServerContext, userId: string): Promi
   if (clubId !== null) await publishClubUpdate(context, clubId);
 }
 
-export function unsuspendUser(context: ServerContext, userId: string): Promise<void> {
-  return setSuspendedAt(context.db, userId, null);
+/** For an account that was deleted while suspended, it lets the user register again. */
+export async function unsuspendUser({ db }: ServerContext, userId: string): Promise<void> {
+  if (await deleteSignInBans(db, userId)) return;
+  await setSuspendedAt(db, userId, null);
 }
 
 async function setSuspendedAt(db: Database, userId: string, suspendedAt: Date | null): Promise<void> {
