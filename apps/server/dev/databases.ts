@@ -40,16 +40,20 @@ export async function cloneDatabase(templateName: string, databaseName: string):
   return getDatabaseUrl(databaseName);
 }
 
-export async function dropDatabase(databaseName: string): Promise<void> {
-  // WITH (FORCE) fails for a role that is not a superuser while autovacuum is connected.
+export async function disconnectDatabaseClients(databaseName: string): Promise<void> {
   await runAdminQuery(
     'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
     [databaseName],
   );
+}
+
+export async function dropDatabase(databaseName: string): Promise<void> {
+  // WITH (FORCE) fails for a role that is not a superuser while autovacuum is connected.
+  await disconnectDatabaseClients(databaseName);
   await runAdminQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`);
 }
 
-async function runAdminQuery(text: string, values: string[] = []): Promise<pg.QueryResult> {
+export async function runAdminQuery(text: string, values: string[] = []): Promise<pg.QueryResult> {
   const client = new pg.Client({ connectionString: getAdminDatabaseUrl() });
   try {
     await client.connect();

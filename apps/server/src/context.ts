@@ -1,4 +1,3 @@
-import { setTimeout as waitForMs } from 'node:timers/promises';
 import type pg from 'pg';
 import { pino, type Logger } from 'pino';
 import type { ServerAdapters } from './adapters/serverAdapters';
@@ -9,8 +8,6 @@ import { deriveKeys, type Keys } from './keys';
 import { createMetrics, type Metrics } from './metrics';
 import { createRateLimiter, type RateLimiter } from './rateLimiter';
 import { createRealtimeHub, type RealtimeHub } from './realtime/hub';
-
-const POOL_DRAIN_POLL_MS = 10;
 
 /** What a service needs. Command-line tools create one too, without listening on a port. */
 export type ServerContext = ServerAdapters & {
@@ -49,7 +46,5 @@ export async function createServerContext(config: ServerConfig, adapters: Server
 
 export async function closeServerContext(context: ServerContext): Promise<void> {
   await context.realtime.flush();
-  // The job runner marks a job as done without awaiting that query, and end() abandons queries that wait for a connection.
-  while (context.pool.waitingCount > 0) await waitForMs(POOL_DRAIN_POLL_MS);
   await context.pool.end();
 }

@@ -23,7 +23,7 @@ export async function startServer(
   const app = createHttpServer(context, configureHttp);
   const socketServer = attachSocketServer(app.server, context);
   const peerListener = await startPeerListener(context, socketServer.disconnectAll);
-  const jobRunner = await startJobRunner(context);
+  const jobRunner = startJobRunner(context);
   const metricsServer =
     config.metricsPort === undefined
       ? null

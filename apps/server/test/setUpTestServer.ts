@@ -29,5 +29,5 @@ export async function setUpTestServer(options: TestServerOptions = {}) {
     await Promise.all(instances.map((instance) => instance.stop()));
     await dropDatabase(databaseName);
   });
-  return { ...(await startInstance()), clock, databaseUrl, startInstance };
+  return { ...(await startInstance()), clock, databaseName, databaseUrl, startInstance };
 }
