@@ -72,4 +72,10 @@ export const avatarColors = [
 
 export const radii = { badge: 12, button: 16, card: 20, hero: 24, scoreHalf: 28, pill: 999 } as const;
 
-export const sizes = { screenMargin: 16, cardGap: 12, buttonHeight: 54, touchTarget: 44 } as const;
+export const sizes = {
+  screenMargin: 16,
+  cardGap: 12,
+  buttonHeight: 54,
+  touchTarget: 44,
+  maxOverlayWidth: 520,
+} as const;

@@ -6,7 +6,7 @@ import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { TONES, type Tone } from './tones';
-import { useIosAnnouncement } from './useIosAnnouncement';
+import { useAnnouncement } from './useAnnouncement';
 
 type BannerProps = {
   message: string;
@@ -20,11 +20,10 @@ type BannerProps = {
 export function Banner({ message, tone, icon, detail, action }: BannerProps): ReactNode {
   const colors = useColors();
   const { background, foreground } = TONES[tone];
-  useIosAnnouncement(tone === 'negative' ? message : undefined);
+  useAnnouncement(tone === 'negative' ? message : undefined);
   return (
     <View
       role={tone === 'negative' ? 'alert' : 'status'}
-      aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       {icon !== undefined && <Icon source={icon} color={foreground} size={18} />}

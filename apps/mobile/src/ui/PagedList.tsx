@@ -18,6 +18,9 @@ type Paging = {
   fetchNextPage: () => Promise<unknown>;
 };
 
+// By default, a row is viewable from its first pixel on, and is reported 250 ms later.
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 90, minimumViewTime: 0 };
+
 type PagedListProps<Item> = Pick<FlashListProps<Item>, 'onViewableItemsChanged'> & {
   items: readonly Item[];
   getKey: (item: Item) => string;
@@ -45,10 +48,8 @@ export function PagedList<Item>({
   const colors = useColors();
   const bottomInset = useBottomInset();
   const refreshControl = usePullToRefresh(onRefresh);
-
-  function loadNextPage(): void {
-    if (paging?.hasNextPage && !paging.isFetching) void paging.fetchNextPage();
-  }
+  const canLoadNextPage = paging?.hasNextPage && !paging.isFetching && !paging.isFetchNextPageError;
+  const loadNextPage = (): void => void paging?.fetchNextPage();
 
   return (
     <FlashList
@@ -72,14 +73,16 @@ export function PagedList<Item>({
       ListFooterComponent={
         <View style={styles.footer}>
           {paging?.isFetchingNextPage && <ActivityIndicator aria-label={t`Loading`} color={colors.textMuted} />}
-          {paging?.isFetchNextPageError && (
+          {paging?.isFetchNextPageError && !paging.isFetching && (
             <TextButton label={t`Couldn’t load more. Try again`} onPress={loadNextPage} />
           )}
           {footer}
         </View>
       }
-      onEndReached={loadNextPage}
+      // FlashList reports each arrival at the end once. Without a handler during a refetch, it reports it afterwards.
+      onEndReached={canLoadNextPage ? loadNextPage : undefined}
       onEndReachedThreshold={0.8}
+      viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={onViewableItemsChanged}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}

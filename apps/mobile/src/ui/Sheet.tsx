@@ -1,16 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import { radii, sizes } from '@table-tennis/theme';
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner } from './Banner';
-import { Button, IconButton } from './Button';
+import { IconButton } from './Button';
 import { Row } from './layout';
-import { HasTabBarContext, Screen } from './Screen';
-import { ScreenHeader } from './ScreenHeader';
-import { DisplayText, Text } from './Text';
+import { DisplayText } from './Text';
 import { useColors } from './theme';
 
 type SheetProps = PropsWithChildren<{ title: string; onClose: () => void }>;
@@ -40,9 +38,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
   return (
     <Modal
       aria-label={title}
+      // On iOS, a modal would stay in front of the screen that a link or a notification opens.
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -58,6 +59,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       />
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the bottom safe area, which the panel pads.
+        keyboardVerticalOffset={-insets.bottom}
         onAccessibilityEscape={onClose}
         style={[styles.container, { paddingTop: insets.top + sizes.cardGap }]}
       >
@@ -75,79 +78,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   );
 }
 
-type ConfirmationProps = {
-  message: string;
-  confirmLabel: string;
-  /** Replaces 'Cancel' where that could be mistaken for the action itself. */
-  cancelLabel?: string;
-  onConfirm: () => void;
-  onClose: () => void;
-  isLoading?: boolean;
-  errorMessage?: string;
-};
-
-/** The body of a sheet that asks before a destructive action. */
-export function Confirmation({
-  message,
-  confirmLabel,
-  cancelLabel,
-  onConfirm,
-  onClose,
-  isLoading,
-  errorMessage,
-}: ConfirmationProps): ReactNode {
-  const { t } = useLingui();
-  return (
-    <>
-      <Text color="textMuted">{message}</Text>
-      {errorMessage !== undefined && <Banner tone="negative" message={errorMessage} />}
-      <Button variant="destructive" label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
-      <Button variant="outline" label={cancelLabel ?? t`Cancel`} onPress={onClose} />
-    </>
-  );
-}
-
-export function ConfirmationSheet({ title, ...confirmation }: ConfirmationProps & { title: string }): ReactNode {
-  return (
-    <Sheet title={title} onClose={confirmation.onClose}>
-      <Confirmation {...confirmation} />
-    </Sheet>
-  );
-}
-
-/** A full-screen modal for picking from a long list. `searchField` stays above the list. */
-export function PickerModal({
-  title,
-  onClose,
-  searchField,
-  children,
-}: SheetProps & { searchField?: ReactNode }): ReactNode {
-  return (
-    <Modal
-      aria-label={title}
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="slide"
-      onRequestClose={onClose}
-    >
-      <HasTabBarContext value={false}>
-        <Screen header={<ScreenHeader title={title} leading="close" onLeave={onClose} />}>
-          {searchField !== undefined && <View style={styles.searchField}>{searchField}</View>}
-          <KeyboardAvoidingView behavior="padding" style={styles.pickerBody}>
-            {children}
-          </KeyboardAvoidingView>
-        </Screen>
-      </HasTabBarContext>
-    </Modal>
-  );
-}
-
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 520,
+    maxWidth: sizes.maxOverlayWidth,
     alignSelf: 'center',
     borderTopLeftRadius: radii.scoreHalf,
     borderTopRightRadius: radii.scoreHalf,
@@ -155,6 +91,4 @@ const styles = StyleSheet.create({
   },
   content: { gap: sizes.cardGap, paddingHorizontal: sizes.screenMargin, paddingTop: 20 },
   title: { flex: 1 },
-  searchField: { paddingHorizontal: sizes.screenMargin, paddingTop: 4, paddingBottom: 8 },
-  pickerBody: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import { FONTS } from './fonts';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 import { useActiveColorScheme, useColors } from './theme';
-import { useIosAnnouncement } from './useIosAnnouncement';
+import { useAnnouncement } from './useAnnouncement';
 
 export type TextFieldProps = TextInputProps & {
   label: string;
@@ -55,6 +55,8 @@ export function TextField({
           aria-label={label}
           placeholder={isLabelHidden ? label : undefined}
           placeholderTextColor={colors.textMuted}
+          cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
           keyboardAppearance={colorScheme}
           maxFontSizeMultiplier={1.6}
           {...inputProps}
@@ -89,10 +91,10 @@ export function SearchField(props: TextFieldProps): ReactNode {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
-  useIosAnnouncement(message);
+  useAnnouncement(message);
   if (message === undefined) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="caption" color="negative">
+    <Text role="alert" variant="caption" color="negative">
       {message}
     </Text>
   );

@@ -1,7 +1,7 @@
 import { radii, sizes } from '@table-tennis/theme';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Card } from './Card';
@@ -20,6 +20,9 @@ export function showToast(notice: Notice): void {
 }
 
 function NoticeCard({ title, message, tone = 'primary', icon = Info, onPress }: Notice): ReactNode {
+  // The limit keeps a toast clear of the camera cutout in landscape.
+  const width = Math.min(useWindowDimensions().width - 2 * sizes.screenMargin, sizes.maxOverlayWidth);
+
   function handlePress(): void {
     Toast.hide();
     onPress?.();
@@ -27,7 +30,7 @@ function NoticeCard({ title, message, tone = 'primary', icon = Info, onPress }: 
 
   return (
     // A toast without an action lets taps through, because it can cover Undo or a score half.
-    <Card style={[styles.card, onPress === undefined && styles.untouchable]}>
+    <Card style={[styles.card, { width }, onPress === undefined && styles.untouchable]}>
       <ListRow
         title={title}
         subtitle={message}
@@ -51,11 +54,5 @@ export function ToastHost(): ReactNode {
 
 const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
-  card: {
-    alignSelf: 'stretch',
-    marginHorizontal: sizes.screenMargin,
-    paddingVertical: 0,
-    borderRadius: radii.button,
-    boxShadow: '0 6px 24px rgba(4, 8, 20, 0.28)',
-  },
+  card: { paddingVertical: 0, borderRadius: radii.button, boxShadow: '0 6px 24px rgba(4, 8, 20, 0.28)' },
 });

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ActivityIndicator, useWindowDimensions } from 'react-native';
-import { DisplayText, HeroCard, Row, Text, useColors, useIosAnnouncement, type IconSource } from '../../ui';
+import { DisplayText, HeroCard, Row, Text, useColors, useAnnouncement, type IconSource } from '../../ui';
 import { ButtonIllustration } from './ButtonIllustration';
 
 // The illustration's size, as a share of the window's height.
@@ -25,11 +25,11 @@ export function ButtonHero({
   children,
 }: ButtonHeroProps): ReactNode {
   const colors = useColors();
-  useIosAnnouncement(isFullHeight ? title : undefined);
+  useAnnouncement(isFullHeight ? title : undefined);
   const illustrationSize =
     useWindowDimensions().height * (isFullHeight ? FULL_HEIGHT_ILLUSTRATION_RATIO : ILLUSTRATION_RATIO);
   return (
-    <HeroCard aria-live="polite" style={{ flexGrow: isFullHeight ? 1 : 0, justifyContent: 'center', gap: 8 }}>
+    <HeroCard style={{ flexGrow: isFullHeight ? 1 : 0, justifyContent: 'center', gap: 8 }}>
       <ButtonIllustration size={illustrationSize} problemIcon={problemIcon} />
       <Row gap={10} justify="center">
         {isBusy && <ActivityIndicator aria-hidden color={colors.onHero} />}

@@ -13,7 +13,7 @@ import {
   Row,
   TextButton,
   useColors,
-  useIosAnnouncement,
+  useAnnouncement,
   useWindowClass,
   type IconSource,
 } from '../../ui';
@@ -65,11 +65,11 @@ function CountdownPill({ hint, ...pillProps }: PillProps & { hint: MatchHint }):
 function Pill({ icon, label, children }: PillProps): ReactNode {
   const colors = useColors();
   const { isNarrow } = useWindowClass();
-  useIosAnnouncement(label);
+  useAnnouncement(label);
   return (
     <Row gap={8} style={[styles.pill, { backgroundColor: colors.surfaceMuted }]}>
       <Icon source={icon} color="warning" size={20} />
-      <DisplayText aria-live="polite" size={isNarrow ? 19 : 22} numberOfLines={1} style={styles.label}>
+      <DisplayText size={isNarrow ? 19 : 22} numberOfLines={1} style={styles.label}>
         {label}
       </DisplayText>
       {children}

@@ -32,9 +32,7 @@ export function RankingList({ scope }: { scope: RankingScope }): ReactNode {
   function isOwnEntryOnScreen(): boolean {
     const firstVisibleIndex = visibleIndexes.at(0) ?? 0;
     if (ownEntry && ownEntry.rank <= PODIUM_RANK_COUNT) return firstVisibleIndex === 0;
-    const ownIndex = rowEntries.findIndex((entry) => entry.userId === ownEntry?.userId);
-    // The last visible row may show only its top edge, so the next one must be visible too.
-    return visibleIndexes.includes(ownIndex) && visibleIndexes.includes(Math.min(ownIndex + 1, rowEntries.length - 1));
+    return visibleIndexes.some((index) => rowEntries[index]?.userId === ownEntry?.userId);
   }
 
   function renderEmptyState(): ReactNode {
