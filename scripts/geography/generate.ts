@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { LANGUAGES } from '@table-tennis/contract';
+import { escapeNonAscii } from '../../apps/mobile/src/features/geography/escapeNonAscii';
 import { buildCityList } from './cityList';
 import { loadSources, type Sources } from './sources';
 
@@ -27,7 +28,7 @@ function buildRegionRows({ cldr, countryCodes, regions }: Sources): string[] {
   for (const { code, countryCode, name } of regions) {
     if (rowsByCode.has(countryCode)) rowsByCode.set(code, buildRow(code, code.replace('-', '').toLowerCase(), name));
   }
-  return [...rowsByCode.values()].sort();
+  return [...rowsByCode.values()].sort().map(escapeNonAscii);
 }
 
 const [sourceDirectory] = process.argv.slice(2);

@@ -4,6 +4,16 @@ import path from 'node:path';
 import * as v from 'valibot';
 
 const MIN_CITY_POPULATION = 15_000;
+const GEONAMES_COLUMN_INDEXES = {
+  name: 1,
+  aliases: 3,
+  latitude: 4,
+  longitude: 5,
+  featureCode: 7,
+  countryCode: 8,
+  adminCode: 10,
+  population: 14,
+};
 // Districts of a city, and historical, abandoned or destroyed places.
 const EXCLUDED_FEATURE_CODES = ['PPLX', 'PPLH', 'PPLQ', 'PPLW'];
 // iso3166-2-db lists these regions under a province's code or a withdrawn one.
@@ -65,32 +75,19 @@ export function loadSources(sourceDirectory: string): Sources {
 function readGeonamesCities(filePath: string): SourceCity[] {
   const cities: SourceCity[] = [];
   for (const line of readFileSync(filePath, 'utf8').split('\n')) {
-    const [
-      ,
-      name = '',
-      ,
-      aliases = '',
-      latitude,
-      longitude,
-      ,
-      featureCode = '',
-      countryCode = '',
-      ,
-      geonamesAdminCode = '',
-      ,
-      ,
-      ,
-      population = 0,
-    ] = line.split('\t');
-    if (Number(population) < MIN_CITY_POPULATION || EXCLUDED_FEATURE_CODES.includes(featureCode)) continue;
+    const cells = line.split('\t');
+    const getCell = (column: keyof typeof GEONAMES_COLUMN_INDEXES): string =>
+      cells[GEONAMES_COLUMN_INDEXES[column]] ?? '';
+    const population = Number(getCell('population'));
+    if (population < MIN_CITY_POPULATION || EXCLUDED_FEATURE_CODES.includes(getCell('featureCode'))) continue;
     cities.push({
-      name,
-      aliases: aliases.split(','),
-      latitude: Number(latitude),
-      longitude: Number(longitude),
-      countryCode,
-      geonamesAdminCode,
-      population: Number(population),
+      name: getCell('name'),
+      aliases: getCell('aliases').split(','),
+      latitude: Number(getCell('latitude')),
+      longitude: Number(getCell('longitude')),
+      countryCode: getCell('countryCode'),
+      geonamesAdminCode: getCell('adminCode'),
+      population,
     });
   }
   return cities.sort((first, second) => second.population - first.population);

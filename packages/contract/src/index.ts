@@ -18,6 +18,7 @@ export * from './matchEvents';
 export * from './matches';
 export * from './me';
 export * from './notifications';
+export * from './packedIntegers';
 export * from './players';
 export * from './profiles';
 export * from './rankings';

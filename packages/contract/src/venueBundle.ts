@@ -1,3 +1,4 @@
+import { getPackedLength, PACKED_INTEGER_RADIX, packIntegers, unpackIntegers } from './packedIntegers';
 import type { Venue } from './venues';
 
 type BundledVenue = {
@@ -23,20 +24,20 @@ export type VenueBundle = {
 /** The id of an imported venue is this prefix followed by 12 hexadecimal digits. */
 export const IMPORTED_VENUE_ID_PREFIX = '00000000-0000-8000-8000-';
 export const IMPORTED_VENUE_ID_DIGIT_COUNT = 12;
+const IMPORTED_VENUE_ID_PATTERN = new RegExp(`^${IMPORTED_VENUE_ID_PREFIX}[0-9a-f]{${IMPORTED_VENUE_ID_DIGIT_COUNT}}$`);
 
-const RADIX = 36;
 const UNITS_PER_DEGREE = 100_000;
 const INDOOR_VALUES = [null, false, true];
-/** The widths of a record's base-36 fields: id, latitude, longitude, tableCount, isIndoor. */
-const FIELD_WIDTHS = [10, 5, 5, 1, 1];
-const RECORD_LENGTH = FIELD_WIDTHS.reduce((sum, width) => sum + width);
+/** A record's fields: id, latitude above the record's key, longitude, tableCount, isIndoor. */
+const FIELD_WIDTHS = [8, 3, 4, 1, 1];
+const RECORD_LENGTH = getPackedLength(FIELD_WIDTHS);
 
 export function encodeVenueBundle(venues: readonly Venue[]): VenueBundle {
   const bundle: VenueBundle = { venues: [], packedVenues: {} };
   for (const venue of venues) {
     if (isPackable(venue)) {
       const key = Math.floor(venue.latitude);
-      bundle.packedVenues[key] = (bundle.packedVenues[key] ?? '') + packVenue(venue);
+      bundle.packedVenues[key] = (bundle.packedVenues[key] ?? '') + packVenue(venue, key);
     } else {
       bundle.venues.push({
         id: venue.id,
@@ -57,7 +58,8 @@ export function decodeVenueBundle(bundle: VenueBundle, minLatitude = -90, maxLat
   const venues = bundle.venues.map(convertToVenue);
   for (let key = Math.floor(minLatitude); key <= maxLatitude; key += 1) {
     const records = bundle.packedVenues[key] ?? '';
-    for (let offset = 0; offset < records.length; offset += RECORD_LENGTH) venues.push(unpackVenue(records, offset));
+    for (let offset = 0; offset < records.length; offset += RECORD_LENGTH)
+      venues.push(unpackVenue(records, offset, key));
   }
   return venues.filter(({ latitude }) => latitude >= minLatitude && latitude <= maxLatitude);
 }
@@ -65,51 +67,43 @@ export function decodeVenueBundle(bundle: VenueBundle, minLatitude = -90, maxLat
 export function findBundledVenue(bundle: VenueBundle, venueId: string): Venue | null {
   const venue = bundle.venues.find(({ id }) => id === venueId);
   if (venue !== undefined) return convertToVenue(venue);
-  if (!venueId.startsWith(IMPORTED_VENUE_ID_PREFIX)) return null;
+  if (!IMPORTED_VENUE_ID_PATTERN.test(venueId)) return null;
 
-  const idField = packFields([convertIdToNumber(venueId)]);
-  for (const records of Object.values(bundle.packedVenues)) {
+  const idField = packIntegers([convertIdToNumber(venueId)], FIELD_WIDTHS);
+  for (const [key, records] of Object.entries(bundle.packedVenues)) {
     for (let offset = 0; offset < records.length; offset += RECORD_LENGTH) {
-      if (records.startsWith(idField, offset)) return unpackVenue(records, offset);
+      if (records.startsWith(idField, offset)) return unpackVenue(records, offset, Number(key));
     }
   }
   return null;
 }
 
 function isPackable({ id, name, address, tableCount }: Venue): boolean {
-  return id.startsWith(IMPORTED_VENUE_ID_PREFIX) && name === null && address === null && (tableCount ?? 0) < RADIX;
+  const hasText = name !== null || address !== null;
+  return IMPORTED_VENUE_ID_PATTERN.test(id) && !hasText && (tableCount ?? 0) < PACKED_INTEGER_RADIX;
 }
 
-function packVenue(venue: Venue): string {
-  return packFields([
+function packVenue(venue: Venue, baseLatitude: number): string {
+  const fields = [
     convertIdToNumber(venue.id),
-    Math.round((venue.latitude + 90) * UNITS_PER_DEGREE),
+    Math.round((venue.latitude - baseLatitude) * UNITS_PER_DEGREE),
     Math.round((venue.longitude + 180) * UNITS_PER_DEGREE),
     venue.tableCount ?? 0,
     INDOOR_VALUES.indexOf(venue.isIndoor),
-  ]);
+  ];
+  return packIntegers(fields, FIELD_WIDTHS);
 }
 
 function convertIdToNumber(venueId: string): number {
   return parseInt(venueId.slice(IMPORTED_VENUE_ID_PREFIX.length), 16);
 }
 
-function packFields(fields: number[]): string {
-  return fields.map((field, index) => field.toString(RADIX).padStart(FIELD_WIDTHS[index] ?? 0, '0')).join('');
-}
-
-function unpackVenue(records: string, recordOffset: number): Venue {
-  const fields: number[] = [];
-  let offset = recordOffset;
-  for (const width of FIELD_WIDTHS) {
-    fields.push(parseInt(records.slice(offset, offset + width), RADIX));
-    offset += width;
-  }
-
+function unpackVenue(records: string, offset: number, baseLatitude: number): Venue {
+  const fields = unpackIntegers(records, offset, FIELD_WIDTHS);
   const [id = 0, latitudeUnits = 0, longitudeUnits = 0, tableCount = 0, indoorIndex = 0] = fields;
   return convertToVenue({
     id: IMPORTED_VENUE_ID_PREFIX + id.toString(16).padStart(IMPORTED_VENUE_ID_DIGIT_COUNT, '0'),
-    lat: (latitudeUnits - 90 * UNITS_PER_DEGREE) / UNITS_PER_DEGREE,
+    lat: (latitudeUnits + baseLatitude * UNITS_PER_DEGREE) / UNITS_PER_DEGREE,
     lng: (longitudeUnits - 180 * UNITS_PER_DEGREE) / UNITS_PER_DEGREE,
     tableCount: tableCount === 0 ? undefined : tableCount,
     isIndoor: INDOOR_VALUES[indoorIndex] ?? undefined,

@@ -42,6 +42,7 @@ test.each([
   ['DE-BY', 'en', 'Bavaria'],
   ['DE-BY', 'de', 'Bayern'],
   ['DE', 'it', 'Germania'],
+  ['AT', 'de', 'Österreich'],
 ] as const)('%s is named in %s as %s', (code, language, expectedName) => {
   expect(getRegionName(code, language)).toBe(expectedName);
 });

@@ -7,7 +7,7 @@ export type RegionSelection = { countryCode: string; regionCode: string };
 export type Area = { code: string; name: string; allNames: string[] };
 
 function parseRow(row: string, language: Language): Area {
-  const [code = '', englishName = '', ...otherNames] = row.split('|');
+  const [code = '', englishName = '', ...otherNames] = decodeURIComponent(row).split('|');
   const allNames = [englishName, ...otherNames.map((name) => (name === '' ? englishName : name))];
   return { code, name: allNames[LANGUAGES.indexOf(language)] ?? englishName, allNames };
 }
