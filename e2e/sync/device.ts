@@ -6,11 +6,10 @@ import { createUnreliableNetwork } from './unreliableNetwork';
 export type Device = ReturnType<typeof createDevice>;
 
 /** `userId` is null for a table screen. */
-type DeviceOptions = { baseUrl: string; token: string; userId: string | null; startMs: number };
+type DeviceOptions = { baseUrl: string; token: string; userId: string | null; startMs: number; deviceId?: string };
 
 /** A phone or a table screen: the real client on its own storage, clock and network. */
-export function createDevice({ baseUrl, token, userId, startMs }: DeviceOptions) {
-  const deviceId = randomUUID();
+export function createDevice({ baseUrl, token, userId, startMs, deviceId = randomUUID() }: DeviceOptions) {
   const storage = createMemoryStorage();
   const clock = createManualClock(startMs);
   const network = createUnreliableNetwork();

@@ -2,7 +2,7 @@ import { WebSocket } from 'ws';
 
 export type Fault = 'none' | 'loseRequest' | 'loseResponse' | 'duplicateRequest';
 
-/** One device's connection to the server. `chooseFault` decides the fate of each request, append and publication. */
+/** One device's connection to the server. `chooseFault` is called for each request, append and publication. */
 export function createUnreliableNetwork() {
   const sockets = new Set<WebSocket>();
   const settings = { isOnline: true, chooseFault: (): Fault => 'none' };

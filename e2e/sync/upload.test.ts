@@ -1,0 +1,116 @@
+import { beforeEach, expect, test, vi } from 'vitest';
+import { MATCH_TO_A, MATCH_TO_B } from '../../apps/server/test/matches';
+import { setUpTestServer } from '../../apps/server/test/setUpTestServer';
+import { buildDraft } from './device';
+import { createOpposingPhones, waitUntil, type Phone } from './phones';
+
+const server = await setUpTestServer();
+let maraPhone: Phone;
+let jonasPhone: Phone;
+
+beforeEach(async () => {
+  [maraPhone, jonasPhone] = await createOpposingPhones(server);
+});
+
+test('a match that is created, scored and confirmed offline survives a restart and is rated', async () => {
+  maraPhone.setOnline(false);
+  maraPhone.playMatch(MATCH_TO_A);
+  maraPhone.restart();
+
+  await maraPhone.reconnect();
+
+  expect(await maraPhone.player.api.me.get()).toMatchObject({ rating: 1216, remainingMatchCount: 9 });
+});
+
+test('offline matches are rated in the order of play', async () => {
+  maraPhone.setOnline(false);
+  maraPhone.playMatch(MATCH_TO_B);
+  maraPhone.playMatch(MATCH_TO_A);
+
+  await maraPhone.reconnect();
+
+  expect((await maraPhone.player.api.me.get()).recentRatings).toEqual([1200, 1184, 1201]);
+});
+
+test('points whose response was lost count once', async () => {
+  maraPhone.realtime.disconnect();
+  const matchId = maraPhone.startMatch('A');
+  await maraPhone.store.uploadPending();
+  maraPhone.network.setFaults(() => 'loseResponse');
+  maraPhone.scorePoints(matchId, 'AB');
+  await maraPhone.store.uploadPending();
+
+  await maraPhone.reconnect();
+
+  expect(await jonasPhone.getServerGames(matchId)).toEqual([{ a: 2, b: 1 }]);
+  expect(maraPhone.store.getMatch(matchId)).toMatchObject({ isUploaded: true, state: { games: [{ a: 2, b: 1 }] } });
+});
+
+test('a failed upload is retried by a timer', async () => {
+  maraPhone.setOnline(false);
+  const matchId = maraPhone.startMatch('A');
+  await maraPhone.store.uploadPending();
+  maraPhone.network.setOnline(true);
+
+  maraPhone.clock.advanceBy(10_000);
+
+  await waitUntil(() => maraPhone.store.getMatch(matchId)?.isUploaded);
+  expect(await jonasPhone.getServerGames(matchId)).toEqual([{ a: 1, b: 0 }]);
+});
+
+test('an append that the socket does not answer is sent again', async () => {
+  const matchId = maraPhone.startMatch('');
+  await waitUntil(
+    () => maraPhone.realtime.status.getState().isConnected && maraPhone.store.getMatch(matchId)?.isUploaded,
+  );
+  await maraPhone.store.uploadPending();
+  maraPhone.network.setFaults(() => 'loseRequest');
+  maraPhone.scorePoints(matchId, 'B');
+  maraPhone.network.setFaults(() => 'none');
+
+  maraPhone.clock.advanceBy(3_000);
+
+  await waitUntil(() => maraPhone.store.getMatch(matchId)?.isUploaded);
+  expect(await jonasPhone.getServerGames(matchId)).toEqual([{ a: 0, b: 1 }]);
+});
+
+test('a later match is not rated while an earlier one is waiting for a retry', async () => {
+  maraPhone.setOnline(false);
+  maraPhone.playMatch(MATCH_TO_B);
+  maraPhone.playMatch(MATCH_TO_A);
+  await maraPhone.store.uploadPending();
+  maraPhone.network.setOnline(true);
+  maraPhone.network.setFaults(vi.fn().mockReturnValueOnce('loseRequest').mockReturnValue('none'));
+
+  await maraPhone.store.uploadPending();
+  await maraPhone.store.uploadPending();
+
+  expect((await maraPhone.player.api.me.get()).recentRatings).toEqual([1200, 1184, 1201]);
+});
+
+test.each([
+  { isOnline: true, expectedMatchCount: 10 },
+  { isOnline: false, expectedMatchCount: 12 },
+])(
+  'with isOnline $isOnline, $expectedMatchCount of 12 ended matches stay on the phone',
+  async ({ isOnline, expectedMatchCount }) => {
+    maraPhone.setOnline(isOnline);
+    for (let matchIndex = 0; matchIndex < 12; matchIndex += 1)
+      maraPhone.store.endMatch(maraPhone.startMatch(''), { outcome: 'abandoned' });
+    await maraPhone.store.uploadPending();
+
+    maraPhone.restart();
+
+    expect(maraPhone.store.views.getState().size).toBe(expectedMatchCount);
+  },
+);
+
+test('a match that the server rejects does not block a later one', async () => {
+  maraPhone.setOnline(false);
+  maraPhone.store.createMatch(buildDraft(maraPhone.player, maraPhone.player));
+  const laterMatchId = maraPhone.startMatch('B');
+
+  await maraPhone.reconnect();
+
+  expect(await jonasPhone.getServerGames(laterMatchId)).toEqual([{ a: 0, b: 1 }]);
+});
