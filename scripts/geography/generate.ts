@@ -6,6 +6,13 @@ import { loadSources, type Sources } from './sources';
 
 const OUTPUT_DIRECTORY = new URL('../../apps/mobile/src/features/geography/', import.meta.url);
 
+/** CLDR marks colliding names with a superscript digit, and has some names in their legal or mid-sentence form. */
+function formatAreaName(cldrName: string | undefined): string | undefined {
+  return cldrName
+    ?.replace(/[¹²³⁴]|^Autonome (Gemeinschaft|Region) (?=\p{Lu})/gu, '')
+    .replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
+}
+
 /** Each row is 'code|name', followed by the names in the other LANGUAGES, each empty where it equals the first. */
 function buildRegionRows({ cldr, countryCodes, regions }: Sources): string[] {
   const displayNames = LANGUAGES.map((language) => ({
@@ -14,10 +21,7 @@ function buildRegionRows({ cldr, countryCodes, regions }: Sources): string[] {
   }));
 
   function buildRow(code: string, cldrKey: string, fallbackName: string): string {
-    // CLDR marks names that collide with a superscript digit.
-    const [englishName = fallbackName, ...otherNames] = displayNames.map((names) =>
-      names[cldrKey]?.replace(/[¹²³⁴]/g, ''),
-    );
+    const [englishName = fallbackName, ...otherNames] = displayNames.map((names) => formatAreaName(names[cldrKey]));
     return [code, englishName, ...otherNames.map((name) => (name === englishName ? '' : name))]
       .join('|')
       .replace(/\|+$/, '');

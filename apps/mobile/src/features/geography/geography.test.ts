@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { findNearestCity, searchCities } from './cities';
+import cityList from './cities.generated.json';
 import { getDefaultRegion, getRegionName, listRegions } from './regions';
 
 describe('city search', () => {
@@ -43,8 +44,14 @@ test.each([
   ['DE-BY', 'de', 'Bayern'],
   ['DE', 'it', 'Germania'],
   ['AT', 'de', 'Österreich'],
+  ['ES-CT', 'de', 'Katalonien'],
+  ['ES-CN', 'it', 'Isole Canarie'],
 ] as const)('%s is named in %s as %s', (code, language, expectedName) => {
   expect(getRegionName(code, language)).toBe(expectedName);
+});
+
+test('the region or country of every city has a name', () => {
+  expect(cityList.regionCodes.filter((code) => getRegionName(code, 'en') === code)).toEqual([]);
 });
 
 test('Germany has its 16 states', () => {
