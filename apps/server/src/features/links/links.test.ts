@@ -7,6 +7,7 @@ const server = await setUpTestServer({
     APPLICATION_ID: 'com.example.tabletennis',
     APPLE_TEAM_ID: 'ABCDE12345',
     ANDROID_CERTIFICATE_FINGERPRINTS: 'AA:BB, CC:DD',
+    PLAY_STORE_URL: 'https://play.example.com/table-tennis',
   },
 });
 
@@ -39,6 +40,13 @@ test.each([
   const html = await (await fetch(`${server.url}/${path}`)).text();
 
   expect(html).toContain(`href="tabletennis://${path}"`);
+});
+
+test('a landing page offers only the stores that are configured', async () => {
+  const html = await (await fetch(`${server.url}/t/K7M4QX`)).text();
+
+  expect(html).toContain('href="https://play.example.com/table-tennis">Google Play');
+  expect(html).not.toContain('App Store');
 });
 
 test('a landing page is in the browser’s language', async () => {

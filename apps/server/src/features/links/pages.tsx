@@ -1,6 +1,7 @@
 import { formatTypedCode, TableCodeSchema, UuidSchema, type Language } from '@table-tennis/contract';
 import { radii } from '@table-tennis/theme';
 import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import type { ServerConfig } from '../../config';
 import type { ServerContext } from '../../context';
@@ -22,11 +23,22 @@ const LINK_ROUTES: LinkRoute[] = [
 ];
 
 const LANDING_CSS = `
-  main { max-width: 440px; text-align: center; }
-  .hero { margin-bottom: 12px; padding: 32px 20px; border-radius: ${radii.hero}px; background: var(--hero); color: var(--onHero); }
+  main { max-width: 440px; padding-top: 16px; }
+  .hero {
+    padding: 32px 20px; border-radius: ${radii.hero}px; background: var(--hero); color: var(--onHero); text-align: center;
+  }
+  .hero :last-child { margin-bottom: 0; }
   .hero p { margin: 0; color: var(--onHeroMuted); }
   .hero .code { color: var(--onHero); font-size: 36px; font-weight: 700; letter-spacing: 0.12em; }
   .ball { width: 44px; height: 44px; margin: 0 auto 20px; border-radius: 50%; background: var(--accent); }
+  .steps { display: grid; gap: 12px; margin: 12px 0 0; padding: 0; list-style: none; }
+  .steps li { counter-increment: step; }
+  .steps p { display: flex; align-items: center; gap: 12px; margin: 0; }
+  .steps p::before {
+    content: counter(step); flex: none; width: 36px; border-radius: ${radii.badge}px;
+    background: var(--primaryMuted); color: var(--primary); font-weight: 700; line-height: 36px; text-align: center;
+  }
+  .steps .button { margin-top: 16px; }
   .stores { display: flex; gap: 12px; }
   .stores .button { border: 1px solid var(--border); background: var(--surface); color: var(--text); }
 `;
@@ -60,30 +72,39 @@ function sendLandingPage(
         <h1>{texts.titles[kind]}</h1>
         {kind === 'table' && (
           <>
-            <p>{texts.codeHint}</p>
+            <p>{texts.tableCode}</p>
             <p className="code">{formatTypedCode(id)}</p>
           </>
         )}
       </div>
-      <a className="button" href={`${APP_SCHEME}://${pathPrefix}/${id}`}>
-        {texts.openApp}
-      </a>
-      <p className="muted">{texts.installHint}</p>
-      <div className="stores">
-        {appStoreUrl !== undefined && (
-          <a className="button" href={appStoreUrl}>
-            App Store
+      <ol className="steps">
+        <li className="card">
+          <p>{texts.installStep}</p>
+          <div className="stores">
+            <StoreLink name="App Store" url={appStoreUrl} />
+            <StoreLink name="Google Play" url={playStoreUrl} />
+          </div>
+        </li>
+        {/* A store does not pass the link to the new app, and reloading this page stays in the browser. */}
+        <li className="card">
+          <p>{texts.returnStep}</p>
+          <a className="button" href={`${APP_SCHEME}://${pathPrefix}/${id}`}>
+            {texts.openApp}
           </a>
-        )}
-        {playStoreUrl !== undefined && (
-          <a className="button" href={playStoreUrl}>
-            Google Play
-          </a>
-        )}
-      </div>
+        </li>
+      </ol>
     </>
   );
   return sendPage(reply, { language, title: texts.titles[kind], body, extraCss: LANDING_CSS });
+}
+
+function StoreLink({ name, url }: { name: string; url: string | undefined }): ReactNode {
+  if (url === undefined) return null;
+  return (
+    <a className="button" href={url}>
+      {name}
+    </a>
+  );
 }
 
 function sendInvalidLinkPage(reply: FastifyReply, language: Language): FastifyReply {
