@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { EmptyResponseSchema, LanguageSchema, RegionCodeSchema, TimeCursorSchema, UuidSchema } from './fields';
 import { PlayerSummarySchema } from './players';
 import { createSingleLineTextSchema, SearchTextSchema } from './text';
+import { CoordinatesSchema } from './venues';
 
 export const CLUB_LIMITS = { nameMinLength: 2, nameMaxLength: 50, cityMaxLength: 60 } as const;
 
@@ -51,13 +52,20 @@ export type ClubMember = v.InferOutput<typeof ClubMemberSchema>;
 const JoinRequestSchema = v.object({ ...PlayerSummarySchema.entries, requestedAt: v.string() });
 export type JoinRequest = v.InferOutput<typeof JoinRequestSchema>;
 
+const ClubSearchSchema = v.object({
+  query: v.optional(SearchTextSchema),
+  // The centre of the city that `query` names. Its clubs match too, however they spell their city or district.
+  ...v.partial(CoordinatesSchema).entries,
+});
+export type ClubSearch = v.InferOutput<typeof ClubSearchSchema>;
+
 const ClubInputSchema = v.object({ clubId: UuidSchema });
 const ClubUserInputSchema = v.object({ clubId: UuidSchema, userId: UuidSchema });
 
 export const clubsContract = {
   search: oc
     .route({ method: 'GET', path: '/v1/clubs', summary: 'Find clubs by name or city; by default, in the own region' })
-    .input(v.object({ query: v.optional(SearchTextSchema) }))
+    .input(ClubSearchSchema)
     .output(v.object({ clubs: v.array(ClubSummarySchema) })),
   create: oc
     .route({ method: 'POST', path: '/v1/clubs', summary: 'Create a club and become its admin' })

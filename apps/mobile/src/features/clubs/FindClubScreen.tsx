@@ -1,7 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { LIMITS, SearchTextSchema, type ClubSummary } from '@table-tennis/contract';
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -9,7 +8,6 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useDebounce } from 'use-debounce';
 import * as v from 'valibot';
-import { useUserRuntime } from '../../runtime/contexts';
 import {
   Button,
   CardList,
@@ -23,6 +21,7 @@ import {
 } from '../../ui';
 import { QueryPlaceholder } from '../common/QueryPlaceholder';
 import { joinDetails } from '../common/useFormat';
+import { useClubSearchQuery } from './useClubSearchQuery';
 
 const SEARCH_DEBOUNCE_MS = 200;
 
@@ -51,10 +50,7 @@ export function FindClubScreen(): ReactNode {
 
 function ClubResults({ searchText }: { searchText: string | undefined }): ReactNode {
   const { t } = useLingui();
-  const { queries } = useUserRuntime();
-  const query = useQuery(
-    queries.clubs.search.queryOptions({ input: { query: searchText }, meta: { persistence: 'never' } }),
-  );
+  const query = useClubSearchQuery(searchText);
   if (query.data === undefined) return <QueryPlaceholder query={query} errorTitle={t`Couldn’t load the clubs`} />;
 
   const { clubs } = query.data;

@@ -28,6 +28,15 @@ test('an empty club form names both missing fields', async () => {
   expect(screen.getByText('Choose a city or use your location.')).toBeOnTheScreen();
 });
 
+test('a club is found by its city’s name in another language', async () => {
+  await createTestClub(await createPlayer(), { name: 'TT Arno', city: 'Firenze', latitude: 43.77, longitude: 11.25 });
+  renderApp({ player: await createPlayer({ regionCode: 'DE-HB' }), url: '/clubs' });
+
+  await enterText('Club name or city', 'florence');
+
+  expect(await screen.findByText('TT Arno')).toBeOnTheScreen();
+});
+
 test('an applicant becomes a member as soon as an admin approves', async () => {
   const { admin, clubId } = await createTestClub(await createPlayer());
   const applicant = await createPlayer();

@@ -23,7 +23,7 @@ test('a member of a club cannot create a second one', async () => {
 });
 
 test.each([{ name: ' x ' }, { name: 'x'.repeat(51) }, { city: '' }, { latitude: 91 }, { regionCode: 'Bavaria' }])(
-  'a club with %j is refused',
+  'a club with %j is rejected',
   async (fields) => {
     const founder = await createPlayer();
 
@@ -59,6 +59,16 @@ test.each([
   const { clubs } = await searchedClub.admin.api.clubs.search({ query });
 
   expect(clubs.some((club) => club.id === searchedClub.clubId)).toBe(isFound);
+});
+
+test('a search with a city’s centre finds its clubs under any spelling, and not the next city’s', async () => {
+  const cologne = { latitude: 50.93, longitude: 6.95 };
+  const { admin, clubId } = await createTestClub(await createPlayer(), { ...cologne, city: 'Köln-Deutz' });
+  await createTestClub(await createPlayer(), { latitude: 50.73, longitude: 7.1, city: 'Bonn' });
+
+  const { clubs } = await admin.api.clubs.search({ query: 'Cologne', ...cologne });
+
+  expect(clubs.map((club) => club.id)).toEqual([clubId]);
 });
 
 test('without a query, the clubs of the own region are listed', async () => {

@@ -16,7 +16,7 @@ const { clubs } = playerProcedure;
 
 export const clubsRoutes = {
   search: clubs.search.handler(async ({ context, input }) => ({
-    clubs: await searchClubs(context.server.db, context.userId, input.query),
+    clubs: await searchClubs(context.server.db, context.userId, input),
   })),
   create: clubs.create.handler(({ context, input }) => createClub(context.server, context.userId, input)),
   get: clubs.get.handler(({ context, input }) => selectClub(context.server, input.clubId, context.userId)),
