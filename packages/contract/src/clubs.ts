@@ -43,6 +43,8 @@ const ClubSchema = v.object({
   isOnlyAdmin: v.boolean(),
   /** 0 unless the caller is an admin. */
   joinRequestCount: v.number(),
+  /** The members whom a block or a suspension hides from the caller. Empty unless the caller is an admin. */
+  hiddenMemberIds: v.array(v.string()),
 });
 export type Club = v.InferOutput<typeof ClubSchema>;
 

@@ -14,10 +14,11 @@ export function MembersPreview({ club }: { club: Club }): ReactNode {
   const { t } = useLingui();
   const query = useMembersQuery(club.id);
   const [managedMember, setManagedMember] = useState<ClubMember | null>(null);
-  const seeAll = { label: t`See all`, onPress: () => router.push(`/clubs/${club.id}/members`) };
+  const hasMoreMembers = club.memberCount > PREVIEW_MEMBER_COUNT || club.hiddenMemberIds.length > 0;
+  const seeAllAction = { label: t`See all`, onPress: () => router.push(`/clubs/${club.id}/members`) };
   return (
     <>
-      <SectionTitle title={t`Members`} action={club.memberCount > PREVIEW_MEMBER_COUNT ? seeAll : undefined} />
+      <SectionTitle title={t`Members`} action={hasMoreMembers ? seeAllAction : undefined} />
       {query.data === undefined ? (
         <QueryPlaceholder query={query} errorTitle={t`Couldn’t load the members`} />
       ) : (

@@ -5,6 +5,7 @@ import { PagedList, Screen, ScreenHeader } from '../../ui';
 import { QueryPlaceholder } from '../common/QueryPlaceholder';
 import { ClubLoader } from './ClubLoader';
 import { useMembersQuery } from './clubQueries';
+import { HiddenMembers } from './HiddenMembers';
 import { MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';
 
@@ -25,6 +26,7 @@ function MemberList({ club }: { club: Club }): ReactNode {
         emptyState={
           query.data === undefined && <QueryPlaceholder query={query} errorTitle={t`Couldn’t load the members`} />
         }
+        footer={club.hiddenMemberIds.length > 0 && !query.hasNextPage && <HiddenMembers club={club} />}
         paging={query}
         onRefresh={query.refetch}
       />

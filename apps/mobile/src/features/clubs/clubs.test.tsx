@@ -81,6 +81,18 @@ test('an admin appoints another admin', async () => {
   await waitFor(async () => expect((await member.api.clubs.get({ clubId })).role).toBe('admin'));
 });
 
+test('an admin removes a member who has blocked them', async () => {
+  const { admin, clubId, addMember } = await createTestClub(await createPlayer());
+  const member = await addMember(await createPlayer());
+  await member.api.blocks.create({ userId: admin.id });
+  renderApp({ player: admin, url: `/clubs/${clubId}` });
+
+  await pressButton('See all');
+  await confirmAction('Remove hidden member');
+
+  await waitFor(async () => expect((await member.api.me.get()).club).toBeNull());
+});
+
 test('the last admin is told why the role cannot be given up', async () => {
   const { admin, clubId } = await createTestClub(await createPlayer({ displayName: 'Mara Keller' }));
   renderApp({ player: admin, url: `/clubs/${clubId}/members` });

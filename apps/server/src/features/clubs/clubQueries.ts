@@ -1,4 +1,4 @@
-import type { Club, ClubMember } from '@table-tennis/contract';
+import { LIMITS, type Club, type ClubMember } from '@table-tennis/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
@@ -36,7 +36,20 @@ export async function selectClub({ db, config }: ServerContext, clubId: string, 
     url: `${config.publicUrl}/clubs/${clubId}`,
     isOnlyAdmin: isAdmin && !(await hasOtherAdmin(db, clubId, viewerId)),
     joinRequestCount: isAdmin ? await countJoinRequests(db, clubId, viewerId) : 0,
+    hiddenMemberIds: isAdmin ? await selectHiddenMemberIds(db, clubId, viewerId) : [],
   };
+}
+
+async function selectHiddenMemberIds(db: Database, clubId: string, viewerId: string): Promise<string[]> {
+  const members = await db
+    .selectFrom('players')
+    .select('id')
+    .where('clubId', '=', clubId)
+    .where((expression) => expression.not(isPlayerVisibleTo(viewerId)))
+    .orderBy('clubJoinedAt')
+    .limit(LIMITS.pageSize)
+    .execute();
+  return members.map((member) => member.id);
 }
 
 async function countJoinRequests(db: Database, clubId: string, viewerId: string): Promise<number> {

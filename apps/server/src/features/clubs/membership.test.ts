@@ -150,6 +150,22 @@ test('a member who blocked the viewer is not listed', async () => {
   expect((await viewer.api.clubs.listMembers({ clubId })).members).toMatchObject([{ userId: admin.id, isAdmin: true }]);
 });
 
+test('an admin gets the id of a member who blocked them', async () => {
+  const { admin, member, clubId } = await createClubWithMember();
+
+  await member.api.blocks.create({ userId: admin.id });
+
+  expect((await admin.api.clubs.get({ clubId })).hiddenMemberIds).toEqual([member.id]);
+});
+
+test('a member who is not an admin gets no hidden member’s id', async () => {
+  const { admin, member, clubId } = await createClubWithMember();
+
+  await admin.api.blocks.create({ userId: member.id });
+
+  expect((await member.api.clubs.get({ clubId })).hiddenMemberIds).toEqual([]);
+});
+
 test('a blocked applicant’s request is not listed', async () => {
   const { admin, applicant, clubId } = await createClubWithApplicant();
 
