@@ -53,6 +53,8 @@ const config: ExpoConfig = {
   locales: Object.fromEntries(LANGUAGES.map((language) => [language, `./locales/${language}.json`])),
   ios: {
     bundleIdentifier: applicationId,
+    // EAS writes its build number only into the phone app. The watch app reads this one, and Apple requires both to match.
+    buildNumber: readVariable('EAS_BUILD_IOS_BUILD_NUMBER'),
     appleTeamId: readVariable('APPLE_TEAM_ID'),
     usesAppleSignIn: true,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
@@ -86,10 +88,8 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-localization', { supportedLocales: LANGUAGES }],
-    [
-      'expo-location',
-      { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false, motionUsagePermission: false },
-    ],
+    // The library links Core Motion, so App Store Connect rejects a build without NSMotionUsageDescription.
+    ['expo-location', { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ORANGE }],
     ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
     ['expo-secure-store', { faceIDPermission: false }],

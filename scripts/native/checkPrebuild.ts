@@ -7,6 +7,7 @@ import { copyProject, listAndroidPermissions, listLinkedLibraries, readPropertyL
 
 const APPLICATION_ID = 'org.example.prebuild';
 const HOST = 'tabletennis.example';
+const BUILD_NUMBER = '42';
 
 /** Each permission that the app may request, with the feature that uses it. */
 const ANDROID_PERMISSIONS = {
@@ -32,12 +33,19 @@ const IOS_USAGE_DESCRIPTIONS = {
   NSCameraUsageDescription: 'QR codes',
   NSLocalNetworkUsageDescription: 'The development client, which removes it from release builds',
   NSLocationWhenInUseUsageDescription: 'Discover',
+  NSMotionUsageDescription:
+    'Never requested, but App Store Connect requires it because expo-location links Core Motion',
   NSPhotoLibraryAddUsageDescription: 'Saving a result picture from the share sheet',
 };
 
 const projectDirectory = copyProject();
 process.on('exit', () => rmSync(projectDirectory, { recursive: true }));
-runPrebuild(projectDirectory, { APPLICATION_ID, APPLE_TEAM_ID: 'TEAM123456', EXPO_PUBLIC_API_URL: `https://${HOST}` });
+runPrebuild(projectDirectory, {
+  APPLICATION_ID,
+  APPLE_TEAM_ID: 'TEAM123456',
+  EAS_BUILD_IOS_BUILD_NUMBER: BUILD_NUMBER,
+  EXPO_PUBLIC_API_URL: `https://${HOST}`,
+});
 
 const resolveFile = (file: string): string => path.join(projectDirectory, file);
 const phoneInfo = readPropertyList(resolveFile('ios/TableTennis/Info.plist'));
@@ -56,6 +64,17 @@ void test('the Xcode project embeds the watch app as the companion of the phone 
     `PRODUCT_BUNDLE_IDENTIFIER = ${APPLICATION_ID}.watchkitapp;`,
     `INFOPLIST_KEY_WKCompanionAppBundleIdentifier = ${APPLICATION_ID};`,
   ]);
+});
+
+void test('the watch app has the build number of the phone app', () => {
+  assert.equal(phoneInfo.CFBundleVersion, BUILD_NUMBER);
+  const project = readFileSync(resolveFile('ios/TableTennis.xcodeproj/project.pbxproj'), 'utf8');
+  const watchBuildNumbers = project.matchAll(/CURRENT_PROJECT_VERSION = "?(\d+)"?;[^}]*SDKROOT = watchos;/g);
+  assert.deepEqual(new Set(Array.from(watchBuildNumbers, (match) => match[1])), new Set([BUILD_NUMBER]));
+});
+
+void test('the iOS app loads its JavaScript at launch, since a launch in the background connects no scene', () => {
+  assertFileIncludes('ios/TableTennis/AppDelegate.swift', ['factory.startReactNative(']);
 });
 
 void test('the watch app has an icon', () => {
