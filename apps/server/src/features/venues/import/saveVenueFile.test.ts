@@ -1,12 +1,13 @@
 import { decodeVenueBundle } from '@table-tennis/contract';
 import { beforeEach, expect, test } from 'vitest';
+import { CLUB_FIELDS } from '../../../../test/clubs';
 import { setUpTestServer } from '../../../../test/setUpTestServer';
 import { createVenueBundle } from '../createVenueBundle';
 import { selectListedVenues } from '../venueQueries';
 import { readVenueFile } from './readVenueFile';
 import { saveVenueFile } from './saveVenueFile';
 
-const { db } = await setUpTestServer();
+const { db, createPlayer } = await setUpTestServer();
 
 beforeEach(() => db.deleteFrom('venues').execute());
 
@@ -47,13 +48,32 @@ test('a table that became private is removed', async () => {
   expect(await listVenues()).toEqual([]);
 });
 
-test('an import does not restore a removed venue', async () => {
+test('a public table beside one that became private is added', async () => {
+  await importRows('node/1,47,15,,1,yes');
+
+  await importRows('node/1,47,15,,1,private', 'node/2,47.0001,15,,1,yes');
+
+  expect(await listVenues()).toMatchObject([{ latitude: 47.0001 }]);
+});
+
+test.each([
+  ['its own record', 'node/1,47,15,,2'],
+  ['the record of another source', ',47.0001,15,,2'],
+])('a removed venue is not restored by %s', async (_description, row) => {
   await importRows('node/1,47,15,,1');
   await db.updateTable('venues').set({ removedAt: new Date() }).execute();
 
-  await importRows('node/1,47,15,,2');
+  await importRows(row);
 
   expect(await listVenues()).toEqual([]);
+});
+
+test('a record at the position of a club leaves the club as it is', async () => {
+  await (await createPlayer()).api.clubs.create({ ...CLUB_FIELDS, latitude: 47, longitude: 15 });
+
+  await importRows('way/1,47,15,,6');
+
+  expect(await listVenues()).toMatchObject([{ name: CLUB_FIELDS.name, tableCount: null }]);
 });
 
 test('the bundle holds the listed venues with their ids', async () => {

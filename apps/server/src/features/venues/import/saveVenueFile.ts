@@ -24,10 +24,8 @@ export function saveVenueFile(db: Database, file: VenueFile, now: Date): Promise
         continue;
       }
 
-      // A venue's own record replaces its values. A record from another source only fills in what is unknown.
       const currentVenue = changedVenueById.get(storedVenue.id) ?? storedVenue;
-      const mergedVenue =
-        venue.id === storedVenue.id ? fillUnknownFields(venue, currentVenue) : fillUnknownFields(currentVenue, venue);
+      const mergedVenue = mergeVenue(currentVenue, venue);
       if (isDeepStrictEqual(mergedVenue, currentVenue)) {
         counts.unchangedCount += 1;
       } else {
@@ -57,18 +55,27 @@ async function removePrivateVenues(db: Database, file: VenueFile, now: Date): Pr
 async function loadStoredVenues(db: Database, file: VenueFile): Promise<(venue: VenueRow) => VenueRow | undefined> {
   const rows = await db
     .selectFrom('venues')
-    .select(['id', 'name', 'address', 'latitude', 'longitude', 'tableCount', 'isIndoor', 'source', 'removedAt'])
+    .select(['id', 'name', 'address', 'latitude', 'longitude', 'tableCount', 'isIndoor', 'source'])
     .orderBy('id')
     .execute();
 
   const fileIds = new Set(file.venues.map(({ id }) => id));
+  const privateIds = new Set(file.privateVenueIds);
   const venueById = new Map<string, VenueRow>();
   const otherVenues = createVenueIndex();
-  for (const { removedAt, ...venue } of rows) {
+  // Removed venues are included, so that a record with another id does not add them again.
+  for (const venue of rows) {
     if (fileIds.has(venue.id)) venueById.set(venue.id, venue);
-    else if (removedAt === null) otherVenues.addVenue(venue);
+    else if (!privateIds.has(venue.id)) otherVenues.addVenue(venue);
   }
   return (venue) => venueById.get(venue.id) ?? otherVenues.findSameVenue(venue);
+}
+
+/** A venue's own record replaces its values. A record from another source only fills in what is unknown. */
+function mergeVenue(storedVenue: VenueRow, importedVenue: VenueRow): VenueRow {
+  if (storedVenue.source === 'club') return storedVenue;
+  if (storedVenue.id === importedVenue.id) return fillUnknownFields(importedVenue, storedVenue);
+  return fillUnknownFields(storedVenue, importedVenue);
 }
 
 function fillUnknownFields(venue: VenueRow, fallback: VenueRow): VenueRow {
