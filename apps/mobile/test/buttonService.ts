@@ -8,19 +8,21 @@ import { startButtonService } from '../src/features/buttons/buttonService';
 import { startDeviceRegistry } from '../src/features/devices/deviceRegistry';
 
 const RALLY_DURATION_MS = 5_000;
+const TIME_STEP_MS = 500;
 
 export const OWN_PLAYER = { userId: randomUUID(), name: 'Mara' };
 export const OTHER_PLAYER = { userId: randomUUID(), name: 'Jonas' };
 
 /** The button service with a real match store, on a phone whose requests get no answer. */
 export function setUpButtonService() {
-  const respondNever = () => new Promise(() => undefined);
-  const adapters = { bluetooth: createFakeBluetooth(), clock: createManualClock(), generateId: randomUUID };
+  const stallRequest = () => new Promise(() => undefined);
+  const clock = createManualClock();
+  const adapters = { bluetooth: createFakeBluetooth(clock), clock, generateId: randomUUID };
   const context = {
     adapters,
     userId: OWN_PLAYER.userId,
     storage: createMemoryStorage(),
-    api: { matches: { create: respondNever }, devices: { save: respondNever, delete: respondNever } },
+    api: { matches: { create: stallRequest }, devices: { save: stallRequest, delete: stallRequest } },
     realtime: { status: createStore(() => ({ isConnected: false })) },
   };
   const matchStore = createMatchStore({ ...context, ...adapters, deviceId: 'phone-1', sourceDevice: 'phone' });
@@ -55,7 +57,16 @@ export function setUpButtonService() {
   function sendPresses(button, kinds) {
     for (const kind of kinds) {
       button.sendPress(kind);
-      adapters.clock.advanceBy(RALLY_DURATION_MS);
+      clock.advanceBy(RALLY_DURATION_MS);
+    }
+  }
+
+  /** Also runs the promise callbacks before, between and after the timers. */
+  async function advanceTime(durationMs) {
+    await flushPromises();
+    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += TIME_STEP_MS) {
+      clock.advanceBy(TIME_STEP_MS);
+      await flushPromises();
     }
   }
 
@@ -71,6 +82,7 @@ export function setUpButtonService() {
     pairButton,
     startMatch,
     sendPresses,
+    advanceTime,
     getGames,
   };
 }

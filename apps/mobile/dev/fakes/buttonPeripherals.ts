@@ -1,29 +1,41 @@
+import type { Clock } from '@table-tennis/client';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { GattCharacteristic, PeripheralListener } from '../../src/adapters/bluetooth';
+import type { DiscoveredCharacteristic, PeripheralListener } from '../../src/adapters/bluetooth';
 import type { PressKind } from '../../src/features/buttons/buttonDecoder';
 
 const NOTIFICATION_BYTE_COUNT = 20;
 const ITAG_CLICK_COUNTS: Record<PressKind, number> = { single: 1, double: 2, long: 3 };
+const ITAG_CLICK_GAP_MS = 150;
 
 // The UUIDs are not imported from the app, so that a wrong one there fails the tests.
-const BATTERY_LEVEL: GattCharacteristic = { serviceUuid: '180f', uuid: '2a19' };
-const MODELS = {
-  uart: {
-    characteristic: {
-      serviceUuid: '6e400001-b5a3-f393-e0a9-e50e24dcca9e',
-      uuid: '6e400003-b5a3-f393-e0a9-e50e24dcca9e',
-    },
-    encodePress: encodeUartPress,
-  },
-  iTag: {
-    characteristic: { serviceUuid: 'ffe0', uuid: 'ffe1' },
-    encodePress: (kind: PressKind) => Array.from({ length: ITAG_CLICK_COUNTS[kind] }, () => [0x01]),
-  },
+const UART_SERVICE_UUID = '6e400001-b5a3-f393-e0a9-e50e24dcca9e';
+const UART_RX = {
+  serviceUuid: UART_SERVICE_UUID,
+  uuid: '6e400002-b5a3-f393-e0a9-e50e24dcca9e',
+  hasClientConfiguration: false,
+};
+const UART_TX = {
+  serviceUuid: UART_SERVICE_UUID,
+  uuid: '6e400003-b5a3-f393-e0a9-e50e24dcca9e',
+  hasClientConfiguration: true,
+};
+const ITAG_CLICK = { serviceUuid: 'ffe0', uuid: 'ffe1', hasClientConfiguration: false };
+const ALERT_LEVEL = { serviceUuid: '1802', uuid: '2a06', hasClientConfiguration: false };
+const BATTERY_LEVEL = { serviceUuid: '180f', uuid: '2a19', hasClientConfiguration: true };
+
+const MODEL_CHARACTERISTICS = {
+  uart: [UART_TX, UART_RX],
+  iTag: [ITAG_CLICK, ALERT_LEVEL],
   /** A key finder that only beeps. */
-  incompatible: { characteristic: { serviceUuid: '1802', uuid: '2a06' }, encodePress: () => [] },
+  incompatible: [ALERT_LEVEL],
 };
 
-export type FakeButtonOptions = { name: string; model: keyof typeof MODELS; rssi?: number; batteryPercent?: number };
+export type FakeButtonOptions = {
+  name: string;
+  model: keyof typeof MODEL_CHARACTERISTICS;
+  rssi?: number;
+  batteryPercent?: number;
+};
 
 type FakeButtonState = {
   isInRange: boolean;
@@ -37,9 +49,11 @@ export type FakeButton = {
   id: string;
   name: string;
   rssi: number;
-  characteristics: GattCharacteristic[];
+  characteristics: DiscoveredCharacteristic[];
   state: StoreApi<FakeButtonState>;
   listeners: Set<PeripheralListener>;
+  /** Every byte that the app has written. */
+  receivedBytes: number[];
   sendPress: (kind: PressKind) => void;
   sendBytes: (bytes: number[]) => void;
   setBatteryPercent: (batteryPercent: number) => void;
@@ -59,8 +73,10 @@ export function encodeUartPress(kind: PressKind, uptimeMs?: number): number[][] 
   return splitIntoNotifications(`${JSON.stringify({ buttonId: '4f2a', press: kind, uptimeMs })}\n`);
 }
 
-export function createFakeButton({ name, model, rssi = -52, batteryPercent }: FakeButtonOptions): FakeButton {
-  const { characteristic, encodePress } = MODELS[model];
+export function createFakeButton(
+  clock: Clock,
+  { name, model, rssi = -52, batteryPercent }: FakeButtonOptions,
+): FakeButton {
   const listeners = new Set<PeripheralListener>();
   const state = createStore<FakeButtonState>(() => ({
     isInRange: true,
@@ -75,6 +91,15 @@ export function createFakeButton({ name, model, rssi = -52, batteryPercent }: Fa
     }
   }
 
+  function sendBytes(bytes: number[]): void {
+    sendNotification(model === 'iTag' ? ITAG_CLICK.uuid : UART_TX.uuid, bytes);
+  }
+
+  function sendClicks(clickCount: number): void {
+    sendBytes([0x01]);
+    if (clickCount > 1) clock.setTimer(() => sendClicks(clickCount - 1), ITAG_CLICK_GAP_MS);
+  }
+
   function endConnection(): void {
     if (!state.getState().isConnected) return;
     state.setState({ isConnected: false, subscribedUuids: [] });
@@ -85,11 +110,15 @@ export function createFakeButton({ name, model, rssi = -52, batteryPercent }: Fa
     id: `fake:${name}`,
     name,
     rssi,
-    characteristics: batteryPercent === undefined ? [characteristic] : [characteristic, BATTERY_LEVEL],
+    characteristics: [...MODEL_CHARACTERISTICS[model], ...(batteryPercent === undefined ? [] : [BATTERY_LEVEL])],
     state,
     listeners,
-    sendPress: (kind) => encodePress(kind).forEach((bytes) => sendNotification(characteristic.uuid, bytes)),
-    sendBytes: (bytes) => sendNotification(characteristic.uuid, bytes),
+    receivedBytes: [],
+    sendPress(kind) {
+      if (model === 'iTag') sendClicks(ITAG_CLICK_COUNTS[kind]);
+      else encodeUartPress(kind).forEach(sendBytes);
+    },
+    sendBytes,
     setBatteryPercent(newBatteryPercent) {
       state.setState({ batteryPercent: newBatteryPercent });
       sendNotification(BATTERY_LEVEL.uuid, [newBatteryPercent]);

@@ -6,6 +6,9 @@ export type BluetoothStatus = 'unknown' | 'on' | 'off' | 'denied' | 'unsupported
 /** UUIDs are in lower case, and a 16-bit UUID has four digits, such as '180f'. */
 export type GattCharacteristic = { serviceUuid: string; uuid: string };
 
+/** `hasClientConfiguration` says whether it has the descriptor that a subscription writes. */
+export type DiscoveredCharacteristic = GattCharacteristic & { hasClientConfiguration: boolean };
+
 export type DiscoveredPeripheral = { id: string; name: string | null; rssi: number };
 
 export type PeripheralListener = {
@@ -20,18 +23,31 @@ export type BluetoothAdapter = {
   startBluetooth: () => void;
   /** Shows Android's prompt, then calls `startBluetooth`. Resolves to false if it is refused; iOS reports that in `status`. */
   requestScanPermission: () => Promise<boolean>;
-  /** Finds peripherals that advertise one of `serviceUuids`, until the returned function is called. */
+  /**
+   * Finds peripherals that advertise one of `serviceUuids`, for 30 s or until the returned function is called.
+   * Concurrent scans must have the same `serviceUuids`.
+   */
   startScan: (serviceUuids: string[], onDiscover: (peripheral: DiscoveredPeripheral) => void) => () => void;
   /**
-   * Resolves to the peripheral's characteristics. On Android a 'direct' attempt is fast but times out, and a
-   * 'background' one waits until the peripheral is in range. On iOS both wait.
+   * Android learns a peripheral's address type from a scan, and loses it when Bluetooth is turned off. Without it, a
+   * peripheral with a random address, such as a Puck.js, cannot be connected. Always true on iOS.
    */
-  connectPeripheral: (peripheralId: string, mode: 'direct' | 'background') => Promise<GattCharacteristic[]>;
+  isPeripheralCached: (peripheralId: string) => boolean;
+  /** On Android a 'direct' attempt is fast but times out, and a 'background' one waits for the peripheral. On iOS both wait. */
+  connectPeripheral: (peripheralId: string, mode: 'direct' | 'background') => Promise<void>;
+  /** Call it after each connect, before any other operation. */
+  discoverCharacteristics: (peripheralId: string) => Promise<DiscoveredCharacteristic[]>;
   /** Also cancels an attempt to connect. */
   disconnectPeripheral: (peripheralId: string) => void;
   /** Lasts until the connection ends. */
   startNotifications: (peripheralId: string, characteristic: GattCharacteristic) => Promise<void>;
   readValue: (peripheralId: string, characteristic: GattCharacteristic) => Promise<number[]>;
+  writeValue: (peripheralId: string, characteristic: GattCharacteristic, bytes: number[]) => Promise<void>;
+  writeValueWithoutResponse: (
+    peripheralId: string,
+    characteristic: GattCharacteristic,
+    bytes: number[],
+  ) => Promise<void>;
   /** Lasts across connections, until the returned function is called. */
   addPeripheralListener: (peripheralId: string, listener: PeripheralListener) => () => void;
 };

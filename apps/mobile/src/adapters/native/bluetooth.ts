@@ -1,8 +1,10 @@
-import BleManager, { BleScanMode } from 'react-native-ble-manager';
+import BleManager from 'react-native-ble-manager';
 import type { BluetoothAdapter } from '../bluetooth';
+import { createNativeBluetoothScanner } from './bluetoothScanner';
 import { createNativeBluetoothStatus } from './bluetoothStatus';
 
 const BASE_UUID_PATTERN = /^0000([0-9a-f]{4})-0000-1000-8000-00805f9b34fb$/;
+const CLIENT_CONFIGURATION_UUID = '2902';
 
 /** Android reports a notification's 16-bit UUID in its 128-bit form. */
 function normalizeUuid(uuid: string): string {
@@ -10,24 +12,27 @@ function normalizeUuid(uuid: string): string {
 }
 
 export function createNativeBluetooth(): BluetoothAdapter {
+  const bluetoothStatus = createNativeBluetoothStatus();
+  let previousDiscovery: Promise<unknown> = Promise.resolve();
+  // A reset of the radio can leave a discovery unsettled.
+  bluetoothStatus.status.subscribe(() => {
+    previousDiscovery = Promise.resolve();
+  });
+
   return {
-    ...createNativeBluetoothStatus(),
-    startScan(serviceUuids, onDiscover) {
-      const subscription = BleManager.onDiscoverPeripheral(({ id, name, rssi, advertising }) =>
-        onDiscover({ id, name: advertising.localName ?? name ?? null, rssi }),
-      );
-      BleManager.scan({ serviceUUIDs: serviceUuids, scanMode: BleScanMode.LowLatency }).catch(console.warn);
-      return () => {
-        subscription.remove();
-        BleManager.stopScan().catch(console.warn);
-      };
-    },
-    async connectPeripheral(peripheralId, mode) {
-      await BleManager.connect(peripheralId, { autoconnect: mode === 'background' });
-      const { characteristics = [] } = await BleManager.retrieveServices(peripheralId);
-      return characteristics.map(({ service, characteristic }) => ({
+    ...bluetoothStatus,
+    ...createNativeBluetoothScanner(bluetoothStatus.status),
+    connectPeripheral: (peripheralId, mode) => BleManager.connect(peripheralId, { autoconnect: mode === 'background' }),
+    async discoverCharacteristics(peripheralId) {
+      // On iOS the library tracks a discovery by service UUID alone, so of two concurrent ones, one may never resolve.
+      const discovery = previousDiscovery.then(() => BleManager.retrieveServices(peripheralId));
+      previousDiscovery = discovery.catch(() => undefined);
+
+      const { characteristics = [] } = await discovery;
+      return characteristics.map(({ service, characteristic, descriptors = [] }) => ({
         serviceUuid: normalizeUuid(service),
         uuid: normalizeUuid(characteristic),
+        hasClientConfiguration: descriptors.some(({ uuid }) => normalizeUuid(uuid) === CLIENT_CONFIGURATION_UUID),
       }));
     },
     // This rejects only if the library does not know the peripheral, which then has no connection.
@@ -35,6 +40,10 @@ export function createNativeBluetooth(): BluetoothAdapter {
     startNotifications: (peripheralId, { serviceUuid, uuid }) =>
       BleManager.startNotification(peripheralId, serviceUuid, uuid),
     readValue: (peripheralId, { serviceUuid, uuid }) => BleManager.read(peripheralId, serviceUuid, uuid),
+    writeValue: (peripheralId, { serviceUuid, uuid }, bytes) =>
+      BleManager.write(peripheralId, serviceUuid, uuid, bytes),
+    writeValueWithoutResponse: (peripheralId, { serviceUuid, uuid }, bytes) =>
+      BleManager.writeWithoutResponse(peripheralId, serviceUuid, uuid, bytes),
     addPeripheralListener(peripheralId, listener) {
       const valueSubscription = BleManager.onDidUpdateValueForCharacteristic(
         ({ peripheral, characteristic, value }) => {

@@ -1,5 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { radii } from '@table-tennis/theme';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +10,7 @@ import type { ProtocolName } from './buttonProtocols';
 
 const TILE_SIZE = 44;
 
-/** Without `protocol`, it explains both kinds of button. */
+/** Without `protocol`, it lists the gestures of both kinds of button. */
 export function GestureGuide({ protocol }: { protocol?: ProtocolName }): ReactNode {
   const { t } = useLingui();
   const undoGestures = {
@@ -33,6 +35,20 @@ export function GestureGuide({ protocol }: { protocol?: ProtocolName }): ReactNo
         title={t`Undo the last point`}
         subtitle={undoGestures[protocol ?? 'any']}
       />
+      {protocol === 'uart' && (
+        <ListRow
+          leading={<IconTile source={CircleCheck} size={TILE_SIZE} color="positive" />}
+          title={t`Green light: counted`}
+          subtitle={t`Red: not counted. Blue: check the score.`}
+        />
+      )}
+      {protocol === 'iTag' && (
+        <ListRow
+          leading={<IconTile source={BellRing} size={TILE_SIZE} color="warning" />}
+          title={t`Short alarm: not counted`}
+          subtitle={t`Check the score and press again`}
+        />
+      )}
     </CardList>
   );
 }

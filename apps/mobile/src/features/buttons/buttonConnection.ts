@@ -1,21 +1,20 @@
 import { getRetryDelayMs, type CancelTimer } from '@table-tennis/client';
-import type { AppAdapters } from '../../adapters/appAdapters';
 import type { ButtonDecoder, ButtonPress } from './buttonDecoder';
-import {
-  BATTERY_LEVEL,
-  decodeBatteryPercent,
-  findProtocolName,
-  hasCharacteristic,
-  PROTOCOLS,
-  type ProtocolName,
-} from './buttonProtocols';
+import type { ButtonLink } from './buttonLink';
+import { BATTERY_LEVEL, decodeBatteryPercent, PROTOCOLS, type ProtocolName } from './buttonProtocols';
+import { scanForButton, subscribeToPresses } from './connectionSteps';
+
+/** iOS suspends the app about 10 s after a Bluetooth event, and a retry that has not started by then never does. */
+export const MAX_RETRY_DELAY_MS = 4_000;
+/** The Bluetooth adapter's operations have no timeout. */
+export const SUBSCRIPTION_TIMEOUT_MS = 20_000;
 
 export type ConnectionEvent =
   | { type: 'connected'; protocol: ProtocolName }
   | { type: 'disconnected' }
   | { type: 'incompatible' }
   | { type: 'battery'; batteryPercent: number }
-  | { type: 'press'; press: ButtonPress };
+  | { type: 'press'; press: ButtonPress; sendResult: (isCounted: boolean) => void };
 
 export type ButtonConnection = { close: () => void };
 
@@ -23,15 +22,13 @@ export type ButtonConnection = { close: () => void };
 type Attempt = { isConnected: boolean };
 
 /** Keeps one button connected and subscribed whenever Bluetooth is on, until it is closed. */
-export function openButtonConnection(
-  { bluetooth, clock }: Pick<AppAdapters, 'bluetooth' | 'clock'>,
-  peripheralId: string,
-  onEvent: (event: ConnectionEvent) => void,
-): ButtonConnection {
+export function openButtonConnection(link: ButtonLink, onEvent: (event: ConnectionEvent) => void): ButtonConnection {
+  const { bluetooth, clock, peripheralId } = link;
   let currentAttempt: Attempt | null = null;
   let decoder: ButtonDecoder | null = null;
   let failureCount = 0;
   let cancelRetry: CancelTimer | undefined;
+  let cancelTimeout: CancelTimer | undefined;
 
   function reportBatteryLevel(bytes: number[]): void {
     const batteryPercent = decodeBatteryPercent(bytes);
@@ -43,7 +40,11 @@ export function openButtonConnection(
     if (uuid === BATTERY_LEVEL.uuid) return reportBatteryLevel(bytes);
     const protocol = Object.values(PROTOCOLS).find(({ characteristic }) => characteristic.uuid === uuid);
     if (protocol === undefined) return;
-    decoder ??= protocol.createDecoder(clock, (press) => onEvent({ type: 'press', press }));
+
+    // A button may lack the characteristic for results, and the press stands without one.
+    const sendResult = (isCounted: boolean): void =>
+      void protocol.sendPressResult(link, isCounted).catch(() => undefined);
+    decoder ??= protocol.createDecoder(clock, (press) => onEvent({ type: 'press', press, sendResult }));
     decoder.decodeNotification(bytes);
   }
 
@@ -57,43 +58,49 @@ export function openButtonConnection(
   }
 
   async function runAttempt(attempt: Attempt): Promise<void> {
-    const characteristics = await bluetooth.connectPeripheral(
-      peripheralId,
-      failureCount === 0 ? 'direct' : 'background',
-    );
+    if (!bluetooth.isPeripheralCached(peripheralId)) await scanForButton(link);
     if (attempt !== currentAttempt) return;
-    const protocol = findProtocolName(characteristics);
-    if (protocol === undefined) {
-      onEvent({ type: 'incompatible' });
-      throw new Error(`peripheralId ${peripheralId} has no button characteristic`);
-    }
 
-    await bluetooth.startNotifications(peripheralId, PROTOCOLS[protocol].characteristic);
+    // A background attempt on an uncached peripheral might never end, and then no further scan would run.
+    const isBackgroundAttempt = failureCount > 0 && bluetooth.isPeripheralCached(peripheralId);
+    await bluetooth.connectPeripheral(peripheralId, isBackgroundAttempt ? 'background' : 'direct');
     if (attempt !== currentAttempt) return;
+
+    cancelTimeout = clock.setTimer(() => failAttempt(attempt), SUBSCRIPTION_TIMEOUT_MS);
+    const subscription = await subscribeToPresses(link);
+    if (attempt !== currentAttempt) return;
+    cancelTimeout();
+    if (subscription === null) {
+      onEvent({ type: 'incompatible' });
+      return failAttempt(attempt);
+    }
 
     attempt.isConnected = true;
     failureCount = 0;
-    onEvent({ type: 'connected', protocol });
-    if (hasCharacteristic(characteristics, BATTERY_LEVEL)) await observeBatteryLevel();
+    onEvent({ type: 'connected', protocol: subscription.protocol });
+    if (subscription.hasBatteryLevel) await observeBatteryLevel();
   }
 
   function startAttempt(): void {
     if (currentAttempt !== null || bluetooth.status.getState() !== 'on') return;
     const attempt: Attempt = { isConnected: false };
     currentAttempt = attempt;
-    runAttempt(attempt).catch(() => {
-      if (attempt !== currentAttempt) return;
-      endAttempt();
-      bluetooth.disconnectPeripheral(peripheralId);
-      failureCount += 1;
-      cancelRetry = clock.setTimer(startAttempt, getRetryDelayMs(failureCount));
-    });
+    runAttempt(attempt).catch(() => failAttempt(attempt));
+  }
+
+  function failAttempt(attempt: Attempt): void {
+    if (attempt !== currentAttempt) return;
+    endAttempt();
+    bluetooth.disconnectPeripheral(peripheralId);
+    failureCount += 1;
+    cancelRetry = clock.setTimer(startAttempt, Math.min(getRetryDelayMs(failureCount), MAX_RETRY_DELAY_MS));
   }
 
   function endAttempt(): void {
     const attempt = currentAttempt;
     currentAttempt = null;
     cancelRetry?.();
+    cancelTimeout?.();
     decoder?.close();
     decoder = null;
     if (attempt?.isConnected) onEvent({ type: 'disconnected' });

@@ -1,6 +1,8 @@
 import type { Clock } from '@table-tennis/client';
-import type { GattCharacteristic } from '../../adapters/bluetooth';
+import type { DiscoveredCharacteristic, GattCharacteristic } from '../../adapters/bluetooth';
 import type { ButtonDecoder, ButtonPress } from './buttonDecoder';
+import { ALERT_LEVEL, sendITagPressResult, sendUartPressResult, UART_RX } from './buttonFeedback';
+import type { ButtonLink } from './buttonLink';
 import { createITagDecoder } from './iTagDecoder';
 import { createUartDecoder } from './uartDecoder';
 
@@ -10,38 +12,31 @@ export type ProtocolName = (typeof PROTOCOL_NAMES)[number];
 type ButtonProtocol = {
   characteristic: GattCharacteristic;
   createDecoder: (clock: Clock, onPress: (press: ButtonPress) => void) => ButtonDecoder;
+  sendPressResult: (link: ButtonLink, isCounted: boolean) => Promise<void>;
 };
 
-export const PROTOCOLS: Record<ProtocolName, ButtonProtocol> = {
-  uart: {
-    // The TX characteristic of the Nordic UART service.
-    characteristic: {
-      serviceUuid: '6e400001-b5a3-f393-e0a9-e50e24dcca9e',
-      uuid: '6e400003-b5a3-f393-e0a9-e50e24dcca9e',
-    },
-    createDecoder: createUartDecoder,
-  },
-  iTag: { characteristic: { serviceUuid: 'ffe0', uuid: 'ffe1' }, createDecoder: createITagDecoder },
-};
-
+const UART_TX: GattCharacteristic = { serviceUuid: UART_RX.serviceUuid, uuid: '6e400003-b5a3-f393-e0a9-e50e24dcca9e' };
+const ITAG_CLICK: GattCharacteristic = { serviceUuid: 'ffe0', uuid: 'ffe1' };
 export const BATTERY_LEVEL: GattCharacteristic = { serviceUuid: '180f', uuid: '2a19' };
 
-// A key finder may advertise only this service, and list its button's service after connecting.
-const IMMEDIATE_ALERT_SERVICE_UUID = '1802';
+export const PROTOCOLS: Record<ProtocolName, ButtonProtocol> = {
+  uart: { characteristic: UART_TX, createDecoder: createUartDecoder, sendPressResult: sendUartPressResult },
+  iTag: { characteristic: ITAG_CLICK, createDecoder: createITagDecoder, sendPressResult: sendITagPressResult },
+};
 
 export const SCANNED_SERVICE_UUIDS = [
   ...PROTOCOL_NAMES.map((name) => PROTOCOLS[name].characteristic.serviceUuid),
-  IMMEDIATE_ALERT_SERVICE_UUID,
+  // A key finder may advertise only this service, and list its button's service after connecting.
+  ALERT_LEVEL.serviceUuid,
 ];
 
-export function hasCharacteristic(characteristics: GattCharacteristic[], expected: GattCharacteristic): boolean {
-  return characteristics.some(
+export function findCharacteristic(
+  characteristics: DiscoveredCharacteristic[],
+  expected: GattCharacteristic,
+): DiscoveredCharacteristic | undefined {
+  return characteristics.find(
     ({ serviceUuid, uuid }) => serviceUuid === expected.serviceUuid && uuid === expected.uuid,
   );
-}
-
-export function findProtocolName(characteristics: GattCharacteristic[]): ProtocolName | undefined {
-  return PROTOCOL_NAMES.find((name) => hasCharacteristic(characteristics, PROTOCOLS[name].characteristic));
 }
 
 /** Returns null for anything but one byte from 0 to 100. */

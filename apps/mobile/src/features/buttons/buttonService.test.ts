@@ -2,6 +2,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { encodeUartPress } from '../../../dev/fakes/buttonPeripherals';
 import { OTHER_PLAYER, OWN_PLAYER, setUpButtonService } from '../../../test/buttonService';
+import { MAX_RETRY_DELAY_MS, SUBSCRIPTION_TIMEOUT_MS } from './buttonConnection';
 
 let phone;
 let button;
@@ -98,6 +99,16 @@ describe('scoring', () => {
     expect(phone.getGames()).toEqual([{ a: expectedPointCount, b: 0 }]);
   });
 
+  test('a press without uptimeMs counts after the clock of the phone was set back', () => {
+    phone.startMatch();
+    phone.sendPresses(button, ['single']);
+    phone.clock.advanceBy(-60_000);
+
+    phone.sendPresses(button, ['single']);
+
+    expect(phone.getGames()).toEqual([{ a: 2, b: 0 }]);
+  });
+
   test('a press that cannot be stored is reported', () => {
     phone.startMatch();
     vi.spyOn(console, 'error').mockImplementation(() => undefined);
@@ -121,6 +132,81 @@ describe('scoring', () => {
 
     expect(eventTypes).toEqual(['connected', 'press']);
     expect(phone.getGames()).toEqual([{ a: 0, b: 0 }]);
+  });
+});
+
+describe('messages to a Puck.js', () => {
+  const getReceivedText = () => String.fromCharCode(...button.receivedBytes);
+
+  test('it is not told that the app is ready while the subscription is pending', async () => {
+    phone.bluetooth.startNotifications = () => new Promise(() => undefined);
+    button.receivedBytes.length = 0;
+
+    button.endConnection();
+    await flushPromises();
+
+    expect(getReceivedText()).toBe('');
+  });
+
+  test('it is told on each connection that the app is ready', async () => {
+    button.endConnection();
+    await flushPromises();
+
+    expect(getReceivedText()).toBe('RR');
+  });
+
+  test('it is told that a stored press was counted', async () => {
+    phone.startMatch();
+
+    button.sendPress('single');
+    await flushPromises();
+
+    expect(getReceivedText()).toBe('RC');
+  });
+
+  test('it is told that a press outside a match was not counted', async () => {
+    button.sendPress('single');
+    await flushPromises();
+
+    expect(getReceivedText()).toBe('RN');
+  });
+});
+
+describe('an iTag at 1–0', () => {
+  let iTag;
+  beforeEach(async () => {
+    iTag = phone.bluetooth.iTag;
+    await phone.pairButton(iTag, 'own');
+    phone.startMatch();
+    phone.sendPresses(iTag, ['single']);
+  });
+
+  async function sendClicksTogether(clickCount) {
+    for (let index = 0; index < clickCount; index += 1) iTag.sendBytes([0x01]);
+    await phone.advanceTime(2_000);
+  }
+
+  test.each([
+    ['single', { a: 2, b: 0 }],
+    ['double', { a: 1, b: 1 }],
+    ['long', { a: 0, b: 0 }],
+  ])('a %s press gives %j', (kind, expectedScore) => {
+    phone.sendPresses(iTag, [kind]);
+
+    expect(phone.getGames()).toEqual([expectedScore]);
+  });
+
+  test.each([2, 3])('%i clicks that arrive together are reported and change nothing', async (clickCount) => {
+    await sendClicksTogether(clickCount);
+
+    expect(phone.getGames()).toEqual([{ a: 1, b: 0 }]);
+    expect(phone.noticeTypes).toEqual(['ambiguous']);
+  });
+
+  test('only a press that was not counted switches the alarm on and off', async () => {
+    await sendClicksTogether(2);
+
+    expect(iTag.receivedBytes).toEqual([2, 0]);
   });
 });
 
@@ -201,6 +287,48 @@ describe('connection', () => {
 
     phone.clock.advanceBy(1_000);
     await flushPromises();
+
+    expect(phone.service.connectedPeripheralIds.getState()).toEqual([button.id]);
+  });
+
+  test('after many failures, the next attempt starts before iOS suspends the app', async () => {
+    const { connectPeripheral } = phone.bluetooth;
+    phone.bluetooth.connectPeripheral = () => Promise.reject(new Error('Device disconnected'));
+    button.endConnection();
+    for (let index = 0; index < 10; index += 1) {
+      phone.clock.advanceBy(30_000);
+      await flushPromises();
+    }
+    phone.bluetooth.connectPeripheral = connectPeripheral;
+
+    await phone.advanceTime(MAX_RETRY_DELAY_MS);
+
+    expect(phone.service.connectedPeripheralIds.getState()).toEqual([button.id]);
+  });
+
+  test('a service discovery that never ends is retried', async () => {
+    vi.spyOn(phone.bluetooth, 'discoverCharacteristics').mockReturnValueOnce(new Promise(() => undefined));
+    button.endConnection();
+
+    await phone.advanceTime(SUBSCRIPTION_TIMEOUT_MS + MAX_RETRY_DELAY_MS);
+
+    expect(phone.service.connectedPeripheralIds.getState()).toEqual([button.id]);
+  });
+
+  test('a subscribed connection outlasts the subscription timeout', async () => {
+    await phone.advanceTime(SUBSCRIPTION_TIMEOUT_MS);
+
+    expect(phone.noticeTypes).toEqual([]);
+  });
+
+  test('a button that was out of range when Bluetooth was turned on is found later', async () => {
+    phone.bluetooth.setStatus('off');
+    button.setIsInRange(false);
+    phone.bluetooth.setStatus('on');
+    await phone.advanceTime(60_000);
+
+    button.setIsInRange(true);
+    await phone.advanceTime(10_000);
 
     expect(phone.service.connectedPeripheralIds.getState()).toEqual([button.id]);
   });

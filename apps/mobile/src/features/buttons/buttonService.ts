@@ -39,6 +39,11 @@ export function startButtonService(context: ButtonServiceContext): ButtonService
     return pairings.getState().find((pairing) => pairing.peripheralId === peripheralId);
   }
 
+  function handleTestEvent(peripheralId: string, event: ConnectionEvent): void {
+    if (event.type === 'press') event.sendResult(true);
+    testListeners.get(peripheralId)?.(event);
+  }
+
   function handleEvent(peripheralId: string, event: ConnectionEvent): void {
     if (event.type === 'connected') connectedPeripheralIds.setState((ids) => [...ids, peripheralId], true);
     if (event.type === 'disconnected')
@@ -46,16 +51,15 @@ export function startButtonService(context: ButtonServiceContext): ButtonService
 
     const pairing = findPairing(peripheralId);
     const isIntendedDisconnect = event.type === 'disconnected' && !connections.has(peripheralId);
-    if (pairing === undefined) testListeners.get(peripheralId)?.(event);
+    if (pairing === undefined) handleTestEvent(peripheralId, event);
     else if (!isIntendedDisconnect) handlePairedButtonEvent(pairing, event);
   }
 
   function openConnection(peripheralId: string): void {
     if (connections.has(peripheralId)) return;
-    connections.set(
-      peripheralId,
-      openButtonConnection(adapters, peripheralId, (event) => handleEvent(peripheralId, event)),
-    );
+    const link = { bluetooth: adapters.bluetooth, clock: adapters.clock, peripheralId };
+    const connection = openButtonConnection(link, (event) => handleEvent(peripheralId, event));
+    connections.set(peripheralId, connection);
   }
 
   function closeConnection(peripheralId: string): void {

@@ -7,18 +7,28 @@ function setUpDecoder(clockOverrides = {}) {
   const presses = [];
   const decoder = createITagDecoder(clock, (press) => presses.push(press));
 
-  function clickAt(timesMs) {
+  function sendClicks(timesMs) {
     for (const timeMs of timesMs) {
       clock.advanceBy(timeMs - clock.getNowMs());
       decoder.decodeNotification([0x01]);
     }
   }
 
-  return { clock, presses, decoder, clickAt };
+  return { clock, presses, decoder, sendClicks };
 }
 
 test.each([
   [[0], ['single']],
+  [[0, 0], ['ambiguous']],
+  [[0, 59], ['ambiguous']],
+  [[0, 0, 0], ['ambiguous']],
+  [[0, 10, 300], ['ambiguous']],
+  [[0, 300, 310], ['ambiguous']],
+  [
+    [0, 0, 500],
+    ['ambiguous', 'single'],
+  ],
+  [[0, 60], ['double']],
   [[0, 499], ['double']],
   [
     [0, 500],
@@ -31,25 +41,25 @@ test.each([
     ['double', 'single'],
   ],
 ])('clicks at %j ms are %j', (timesMs, expectedKinds) => {
-  const { clock, presses, clickAt } = setUpDecoder();
+  const { clock, presses, sendClicks } = setUpDecoder();
 
-  clickAt(timesMs);
+  sendClicks(timesMs);
   clock.advanceBy(GESTURE_GAP_MS);
 
   expect(presses.map((press) => press.kind)).toEqual(expectedKinds);
 });
 
 test('while timers are stopped, a later click reports the earlier one with its own time', () => {
-  const { presses, clickAt } = setUpDecoder({ setTimer: () => () => undefined });
+  const { presses, sendClicks } = setUpDecoder({ setTimer: () => () => undefined });
 
-  clickAt([100, 8_000]);
+  sendClicks([100, 8_000]);
 
   expect(presses).toEqual([{ kind: 'single', pressedAtMs: 100 }]);
 });
 
 test('a click just before a disconnect is reported once', () => {
-  const { clock, presses, decoder, clickAt } = setUpDecoder();
-  clickAt([0]);
+  const { clock, presses, decoder, sendClicks } = setUpDecoder();
+  sendClicks([0]);
 
   decoder.close();
   clock.advanceBy(GESTURE_GAP_MS);

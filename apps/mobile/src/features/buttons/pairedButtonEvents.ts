@@ -31,19 +31,24 @@ export function createPairedButtonHandler(
     if (device !== undefined) onNotice({ type, buttonName: device.name });
   }
 
-  function handlePress(pairing: ButtonPairing, press: ButtonPress): void {
+  /** Returns null if the press was counted. */
+  function recordPress(pairing: ButtonPairing, press: ButtonPress): PressFailure | null {
     try {
       const result = recordButtonPress(context, pairing, press);
-      if (result !== 'recorded' && result !== 'duplicate') reportNotice(pairing.deviceId, result);
+      return result === 'recorded' || result === 'duplicate' ? null : result;
     } catch (error) {
       console.error(error);
-      reportNotice(pairing.deviceId, 'storageError');
+      return 'storageError';
     }
   }
 
   return (pairing, event) => {
     const { deviceId } = pairing;
-    if (event.type === 'press') handlePress(pairing, event.press);
+    if (event.type === 'press') {
+      const failure = recordPress(pairing, event.press);
+      event.sendResult(failure === null);
+      if (failure !== null) reportNotice(deviceId, failure);
+    }
     if (event.type === 'connected' && disconnectedDeviceIds.delete(deviceId)) reportNotice(deviceId, 'reconnected');
     if (event.type === 'disconnected') {
       disconnectedDeviceIds.add(deviceId);

@@ -7,7 +7,7 @@ import type { ButtonPress, PressKind } from './buttonDecoder';
 export const BUTTON_SIDES = ['own', 'opponent'] as const;
 export type ButtonSide = (typeof BUTTON_SIDES)[number];
 
-export type PressResult = InputResult | 'noMatch' | 'matchComplete';
+export type PressResult = InputResult | 'noMatch' | 'matchComplete' | 'ambiguous';
 
 type PressContext = { matchStore: Pick<MatchStore, 'getCurrentMatch' | 'recordInput'>; userId: string };
 
@@ -30,6 +30,7 @@ export function recordButtonPress(
   const view = matchStore.getCurrentMatch();
   if (view === undefined) return 'noMatch';
   if (view.hasEnded) return 'matchEnded';
+  if (press.kind === 'ambiguous') return 'ambiguous';
 
   const input = getScoringInput(press.kind, getAssignedSide(view.match, userId, button.side));
   if (input.type === 'point' && view.state.winningSide !== null) return 'matchComplete';

@@ -1,6 +1,6 @@
 import type { Clock } from '@table-tennis/client';
 import * as v from 'valibot';
-import { PRESS_KINDS, type ButtonDecoder, type ButtonPress, type PressKind } from './buttonDecoder';
+import { PRESS_KINDS, type ButtonDecoder, type ButtonPress } from './buttonDecoder';
 
 const LINE_FEED = 0x0a;
 export const MAX_LINE_BYTE_COUNT = 128;
@@ -13,7 +13,7 @@ const PressLineSchema = v.pipe(
   v.object({
     buttonId: v.pipe(v.string(), v.nonEmpty()),
     press: v.picklist(PRESS_KINDS),
-    uptimeMs: v.optional(v.pipe(v.number(), v.finite()), 0),
+    uptimeMs: v.optional(v.pipe(v.number(), v.finite())),
   }),
 );
 
@@ -26,11 +26,11 @@ export function createUartDecoder(
   let previousPress = { pressedAtMs: -Infinity, uptimeMs: 0 };
 
   /** Presses that were delayed arrive together. Their gap on the button's clock keeps them from being a double press. */
-  function reportPress(kind: PressKind, uptimeMs: number): void {
+  function estimatePressTimeMs(uptimeMs: number): number {
     const gapMs = Math.min(uptimeMs - previousPress.uptimeMs, MAX_PRESERVED_GAP_MS);
     const pressedAtMs = Math.max(clock.getNowMs(), previousPress.pressedAtMs + gapMs);
     previousPress = { pressedAtMs, uptimeMs };
-    onPress({ kind, pressedAtMs });
+    return pressedAtMs;
   }
 
   function endLine(): void {
@@ -40,7 +40,9 @@ export function createUartDecoder(
 
     // The syntax and `press` are ASCII, and the value of `buttonId` is not used, so UTF-8 needs no decoding.
     const result = v.safeParse(PressLineSchema, String.fromCharCode(...completeLineBytes));
-    if (result.success) reportPress(result.output.press, result.output.uptimeMs);
+    if (!result.success) return;
+    const { press: kind, uptimeMs } = result.output;
+    onPress({ kind, pressedAtMs: uptimeMs === undefined ? clock.getNowMs() : estimatePressTimeMs(uptimeMs) });
   }
 
   return {
