@@ -27,6 +27,7 @@ export const CHAT_ERROR_STATUSES = {
   PROPOSAL_ANSWERED: 409,
   PROPOSAL_EXPIRED: 409,
   ANSWER_NOT_ALLOWED: 422,
+  LEAVE_NOT_ALLOWED: 422,
   PROPOSAL_VENUE_NOT_FOUND: 422,
 } as const;
 
@@ -82,18 +83,23 @@ const MessageContentSchema = v.variant('kind', [
   ProposalSchema,
   v.object({ kind: v.literal('answer'), answer: ProposalAnswerSchema, proposalAt: v.string() }),
   MatchCardSchema,
+  /** The sender left the conversation. */
+  v.object({ kind: v.literal('departure') }),
   /** A moderator removed the content. */
   v.object({ kind: v.literal('removed') }),
 ]);
 export type MessageContent = v.InferOutput<typeof MessageContentSchema>;
+
+/** The sender may have left the conversation. Both fields are null once they have deleted their account. */
+const MessageSenderSchema = v.object({ senderId: v.nullable(v.string()), senderName: v.nullable(v.string()) });
+export type MessageSender = v.InferOutput<typeof MessageSenderSchema>;
 
 const ChatMessageSchema = v.object({
   id: v.string(),
   conversationId: v.string(),
   /** The position in the conversation, from 1. Messages of blocked players leave gaps. */
   seq: v.number(),
-  /** Null once the sender has deleted their account. */
-  senderId: v.nullable(v.string()),
+  ...MessageSenderSchema.entries,
   sentAt: v.string(),
   content: MessageContentSchema,
 });
@@ -109,9 +115,14 @@ const ConversationSchema = v.object({
 });
 export type Conversation = v.InferOutput<typeof ConversationSchema>;
 
+/** A direct conversation can be left only after the other player has deleted their account; until then, a block ends it. */
+export function canLeaveConversation({ isGroup, otherMembers }: Conversation): boolean {
+  return isGroup || otherMembers.length === 0;
+}
+
 const MessagePreviewSchema = v.object({
-  senderId: v.nullable(v.string()),
-  kind: v.picklist(['text', 'proposal', 'challenge', 'match', 'removed', ...ProposalAnswerSchema.options]),
+  ...MessageSenderSchema.entries,
+  kind: v.picklist(['text', 'proposal', 'challenge', 'match', 'departure', 'removed', ...ProposalAnswerSchema.options]),
   /** The start of the message's body. */
   excerpt: v.string(),
   sentAt: v.string(),
@@ -175,6 +186,10 @@ export const chatContract = {
     .route({ method: 'GET', path: CONVERSATION_PATH, summary: 'Get a conversation' })
     .input(ConversationKeySchema)
     .output(ConversationSchema),
+  leaveConversation: oc
+    .route({ method: 'DELETE', path: `${CONVERSATION_PATH}/membership`, summary: 'Leave a conversation' })
+    .input(ConversationKeySchema)
+    .output(EmptyResponseSchema),
   markRead: oc
     .route({ method: 'PUT', path: `${CONVERSATION_PATH}/read-position`, summary: 'Mark messages up to a seq as read' })
     .input(v.object({ ...ConversationKeySchema.entries, seq: SeqSchema }))

@@ -43,6 +43,7 @@ export const ACCESS_TABLE: Record<string, Row> = {
   'chat.getConversation': [PARTICIPANT, ({ conversationId }) => ({ conversationId })],
   'chat.getMessage': [PARTICIPANT, getMessageKey],
   'chat.getUnreadCount': [ANY_USER],
+  'chat.leaveConversation': [[401, 401, 404, 404, 404, 422], ({ conversationId }) => ({ conversationId })],
   'chat.listConversations': [ANY_USER, () => ({ cursor: undefined })],
   'chat.listMessages': [PARTICIPANT, ({ conversationId }) => ({ conversationId, cursor: 9 })],
   'chat.listUpcomingProposals': [ANY_USER],

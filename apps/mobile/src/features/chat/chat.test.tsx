@@ -166,6 +166,31 @@ test('Add players opens a group with the chosen player', async () => {
   expect(await screen.findByRole('button', { name: 'Chat details: Jonas, Lena' })).toBeOnTheScreen();
 });
 
+test('leaving a group removes it from the list', async () => {
+  const { mara, lena, conversationId } = await createGroupChat(backend);
+  await sendText(lena, conversationId, 'Hello');
+  renderApp({ player: mara, url: '/chats' });
+
+  await pressButton(/^Jonas, Lena/);
+  await pressButton('Chat details: Jonas, Lena');
+  await pressButton('Leave chat');
+  await pressButton('Leave');
+
+  expect(await screen.findByText('No chats yet')).toBeOnTheScreen();
+});
+
+test("a member who leaves disappears from the open group's header", async () => {
+  const { mara, lena, conversationId } = await createGroupChat(backend);
+  await sendText(lena, conversationId, 'Hello');
+  renderApp({ player: mara, url: `/chats/${conversationId}` });
+  await screen.findByText('Hello');
+
+  await lena.api.chat.leaveConversation({ conversationId });
+
+  await screen.findByText('Lena left the chat');
+  expect(await screen.findByRole('button', { name: 'Chat details: Jonas, You' })).toBeOnTheScreen();
+});
+
 test('the match card follows the score, then shows the result', async () => {
   const { mara, lena, conversationId } = await openConversation();
   const { matchId } = await startMatch(lena, mara, { conversationId });

@@ -33,11 +33,17 @@ export async function cacheMessage(context: UserContext, message: ChatMessage): 
 /** It never rejects. */
 export async function refreshMessage(context: UserContext, { conversationId, messageId }: MessageKey): Promise<void> {
   try {
-    await cacheMessage(context, await context.api.chat.getMessage({ conversationId, messageId }));
+    const message = await context.api.chat.getMessage({ conversationId, messageId });
+    await cacheMessage(context, message);
+    if (message.content.kind === 'departure') await refetchMembers(context, conversationId);
   } catch (error) {
     // In a group, a blocked member's message is NOT_FOUND.
     if (getErrorCode(error) !== 'NOT_FOUND') await refetchMessages(context, conversationId);
   }
+}
+
+function refetchMembers({ queries, queryClient }: UserContext, conversationId: string): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: queries.chat.getConversation.key({ input: { conversationId } }) });
 }
 
 /** Unlike `invalidateQueries` alone, this also restarts a first fetch, which may predate the change. */

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import type { ChatMessage } from '@table-tennis/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
@@ -8,18 +9,17 @@ import type { SafetyStep } from './PlayerSafetySheet';
 import { ReportForm } from './ReportForm';
 
 type MessageSafetySheetProps = {
-  messageId: string;
-  /** Shown as selectable text, so that it can be copied. */
-  text: string;
-  /** Undefined once the sender has deleted their account. */
-  sender: { userId: string; displayName: string } | undefined;
+  message: Pick<ChatMessage, 'id' | 'senderId' | 'senderName' | 'content'>;
   onClose: () => void;
 };
 
-export function MessageSafetySheet({ messageId, text, sender, onClose }: MessageSafetySheetProps): ReactNode {
+/** It repeats the message as selectable text, so that it can be copied. */
+export function MessageSafetySheet({ message, onClose }: MessageSafetySheetProps): ReactNode {
   const { t } = useLingui();
   const [step, setStep] = useState<SafetyStep>('menu');
-  const displayName = sender?.displayName ?? t`Deleted user`;
+  const { id: messageId, senderId, content } = message;
+  const text = 'body' in content ? content.body : '';
+  const displayName = message.senderName ?? t`Deleted user`;
   const titles = { menu: displayName, report: t`Report message`, block: t`Block ${displayName}?` };
   return (
     <Sheet title={titles[step]} onClose={onClose}>
@@ -31,14 +31,14 @@ export function MessageSafetySheet({ messageId, text, sender, onClose }: Message
       {step === 'menu' && (
         <CardList>
           <ListRow icon={Flag} title={t`Report message`} onPress={() => setStep('report')} />
-          {sender !== undefined && (
+          {senderId !== null && (
             <ListRow icon={Ban} color="negative" title={t`Block player`} onPress={() => setStep('block')} />
           )}
         </CardList>
       )}
       {step === 'report' && <ReportForm subject="message" subjectId={messageId} onClose={onClose} />}
-      {step === 'block' && sender !== undefined && (
-        <BlockConfirmation userId={sender.userId} displayName={displayName} onClose={onClose} />
+      {step === 'block' && senderId !== null && (
+        <BlockConfirmation userId={senderId} displayName={displayName} onClose={onClose} />
       )}
     </Sheet>
   );

@@ -19,6 +19,15 @@ export function isMessageVisibleTo(viewerId: string): RawBuilder<boolean> {
   )`;
 }
 
+export async function selectMemberIds(db: Database, conversationId: string): Promise<string[]> {
+  const members = await db
+    .selectFrom('conversationMembers')
+    .select('userId')
+    .where('conversationId', '=', conversationId)
+    .execute();
+  return members.map((member) => member.userId);
+}
+
 export async function canReadConversation(db: Database, conversationId: string, userId: string): Promise<boolean> {
   const member = await db
     .selectFrom('conversationMembers')

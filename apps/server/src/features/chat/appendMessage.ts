@@ -6,6 +6,7 @@ import type { Messages } from '../../database/schema.generated';
 import { createNotFoundError } from '../../errors';
 import { getUserChannels } from '../../realtime/hub';
 import { isBlockedWith } from '../players/visibility';
+import { selectMemberIds } from './access';
 
 type NewMessage = Omit<Insertable<Messages>, 'seq'> & { id: string; senderId: string; sentAt: Date };
 
@@ -41,12 +42,7 @@ export async function publishMessageUpdate(
   { db, realtime }: ServerContext,
   { conversationId, messageId }: MessageKey,
 ): Promise<void> {
-  const members = await db
-    .selectFrom('conversationMembers')
-    .select('userId')
-    .where('conversationId', '=', conversationId)
-    .execute();
-  const memberChannels = getUserChannels(members.map((member) => member.userId));
+  const memberChannels = getUserChannels(await selectMemberIds(db, conversationId));
   realtime.publish([`conversation:${conversationId}`], { type: 'messageUpdated', conversationId, messageId });
   realtime.publish(memberChannels, { type: 'conversationUpdated', conversationId });
 }

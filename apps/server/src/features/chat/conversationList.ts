@@ -4,6 +4,7 @@ import type { Database } from '../../database/connection';
 import { buildTimeCursorRow, createPage, formatTimeCursor, PAGE_QUERY_LIMIT } from '../../database/paging';
 import { isConversationVisibleTo, isMessageVisibleTo } from './access';
 import { selectConversations } from './conversationQueries';
+import { SENDER_NAME } from './messageQueries';
 import { countUnreadMessages } from './unreadMessages';
 
 const EXCERPT_LENGTH = 120;
@@ -26,6 +27,7 @@ export async function listConversations(db: Database, userId: string, cursor?: s
         .selectFrom('messages')
         .select([
           'senderId',
+          SENDER_NAME.as('senderName'),
           'sentAt',
           PREVIEW_KIND.as('kind'),
           sql<string>`left(body, ${sql.lit(EXCERPT_LENGTH)})`.as('excerpt'),
@@ -54,9 +56,9 @@ export async function listConversations(db: Database, userId: string, cursor?: s
   const conversationsById = await selectConversations(db, conversationIds, userId);
 
   const conversations: ConversationListEntry[] = [];
-  for (const { conversationId, unreadCount, senderId, kind, excerpt, sentAt } of pageRows) {
+  for (const { conversationId, unreadCount, senderId, senderName, kind, excerpt, sentAt } of pageRows) {
     const conversation = conversationsById.get(conversationId);
-    const lastMessage = { senderId, kind, excerpt, sentAt: sentAt.toISOString() };
+    const lastMessage = { senderId, senderName, kind, excerpt, sentAt: sentAt.toISOString() };
     if (conversation !== undefined) conversations.push({ ...conversation, lastMessage, unreadCount });
   }
   return { conversations, nextCursor };

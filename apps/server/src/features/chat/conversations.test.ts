@@ -1,6 +1,14 @@
 import { LIMITS } from '@table-tennis/contract';
 import { describe, expect, test } from 'vitest';
-import { createDirectChat, createGroupChat, listTexts, openChat, sendText } from '../../../test/chat';
+import {
+  createDirectChat,
+  createGroupChat,
+  listContents,
+  listTexts,
+  openChat,
+  sendProposal,
+  sendText,
+} from '../../../test/chat';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { NEW_CONVERSATION_LIMIT } from './openConversation';
 
@@ -10,7 +18,19 @@ async function listConversations(player) {
   return (await player.api.chat.listConversations({})).conversations;
 }
 
+function deleteUser(player) {
+  return server.db.deleteFrom('users').where('id', '=', player.id).execute();
+}
+
 describe('opening', () => {
+  /** Mara has opened her conversation with Lena, and may open no new one. */
+  async function exhaustNewConversationLimit() {
+    const chat = await createDirectChat(server);
+    for (let count = 1; count < NEW_CONVERSATION_LIMIT.maxCount; count++)
+      await server.context.rateLimiter.consume(NEW_CONVERSATION_LIMIT, chat.mara.id);
+    return chat;
+  }
+
   test('two players who open their conversation at the same moment get the same one', async () => {
     const [mara, lena] = await Promise.all([server.createPlayer(), server.createPlayer()]);
 
@@ -41,12 +61,15 @@ describe('opening', () => {
     await expect(openChat(mara, mara)).rejects.toMatchObject({ code: 'BAD_REQUEST' });
   });
 
-  test('past the limit, a new conversation is refused and an existing one still opens', async () => {
-    const { mara, lena, conversationId } = await createDirectChat(server);
-    for (let count = 1; count < NEW_CONVERSATION_LIMIT.maxCount; count++)
-      await openChat(mara, await server.createPlayer());
+  test('past the rate limit, a new conversation is refused', async () => {
+    const { mara } = await exhaustNewConversationLimit();
 
     await expect(openChat(mara, await server.createPlayer())).rejects.toMatchObject({ code: 'TOO_MANY_REQUESTS' });
+  });
+
+  test('past the rate limit, an existing conversation still opens', async () => {
+    const { mara, lena, conversationId } = await exhaustNewConversationLimit();
+
     expect(await openChat(mara, lena)).toBe(conversationId);
   });
 });
@@ -132,9 +155,96 @@ describe('unread counts', () => {
   });
 });
 
-describe('account deletion', () => {
-  const deleteUser = (player) => server.db.deleteFrom('users').where('id', '=', player.id).execute();
+describe('leaving', () => {
+  const leaveChat = (player, conversationId) => player.api.chat.leaveConversation({ conversationId });
 
+  /** Lena writes to Mara and Jonas, then leaves. */
+  async function createGroupWithDeparture() {
+    const chat = await createGroupChat(server);
+    await sendText(chat.lena, chat.conversationId, 'Goodbye');
+    await leaveChat(chat.lena, chat.conversationId);
+    return chat;
+  }
+
+  test("a later message does not put the group back into the former member's list", async () => {
+    const { mara, lena, conversationId } = await createGroupWithDeparture();
+
+    await sendText(mara, conversationId, 'Come back');
+
+    expect(await listConversations(lena)).toEqual([]);
+  });
+
+  test('a former member cannot read the group', async () => {
+    const { lena, conversationId } = await createGroupWithDeparture();
+
+    await expect(listTexts(lena, conversationId)).rejects.toMatchObject({ code: 'NOT_FOUND' });
+  });
+
+  test("the others see the departure and the earlier messages under the former member's name", async () => {
+    const { mara, conversationId } = await createGroupWithDeparture();
+
+    expect((await mara.api.chat.listMessages({ conversationId })).messages).toMatchObject([
+      { senderName: 'Lena Roth', content: { kind: 'departure' } },
+      { senderName: 'Lena Roth', content: { body: 'Goodbye' } },
+    ]);
+  });
+
+  test('the original players get a new conversation', async () => {
+    const { mara, lena, jonas } = await createGroupWithDeparture();
+
+    expect(await listTexts(lena, await openChat(lena, mara, jonas))).toEqual([]);
+  });
+
+  test("only the former member's open proposal is cancelled", async () => {
+    const { mara, lena, jonas, conversationId } = await createGroupChat(server);
+    for (const sender of [lena, jonas])
+      await sendProposal(sender, conversationId, { proposalAt: '2027-01-21T18:00:00Z' });
+
+    await leaveChat(lena, conversationId);
+
+    expect(await listContents(mara, conversationId)).toMatchObject([
+      { state: 'cancelled' },
+      { state: 'open' },
+      { kind: 'departure' },
+    ]);
+  });
+
+  test('a group without messages stays unlisted', async () => {
+    const { mara, lena, conversationId } = await createGroupChat(server);
+
+    await leaveChat(mara, conversationId);
+
+    expect(await listConversations(lena)).toEqual([]);
+  });
+
+  test('the group is deleted when its last two members leave at the same moment', async () => {
+    const { mara, jonas, conversationId } = await createGroupWithDeparture();
+
+    await Promise.all([leaveChat(mara, conversationId), leaveChat(jonas, conversationId)]);
+
+    expect(await server.db.selectFrom('conversations').select('id').where('id', '=', conversationId).execute()).toEqual(
+      [],
+    );
+  });
+
+  test('a direct conversation cannot be left', async () => {
+    const { mara, conversationId } = await createDirectChat(server);
+
+    await expect(leaveChat(mara, conversationId)).rejects.toMatchObject({ code: 'LEAVE_NOT_ALLOWED' });
+  });
+
+  test('a direct conversation with a deleted user can be left', async () => {
+    const { mara, lena, conversationId } = await createDirectChat(server);
+    await sendText(lena, conversationId, 'Goodbye');
+    await deleteUser(lena);
+
+    await leaveChat(mara, conversationId);
+
+    expect(await listConversations(mara)).toEqual([]);
+  });
+});
+
+describe('account deletion', () => {
   test("the user's messages stay, without a sender", async () => {
     const { mara, lena, conversationId } = await createDirectChat(server);
     await sendText(lena, conversationId, 'Goodbye');

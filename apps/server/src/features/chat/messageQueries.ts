@@ -18,7 +18,10 @@ import { createNotFoundError } from '../../errors';
 import { selectMatches } from '../matches/matchQueries';
 import { isMessageVisibleTo, requireConversationAccess } from './access';
 
-type MessageRow = Selectable<Messages> & { venue: Proposal['venue'] };
+/** The display name of the sender of the query's `messages` row. */
+export const SENDER_NAME = sql<string | null>`(SELECT display_name FROM players WHERE id = messages.sender_id)`;
+
+type MessageRow = Selectable<Messages> & { senderName: string | null; venue: Proposal['venue'] };
 type MessagePage = { messages: ChatMessage[]; nextCursor: number | null };
 
 /** Starts a query for the messages whose senders `viewerId` may see. It does not check membership. */
@@ -26,6 +29,7 @@ export function selectVisibleMessages(db: Database, viewerId: string): SelectQue
   return db
     .selectFrom('messages')
     .selectAll('messages')
+    .select(SENDER_NAME.as('senderName'))
     .select(
       sql<Proposal['venue']>`(
         SELECT json_build_object('id', venues.id, 'name', venues.name) FROM venues
@@ -77,6 +81,7 @@ export async function convertToMessages(
   function getContent(row: MessageRow): MessageContent {
     if (row.isRemoved) return { kind: 'removed' };
     if (row.kind === 'text') return { kind: 'text', body: row.body };
+    if (row.kind === 'departure') return { kind: 'departure' };
     const match = matches.find(({ id }) => id === row.matchId);
     return match === undefined ? getProposalContent(row, clock.getNow()) : convertToMatchCard(match, viewerId);
   }
@@ -86,6 +91,7 @@ export async function convertToMessages(
     conversationId: row.conversationId,
     seq: row.seq,
     senderId: row.senderId,
+    senderName: row.senderName,
     sentAt: row.sentAt.toISOString(),
     content: getContent(row),
   }));

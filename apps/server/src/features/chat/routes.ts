@@ -3,6 +3,7 @@ import { requireConversationAccess } from './access';
 import { answerProposal } from './answerProposal';
 import { listConversations } from './conversationList';
 import { getConversation } from './conversationQueries';
+import { leaveConversation } from './leaveConversation';
 import { listMessages, selectMessage } from './messageQueries';
 import { openConversation } from './openConversation';
 import { sendMessage } from './sendMessage';
@@ -21,6 +22,10 @@ export const chatRoutes = {
   getConversation: chat.getConversation.handler(({ context, input }) =>
     getConversation(context.server.db, input.conversationId, context.userId),
   ),
+  leaveConversation: chat.leaveConversation.handler(async ({ context, input }) => {
+    await leaveConversation(context.server, { conversationId: input.conversationId, userId: context.userId });
+    return {};
+  }),
   markRead: chat.markRead.handler(async ({ context, input }) => {
     await markMessagesRead(context.server, context.userId, input);
     return {};

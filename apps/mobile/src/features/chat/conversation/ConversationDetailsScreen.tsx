@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { CHAT_LIMITS, type Conversation, type PlayerSummary } from '@table-tennis/contract';
+import { canLeaveConversation, CHAT_LIMITS, type Conversation, type PlayerSummary } from '@table-tennis/contract';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
@@ -25,6 +25,7 @@ import { ConversationAvatar } from '../ConversationAvatar';
 import { getConversationTitle } from '../conversationNames';
 import { getProposalHref } from '../links';
 import { ConversationLoader } from './ConversationLoader';
+import { LeaveConversationSection } from './LeaveConversationSection';
 import { useStartMatch } from './useStartMatch';
 
 export function ConversationDetailsScreen(): ReactNode {
@@ -47,6 +48,7 @@ function ConversationDetails({ conversation }: { conversation: Conversation }): 
       </Column>
       {member !== undefined && <MemberSection conversation={conversation} />}
       {member !== undefined && !conversation.isGroup && <SafetySection player={member} />}
+      {canLeaveConversation(conversation) && <LeaveConversationSection conversation={conversation} />}
       <Text variant="caption" color="textMuted" align="center">
         {t`To report a message, touch and hold it.`}
       </Text>

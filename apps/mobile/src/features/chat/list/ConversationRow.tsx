@@ -14,14 +14,15 @@ import { useUserRuntime } from '../../../runtime/contexts';
 import { Badge, Column, Icon, Row, Text, Touchable, useColors } from '../../../ui';
 import { joinDetails, useFormat } from '../../common/useFormat';
 import { ConversationAvatar } from '../ConversationAvatar';
-import { getConversationTitle, getMemberName } from '../conversationNames';
+import { getConversationTitle, getSenderName } from '../conversationNames';
 import { getConversationHref } from '../links';
 import type { OutboxEntry } from '../outbox';
 import { useOutboxEntries } from '../useOutbox';
 import { getPreviewText } from './previewText';
 
 function convertToPreview({ content, createdAt }: OutboxEntry, senderId: string): MessagePreview {
-  return { senderId, kind: content.kind, excerpt: content.body, sentAt: createdAt };
+  const kind = content.kind === 'proposal' && content.isChallenge ? 'challenge' : content.kind;
+  return { senderId, senderName: null, kind, excerpt: content.body, sentAt: createdAt };
 }
 
 export function ConversationRow({ conversation }: { conversation: ConversationListEntry }): ReactNode {
@@ -38,7 +39,7 @@ export function ConversationRow({ conversation }: { conversation: ConversationLi
     const text = getPreviewText(i18n, preview);
     if (hasRefusedMessage) return t`A message wasn’t sent`;
     if (preview.senderId === userId) return t`You: ${text}`;
-    const name = getMemberName(i18n, conversation, preview.senderId);
+    const name = getSenderName(i18n, conversation, preview);
     return conversation.isGroup ? t`${name}: ${text}` : text;
   }
 

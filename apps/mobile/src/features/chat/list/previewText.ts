@@ -9,6 +9,7 @@ const PREVIEW_TEXTS: Record<Exclude<MessagePreview['kind'], 'text'>, MessageDesc
   declined: msg`Proposal declined`,
   cancelled: msg`Match called off`,
   match: msg`Match started`,
+  departure: msg({ message: 'Left the chat', comment: 'Follows the name of a player and a colon' }),
   removed: msg`Removed by a moderator`,
 };
 

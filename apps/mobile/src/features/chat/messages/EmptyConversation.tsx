@@ -1,18 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Conversation } from '@table-tennis/contract';
+import { getFirstName, type Conversation } from '@table-tennis/contract';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactNode } from 'react';
 import { Button, MessageCard } from '../../../ui';
-import { findMember, getMemberName } from '../conversationNames';
 import { getProposalHref } from '../links';
 
 export function EmptyConversation({ conversation }: { conversation: Conversation }): ReactNode {
-  const { t, i18n } = useLingui();
+  const { t } = useLingui();
   if (conversation.otherMembers.length === 0) return null;
-  if (findMember(conversation, conversation.coachId) !== undefined) {
-    const name = getMemberName(i18n, conversation, conversation.coachId);
+  const coach = conversation.otherMembers.find((member) => member.userId === conversation.coachId);
+  if (coach !== undefined) {
+    const name = getFirstName(coach.displayName);
     return (
       <MessageCard
         icon={GraduationCap}

@@ -8,7 +8,6 @@ import { useUserRuntime } from '../../../runtime/contexts';
 import { IconButton, TextButton, useColors } from '../../../ui';
 import { QueryPlaceholder } from '../../common/QueryPlaceholder';
 import { MessageSafetySheet } from '../../safety/MessageSafetySheet';
-import { findMember } from '../conversationNames';
 import { useOutboxEntries } from '../useOutbox';
 import { EmptyConversation } from './EmptyConversation';
 import { MessageRow } from './MessageRow';
@@ -78,14 +77,7 @@ export function MessageList({ conversation, listRef }: MessageListProps): ReactN
           style={styles.latestButton}
         />
       )}
-      {selectedItem !== null && (
-        <MessageSafetySheet
-          messageId={selectedItem.id}
-          text={'body' in selectedItem.content ? selectedItem.content.body : ''}
-          sender={findMember(conversation, selectedItem.senderId)}
-          onClose={() => setSelectedItem(null)}
-        />
-      )}
+      {selectedItem !== null && <MessageSafetySheet message={selectedItem} onClose={() => setSelectedItem(null)} />}
     </View>
   );
 }

@@ -1,13 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Conversation } from '@table-tennis/contract';
+import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUserRuntime } from '../../../runtime/contexts';
 import { Avatar, Column, Row, Text } from '../../../ui';
 import { useFormat } from '../../common/useFormat';
-import { findMember, getMemberName } from '../conversationNames';
+import { getSenderName } from '../conversationNames';
 import { AnswerNotice } from '../proposals/AnswerNotice';
 import { ProposalCard } from '../proposals/ProposalCard';
+import { ConversationNotice } from './ConversationNotice';
 import { MatchCardMessage } from './MatchCardMessage';
 import { MessageStatus } from './MessageStatus';
 import { RemovedMessageBubble, TextBubble } from './TextBubble';
@@ -25,7 +27,7 @@ export function MessageRow({ item, conversation, onSelect }: MessageRowProps): R
   const { formatDay, formatTime } = useFormat();
   const { content } = item;
   const isOwn = item.senderId === useUserRuntime().userId;
-  const senderName = isOwn ? t`You` : getMemberName(i18n, conversation, item.senderId);
+  const senderName = isOwn ? t`You` : getSenderName(i18n, conversation, item);
   const hasSenderLine = conversation.isGroup && !isOwn;
   const messageKey = { conversationId: conversation.id, messageId: item.id };
   const selectItem = isOwn ? undefined : (): void => onSelect?.(item);
@@ -50,6 +52,8 @@ export function MessageRow({ item, conversation, onSelect }: MessageRowProps): R
         return (
           <AnswerNotice answer={content.answer} proposalAt={content.proposalAt} name={isOwn ? null : senderName} />
         );
+      case 'departure':
+        return <ConversationNotice icon={LogOut} tone="neutral" text={t`${senderName} left the chat`} />;
       case 'match':
         return <MatchCardMessage messageKey={messageKey} card={content} />;
     }
@@ -64,11 +68,7 @@ export function MessageRow({ item, conversation, onSelect }: MessageRowProps): R
       )}
       {isSenderContent(content) && hasSenderLine && item.startsGroup && (
         <Row gap={6} style={styles.senderLine}>
-          <Avatar
-            userId={item.senderId}
-            name={findMember(conversation, item.senderId)?.displayName ?? null}
-            size={24}
-          />
+          <Avatar userId={item.senderId} name={item.senderName} size={24} />
           <Text variant="captionStrong" numberOfLines={1} style={styles.senderName}>
             {senderName}
           </Text>

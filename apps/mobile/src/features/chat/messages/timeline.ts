@@ -4,7 +4,7 @@ import type { OutboxEntry } from '../outbox';
 
 const MAX_GROUP_GAP_MS = 5 * 60 * 1_000;
 
-type TimelineMessage = Pick<ChatMessage, 'id' | 'senderId' | 'sentAt' | 'content'> & {
+type TimelineMessage = Pick<ChatMessage, 'id' | 'senderId' | 'senderName' | 'sentAt' | 'content'> & {
   status: 'sent' | 'queued' | 'refused';
   refusalCode: string | null;
 };
@@ -38,7 +38,7 @@ export function buildTimeline(messages: ChatMessage[], outboxEntries: OutboxEntr
 
 /** Texts and proposals are shown on their sender's side; the other kinds span the conversation. */
 export function isSenderContent({ kind }: MessageContent): boolean {
-  return kind !== 'match' && kind !== 'answer';
+  return kind === 'text' || kind === 'proposal' || kind === 'removed';
 }
 
 function isSameGroup(previous: TimelineMessage, next: TimelineMessage): boolean {
@@ -56,6 +56,7 @@ function convertOutboxEntry(entry: OutboxEntry, senderId: string): TimelineMessa
   return {
     id: entry.messageId,
     senderId,
+    senderName: null,
     sentAt: entry.createdAt,
     content: getUnsentContent(entry),
     status: entry.refusalCode === null ? 'queued' : 'refused',

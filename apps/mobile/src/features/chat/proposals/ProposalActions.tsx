@@ -71,6 +71,7 @@ export function ProposalActions({ messageKey, canAccept }: { messageKey: Message
           title={t`Call off this match?`}
           message={t`Everyone in the chat will be told.`}
           confirmLabel={t`Call it off`}
+          cancelLabel={t({ message: 'Keep it', context: 'proposed match' })}
           isLoading={mutation.isPending}
           errorMessage={getAnswerErrorMessage()}
           onConfirm={() => sendAnswer('cancelled')}
