@@ -12,12 +12,22 @@ export const EmailSchema = v.pipe(
   v.regex(/@.+\./, 'must have a domain with a dot'),
 );
 
-export const SignInCodeSchema = v.pipe(
+/** An address gets a backup code once it has reached its limit of standard codes. */
+export const EMAIL_CODE_LENGTHS = { standard: SIGN_IN_CODE_LENGTH, backup: 15 };
+export type EmailCodeKind = keyof typeof EMAIL_CODE_LENGTHS;
+
+export const EmailCodeSchema = v.pipe(
   v.string(),
   v.transform((code) => code.replace(/[\s-]/g, '')),
   v.digits(),
-  v.length(SIGN_IN_CODE_LENGTH),
+  v.check(
+    (code) => Object.values(EMAIL_CODE_LENGTHS).includes(code.length),
+    `must have ${EMAIL_CODE_LENGTHS.standard} or ${EMAIL_CODE_LENGTHS.backup} digits`,
+  ),
 );
+
+/** The TOO_MANY_REQUESTS error of `sendEmailCode` for an address that has been mailed a valid backup code. */
+export const BackupCodeErrorSchema = v.object({ data: v.object({ hasBackupCode: v.literal(true) }) });
 
 export const PROVIDER_NAMES = ['apple', 'google'] as const;
 export type ProviderName = (typeof PROVIDER_NAMES)[number];
@@ -37,7 +47,7 @@ const ProviderCredentialsSchema = v.variant('provider', [
 export type ProviderCredentials = v.InferOutput<typeof ProviderCredentialsSchema>;
 
 const CredentialsSchema = v.variant('provider', [
-  v.object({ provider: v.literal('email'), email: EmailSchema, code: SignInCodeSchema }),
+  v.object({ provider: v.literal('email'), email: EmailSchema, code: EmailCodeSchema }),
   ...ProviderCredentialsSchema.options,
 ]);
 

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { getErrorCode } from '@table-tennis/client';
-import { SIGN_IN_CODE_RESEND_SECONDS, SignInCodeSchema } from '@table-tennis/contract';
+import { SIGN_IN_CODE_RESEND_SECONDS, EmailCodeSchema } from '@table-tennis/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { BackHandler, Platform } from 'react-native';
@@ -74,7 +74,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
 }
 
 function isCompleteCode(code: string): boolean {
-  return v.safeParse(SignInCodeSchema, code).success;
+  return v.safeParse(EmailCodeSchema, code).success;
 }
 
 function ResendCodeButton({ email, onCodeSent }: { email: string; onCodeSent: () => void }): ReactNode {

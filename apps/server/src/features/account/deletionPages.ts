@@ -1,9 +1,10 @@
 import { ORPCError } from '@orpc/server';
-import { EmailSchema, SignInCodeSchema, type ErrorCode } from '@table-tennis/contract';
+import { EmailCodeSchema, EmailSchema, type ErrorCode } from '@table-tennis/contract';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import * as v from 'valibot';
 import type { ServerContext } from '../../context';
-import { consumeEmailCode, requestEmailCode } from '../auth/emailCodes';
+import { consumeEmailCode } from '../auth/emailCodes';
+import { requestEmailCode } from '../auth/requestEmailCode';
 import { getPageLanguage } from './accountPage';
 import { deleteAccount } from './deleteAccount';
 import { sendCodeForm, sendDeletionResult, sendEmailForm } from './deletionForms';
@@ -21,7 +22,7 @@ export function registerDeletionPages(app: FastifyInstance, context: ServerConte
     if (!email.success) return sendEmailForm(reply.status(400), form.email, 'invalidEmail');
 
     if (form.code === undefined) return handleEmailForm(context, reply, email.output);
-    const code = v.safeParse(SignInCodeSchema, form.code);
+    const code = v.safeParse(EmailCodeSchema, form.code);
     if (!code.success) return sendCodeForm(reply.status(400), email.output, 'invalidCode');
     return handleCodeForm(context, reply, email.output, code.output);
   });

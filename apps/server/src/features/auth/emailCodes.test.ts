@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { setUpTestServer } from '../../../test/setUpTestServer';
-import { MINUTE_MS, SECOND_MS } from '../../time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../time';
 import { deleteExpiredCredentialsJob } from './jobs';
 
 const server = await setUpTestServer();
@@ -17,9 +17,26 @@ async function requestCode(email = `${randomUUID()}@example.com`) {
   return { provider: 'email', email, code } as const;
 }
 
-async function guessWrongly(credentials: Awaited<ReturnType<typeof requestCode>>, attemptCount: number) {
-  const code = credentials.code === '000000' ? '000001' : '000000';
+async function submitWrongCodes(credentials: Awaited<ReturnType<typeof requestCode>>, attemptCount: number) {
+  const code = (credentials.code.startsWith('0') ? '1' : '0') + credentials.code.slice(1);
   await Promise.allSettled(Array.from({ length: attemptCount }, () => auth.createSession({ ...credentials, code })));
+}
+
+async function createAddressAtHourlyLimit() {
+  const email = `${randomUUID()}@example.com`;
+  for (let codeIndex = 0; codeIndex < 8; codeIndex += 1) {
+    await auth.sendEmailCode({ email });
+    server.clock.advanceBy(MINUTE_MS);
+  }
+  await server.waitForJobs();
+  return email;
+}
+
+/** Returns the code in the newest mail, which this request may not have caused. */
+async function requestBackupCode(email: string) {
+  await expect(auth.sendEmailCode({ email })).rejects.toMatchObject({ data: { hasBackupCode: true } });
+  const [code] = /\d{5} \d{5} \d{5}/.exec((await server.getLatestMail(email)).text);
+  return { provider: 'email', email, code } as const;
 }
 
 describe('sign-in', () => {
@@ -99,14 +116,14 @@ describe('a code', () => {
 
   test('still works on the fifth attempt', async () => {
     const credentials = await requestCode();
-    await guessWrongly(credentials, 4);
+    await submitWrongCodes(credentials, 4);
 
     await expect(auth.createSession(credentials)).resolves.toHaveProperty('token');
   });
 
   test('no longer works after five wrong attempts', async () => {
     const credentials = await requestCode();
-    await guessWrongly(credentials, 5);
+    await submitWrongCodes(credentials, 5);
 
     await expect(auth.createSession(credentials)).rejects.toMatchObject({ code: 'INVALID_CODE' });
   });
@@ -129,6 +146,57 @@ describe('a code', () => {
   });
 });
 
+describe('the backup code of an address at its limit', () => {
+  test('signs its owner in', async () => {
+    const credentials = await requestBackupCode(await createAddressAtHourlyLimit());
+
+    await expect(auth.createSession(credentials)).resolves.toHaveProperty('token');
+  });
+
+  test('is not mailed again for a further request', async () => {
+    const credentials = await requestBackupCode(await createAddressAtHourlyLimit());
+    server.clock.advanceBy(HOUR_MS);
+
+    expect(await requestBackupCode(credentials.email)).toEqual(credentials);
+  });
+
+  test('still works after wrong attempts', async () => {
+    const credentials = await requestBackupCode(await createAddressAtHourlyLimit());
+    await submitWrongCodes(credentials, 6);
+
+    await expect(auth.createSession(credentials)).resolves.toHaveProperty('token');
+  });
+
+  test('still works after a later standard code', async () => {
+    const credentials = await requestBackupCode(await createAddressAtHourlyLimit());
+    await server.db.deleteFrom('rateLimits').execute();
+    await requestCode(credentials.email);
+
+    await expect(auth.createSession(credentials)).resolves.toHaveProperty('token');
+  });
+
+  test('works once', async () => {
+    const credentials = await requestBackupCode(await createAddressAtHourlyLimit());
+    await auth.createSession(credentials);
+
+    await expect(auth.createSession(credentials)).rejects.toMatchObject({ code: 'INVALID_CODE' });
+  });
+
+  test('expires after 6 hours', async () => {
+    const credentials = await requestBackupCode(await createAddressAtHourlyLimit());
+    server.clock.advanceBy(6 * HOUR_MS);
+
+    await expect(auth.createSession(credentials)).rejects.toMatchObject({ code: 'INVALID_CODE' });
+  });
+
+  test('is replaced once it has expired', async () => {
+    const { email } = await requestBackupCode(await createAddressAtHourlyLimit());
+    server.clock.advanceBy(6 * HOUR_MS);
+
+    await expect(auth.createSession(await requestBackupCode(email))).resolves.toHaveProperty('token');
+  });
+});
+
 describe('rate limits', () => {
   test('a resend within 30 seconds is refused with the time to wait', async () => {
     const { email } = await requestCode();
@@ -138,12 +206,9 @@ describe('rate limits', () => {
   });
 
   test('one address gets at most 8 codes an hour', async () => {
-    for (let codeIndex = 0; codeIndex < 8; codeIndex += 1) {
-      await auth.sendEmailCode({ email: 'frequent@example.com' });
-      server.clock.advanceBy(MINUTE_MS);
-    }
+    const email = await createAddressAtHourlyLimit();
 
-    await expect(auth.sendEmailCode({ email: 'frequent@example.com' })).rejects.toMatchObject({ status: 429 });
+    await expect(auth.sendEmailCode({ email })).rejects.toMatchObject({ status: 429 });
   });
 
   test('one IP address gets 200 codes an hour', async () => {

@@ -1,70 +1,53 @@
 import { randomInt, randomUUID, timingSafeEqual } from 'node:crypto';
-import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_RESEND_SECONDS, type Language } from '@table-tennis/contract';
+import { EMAIL_CODE_LENGTHS, type EmailCodeKind, type Language } from '@table-tennis/contract';
 import * as v from 'valibot';
+import { RecipientRejectedError } from '../../adapters/mailer';
 import type { ServerContext } from '../../context';
 import type { EmailCodePurpose } from '../../database/schema.generated';
 import { runTransaction } from '../../database/transactions';
 import { createApiError } from '../../errors';
 import { defineJob, enqueueJob } from '../../jobs/job';
-import { createRateLimitError, type RateLimit } from '../../rateLimiter';
-import { addMilliseconds, MINUTE_MS, SECOND_MS } from '../../time';
+import type { RateLimit } from '../../rateLimiter';
+import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../time';
 import { composeCodeMail } from './codeMail';
 
-const CODE_LIFETIME_MINUTES = 10;
-const MAX_ATTEMPT_COUNT = 5;
-// Ahead of all other jobs, so that a code does not expire behind a backlog of pushes.
-const MAIL_JOB_PRIORITY = -1;
-
-const RESEND_LIMIT: RateLimit = { name: 'codeResends', maxCount: 1, windowSeconds: SIGN_IN_CODE_RESEND_SECONDS };
-const HOURLY_ADDRESS_LIMIT: RateLimit = { name: 'codesPerAddressHourly', maxCount: 8, windowSeconds: 3_600 };
-const DAILY_ADDRESS_LIMIT: RateLimit = { name: 'codesPerAddressDaily', maxCount: 20, windowSeconds: 86_400 };
-// A whole club shares one IP address: these allow 100 sign-ins an hour, each with a resend and some typos.
-const IP_CODE_LIMIT: RateLimit = { name: 'codesPerIpAddress', maxCount: 200, windowSeconds: 3_600 };
+const CODE_LIFETIMES_MS: Record<EmailCodeKind, number> = { standard: 10 * MINUTE_MS, backup: 6 * HOUR_MS };
+/** A backup code has no such limit: it is too long to guess, so nobody can invalidate it with wrong attempts. */
+const MAX_STANDARD_ATTEMPT_COUNT = 5;
+// A whole club shares one IP address: this allows 100 sign-ins an hour, each with some typos.
 const IP_ATTEMPT_LIMIT: RateLimit = { name: 'codeAttemptsPerIpAddress', maxCount: 500, windowSeconds: 3_600 };
+// The priority keeps a code from expiring behind a backlog of pushes. The attempts span about 3.5 hours.
+const MAIL_JOB_OPTIONS = { priority: -1, maxAttempts: 10 };
 
-type CodeRequest = { email: string; purpose: EmailCodePurpose; ipAddress: string };
+export type CodeRequest = { email: string; purpose: EmailCodePurpose; ipAddress: string };
 
-/** Mails a new code and invalidates the previous one. It behaves the same whether or not an account exists. */
-export async function requestEmailCode(
-  context: ServerContext,
-  request: CodeRequest & { language: Language },
+/** A standard code replaces the previous one. While a backup code is valid, no second one is issued. */
+export async function issueEmailCode(
+  { db, clock }: ServerContext,
+  { email, purpose, language }: CodeRequest & { language: Language },
+  kind: EmailCodeKind,
 ): Promise<void> {
-  const { email, purpose, language, ipAddress } = request;
-  const now = context.clock.getNow();
-  await context.rateLimiter.consume(IP_CODE_LIMIT, ipAddress);
-  await assertResendIsAllowed(context, request, now);
-  await context.rateLimiter.consume(HOURLY_ADDRESS_LIMIT, email);
-  await context.rateLimiter.consume(DAILY_ADDRESS_LIMIT, email);
-
+  const now = clock.getNow();
   const newCode = {
     requestId: randomUUID(),
     language,
     codeHash: null,
     attemptCount: 0,
     requestedAt: now,
-    expiresAt: addMilliseconds(now, CODE_LIFETIME_MINUTES * MINUTE_MS),
+    expiresAt: addMilliseconds(now, CODE_LIFETIMES_MS[kind]),
   };
-  await runTransaction(context.db, async (transaction) => {
-    await transaction
+  await runTransaction(db, async (transaction) => {
+    const issuedCode = await transaction
       .insertInto('emailCodes')
-      .values({ email, purpose, ...newCode })
-      .onConflict((conflict) => conflict.columns(['email', 'purpose']).doUpdateSet(newCode))
-      .execute();
-    await enqueueJob(transaction, sendEmailCodeJob, { requestId: newCode.requestId }, { priority: MAIL_JOB_PRIORITY });
+      .values({ email, purpose, kind, ...newCode })
+      .onConflict((conflict) => {
+        const update = conflict.columns(['email', 'purpose', 'kind']).doUpdateSet(newCode);
+        return kind === 'standard' ? update : update.where('emailCodes.expiresAt', '<=', now);
+      })
+      .returning('requestId')
+      .executeTakeFirst();
+    if (issuedCode !== undefined) await enqueueJob(transaction, sendEmailCodeJob, issuedCode, MAIL_JOB_OPTIONS);
   });
-}
-
-async function assertResendIsAllowed({ db }: ServerContext, { email, purpose }: CodeRequest, now: Date): Promise<void> {
-  const previousCode = await db
-    .selectFrom('emailCodes')
-    .select('requestedAt')
-    .where('email', '=', email)
-    .where('purpose', '=', purpose)
-    .executeTakeFirst();
-  if (previousCode === undefined) return;
-
-  const retryAfterMs = previousCode.requestedAt.getTime() + RESEND_LIMIT.windowSeconds * SECOND_MS - now.getTime();
-  if (retryAfterMs > 0) throw createRateLimitError(RESEND_LIMIT, retryAfterMs);
 }
 
 /** The job generates the code, so that the job queue never stores one. */
@@ -72,20 +55,27 @@ export const sendEmailCodeJob = defineJob(
   'sendEmailCode',
   v.object({ requestId: v.string() }),
   async (context, { requestId }) => {
-    const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-    const request = await context.db
-      .updateTable('emailCodes')
-      .set({ codeHash: hashCode(context, requestId, code) })
+    const { db, clock, mailer, logger } = context;
+    const request = await db
+      .selectFrom('emailCodes')
+      .select(['email', 'purpose', 'kind', 'language'])
       .where('requestId', '=', requestId)
-      .where('expiresAt', '>', context.clock.getNow())
-      .returning(['email', 'purpose', 'language'])
+      .where('expiresAt', '>', clock.getNow())
       .executeTakeFirst();
     if (request === undefined) return;
 
-    await context.mailer.sendMail({
-      to: request.email,
-      ...composeCodeMail({ ...request, code, lifetimeMinutes: CODE_LIFETIME_MINUTES }),
-    });
+    const code = Array.from({ length: EMAIL_CODE_LENGTHS[request.kind] }, () => randomInt(10)).join('');
+    await db
+      .updateTable('emailCodes')
+      .set({ codeHash: hashCode(context, requestId, code) })
+      .where('requestId', '=', requestId)
+      .execute();
+    try {
+      await mailer.sendMail(composeCodeMail({ ...request, code, lifetimeMs: CODE_LIFETIMES_MS[request.kind] }));
+    } catch (error) {
+      if (!(error instanceof RecipientRejectedError)) throw error;
+      logger.warn({ err: error, requestId }, 'Mail server rejected the recipient');
+    }
   },
 );
 
@@ -95,14 +85,16 @@ export async function consumeEmailCode(
   { email, purpose, ipAddress, code }: CodeRequest & { code: string },
 ): Promise<Language> {
   await context.rateLimiter.consume(IP_ATTEMPT_LIMIT, ipAddress);
-  // Counting the attempt first keeps concurrent guesses within MAX_ATTEMPT_COUNT.
+  const kind = code.length === EMAIL_CODE_LENGTHS.backup ? 'backup' : 'standard';
+  // Counting the attempt first keeps concurrent guesses within MAX_STANDARD_ATTEMPT_COUNT.
   const storedCode = await context.db
     .updateTable('emailCodes')
     .set((eb) => ({ attemptCount: eb('attemptCount', '+', 1) }))
     .where('email', '=', email)
     .where('purpose', '=', purpose)
-    .where('attemptCount', '<', MAX_ATTEMPT_COUNT)
+    .where('kind', '=', kind)
     .where('expiresAt', '>', context.clock.getNow())
+    .$if(kind === 'standard', (query) => query.where('attemptCount', '<', MAX_STANDARD_ATTEMPT_COUNT))
     .returning(['requestId', 'codeHash', 'language'])
     .executeTakeFirst();
 
@@ -113,7 +105,10 @@ export async function consumeEmailCode(
       .executeTakeFirstOrThrow();
     if (numDeletedRows > 0) return storedCode.language;
   }
-  throw createApiError('INVALID_CODE', `code is wrong, expired, used, or has had ${MAX_ATTEMPT_COUNT} attempts`);
+  throw createApiError(
+    'INVALID_CODE',
+    `code is wrong, expired, used, or has had ${MAX_STANDARD_ATTEMPT_COUNT} attempts`,
+  );
 }
 
 function hashCode({ keys }: ServerContext, requestId: string, code: string): Buffer {

@@ -1,6 +1,7 @@
 import type { Language, Session } from '@table-tennis/contract';
 import type { ServerContext } from '../../context';
-import { consumeEmailCode, requestEmailCode } from './emailCodes';
+import { consumeEmailCode } from './emailCodes';
+import { requestEmailCode } from './requestEmailCode';
 import { createSession } from './sessions';
 
 type SignInRequest = { email: string; ipAddress: string };

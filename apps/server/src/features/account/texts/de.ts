@@ -95,8 +95,7 @@ export const de: PageTexts = {
       'Wenn du dich mit Apple oder Google angemeldet hast, nutze die Adresse, die du mit der App geteilt hast. Du kannst dein Konto auch in den Einstellungen der App löschen oder uns schreiben.',
     emailLabel: 'E-Mail-Adresse',
     sendCodeLabel: 'Code senden',
-    formatCodePrompt: (email) =>
-      `Gib den 6-stelligen Code ein, den wir an ${email} geschickt haben. Er ist 10 Minuten gültig.`,
+    formatCodePrompt: (email) => `Gib den Code ein, den wir an ${email} gesendet haben.`,
     codeLabel: 'Code',
     confirmLabel: 'Mein Konto endgültig löschen',
     newCodeLabel: 'Neuen Code anfordern',

@@ -95,7 +95,7 @@ export const en: PageTexts = {
       'If you signed in with Apple or Google, use the address that you shared with the app. You can also delete your account in the app’s settings, or contact us.',
     emailLabel: 'Email address',
     sendCodeLabel: 'Send me a code',
-    formatCodePrompt: (email) => `Enter the 6-digit code that we sent to ${email}. It is valid for 10 minutes.`,
+    formatCodePrompt: (email) => `Enter the code that we sent to ${email}.`,
     codeLabel: 'Code',
     confirmLabel: 'Delete my account for good',
     newCodeLabel: 'Ask for a new code',

@@ -87,15 +87,14 @@ export const es: PageTexts = {
   deletion: {
     title: 'Eliminar cuenta',
     consequences:
-      'Se eliminarán para siempre tu correo electrónico, perfil, ubicación, rating, estadísticas y puesto en las clasificaciones. Los demás jugadores conservan los partidos contigo y tus mensajes con el nombre «Usuario eliminado».',
+      'Se eliminarán para siempre tu correo electrónico, perfil, ubicación, rating, estadísticas y puesto en el ranking. Los demás jugadores conservan los partidos contigo y tus mensajes con el nombre «Usuario eliminado».',
     billingWarning:
       'Eliminar tu cuenta no cancela una suscripción. El App Store o Google Play seguirá cobrándola hasta que la canceles allí.',
     alternatives:
       'Si inicias sesión con Apple o Google, usa la dirección que compartiste con la app. También puedes eliminar tu cuenta en los ajustes de la app o escribirnos.',
     emailLabel: 'Correo electrónico',
     sendCodeLabel: 'Enviarme un código',
-    formatCodePrompt: (email) =>
-      `Introduce el código de 6 dígitos que enviamos a ${email}. Es válido durante 10 minutos.`,
+    formatCodePrompt: (email) => `Introduce el código que hemos enviado a ${email}.`,
     codeLabel: 'Código',
     confirmLabel: 'Eliminar mi cuenta para siempre',
     newCodeLabel: 'Pedir un código nuevo',

@@ -95,7 +95,7 @@ export const fr: PageTexts = {
       'Si tu utilises la connexion Apple ou Google, indique l’adresse que tu as partagée avec l’app. Tu peux aussi supprimer ton compte dans les réglages de l’app ou nous écrire.',
     emailLabel: 'Adresse e-mail',
     sendCodeLabel: 'M’envoyer un code',
-    formatCodePrompt: (email) => `Saisis le code à 6 chiffres envoyé à ${email}. Il est valable 10 minutes.`,
+    formatCodePrompt: (email) => `Saisis le code envoyé à ${email}.`,
     codeLabel: 'Code',
     confirmLabel: 'Supprimer définitivement mon compte',
     newCodeLabel: 'Demander un nouveau code',

@@ -95,7 +95,7 @@ export const it: PageTexts = {
       'Se accedi con Apple o Google, usa l’indirizzo che hai condiviso con l’app. Puoi anche eliminare l’account nelle impostazioni dell’app o scriverci.',
     emailLabel: 'Indirizzo email',
     sendCodeLabel: 'Inviami un codice',
-    formatCodePrompt: (email) => `Inserisci il codice di 6 cifre inviato a ${email}. È valido per 10 minuti.`,
+    formatCodePrompt: (email) => `Inserisci il codice inviato a ${email}.`,
     codeLabel: 'Codice',
     confirmLabel: 'Elimina per sempre il mio account',
     newCodeLabel: 'Richiedi un nuovo codice',
