@@ -34,15 +34,23 @@ export type ProviderName = (typeof PROVIDER_NAMES)[number];
 
 const ProviderValueSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(8_192));
 
+/** Asks for the same credentials again, with the `code` that `sendEmailCode` mails to `data.email`. */
+export const EmailCodeRequiredErrorSchema = v.object({
+  code: v.literal('EMAIL_CODE_REQUIRED'),
+  data: v.object({ email: v.string() }),
+});
+
+const IDENTITY_ENTRIES = { identityToken: ProviderValueSchema, code: v.optional(EmailCodeSchema) };
+
 const ProviderCredentialsSchema = v.variant('provider', [
   v.object({
     provider: v.literal('apple'),
-    identityToken: ProviderValueSchema,
+    ...IDENTITY_ENTRIES,
     /** The random value whose SHA-256 hash, in hexadecimal, is the token's nonce claim. */
     nonce: ProviderValueSchema,
     authorizationCode: ProviderValueSchema,
   }),
-  v.object({ provider: v.literal('google'), identityToken: ProviderValueSchema }),
+  v.object({ provider: v.literal('google'), ...IDENTITY_ENTRIES }),
 ]);
 export type ProviderCredentials = v.InferOutput<typeof ProviderCredentialsSchema>;
 

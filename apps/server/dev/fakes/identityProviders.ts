@@ -2,8 +2,9 @@ import type { VerifiedIdentity } from '../../src/adapters/identity/identityToken
 import type { IdentityProviders } from '../../src/adapters/identityProviders';
 import { addMilliseconds, HOUR_MS } from '../../src/time';
 
+const UNVERIFIED_EMAIL_SUFFIX = '@example.org';
+
 export type FakeIdentityProviders = IdentityProviders & {
-  revokedRefreshTokens: string[];
   /** While false, Apple does not answer a revocation. */
   setReachable: (isReachable: boolean) => void;
 };
@@ -14,27 +15,23 @@ function verifyFakeToken(identityToken: string, now: Date): Promise<VerifiedIden
   if (email === undefined) return Promise.resolve(null);
   return Promise.resolve({
     subject: email,
-    verifiedEmail: email,
+    email,
+    isEmailVerified: !email.endsWith(UNVERIFIED_EMAIL_SUFFIX),
     nonce: null,
     expiresAt: addMilliseconds(now, HOUR_MS),
   });
 }
 
 export function createFakeIdentityProviders(): FakeIdentityProviders {
-  const revokedRefreshTokens: string[] = [];
   let isReachable = true;
   return {
     apple: {
       verifyIdentityToken: (identityToken, _nonce, now) => verifyFakeToken(identityToken, now),
       redeemAuthorizationCode: (authorizationCode) => Promise.resolve(`refresh-token-for-${authorizationCode}`),
-      revokeRefreshToken(refreshToken) {
-        if (!isReachable) return Promise.reject(new Error('The fake identity provider is unreachable'));
-        revokedRefreshTokens.push(refreshToken);
-        return Promise.resolve();
-      },
+      revokeRefreshToken: () =>
+        isReachable ? Promise.resolve() : Promise.reject(new Error('The fake identity provider is unreachable')),
     },
     google: { verifyIdentityToken: verifyFakeToken },
-    revokedRefreshTokens,
     setReachable: (value) => void (isReachable = value),
   };
 }

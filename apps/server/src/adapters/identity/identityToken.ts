@@ -11,18 +11,15 @@ const KEY_SET_ERROR_CODES = [errors.JOSEError.code, errors.JWKSTimeout.code, err
 const ClaimsSchema = v.object({
   sub: v.pipe(v.string(), v.nonEmpty()),
   exp: v.number(),
-  nonce: v.optional(v.string()),
-});
-// Apple sends email_verified as a boolean or as a string.
-const VerifiedEmailSchema = v.object({
-  email: EmailSchema,
-  email_verified: v.union([v.literal(true), v.literal('true')]),
+  nonce: v.nullish(v.string(), null),
+  email: v.fallback(v.nullable(EmailSchema), null),
 });
 
 export type VerifiedIdentity = {
   subject: string;
-  /** Null unless the provider guarantees that the user controls the address. */
-  verifiedEmail: string | null;
+  email: string | null;
+  /** Whether the provider guarantees that the user controls `email`. */
+  isEmailVerified: boolean;
   nonce: string | null;
   expiresAt: Date;
 };
@@ -57,13 +54,11 @@ export function createIdentityTokenVerifier(options: VerifierOptions): IdentityT
   };
 }
 
-function convertClaims(claims: unknown, isEmailAuthoritative: boolean): VerifiedIdentity | null {
-  if (!v.is(ClaimsSchema, claims)) return null;
-  const emailClaims = v.safeParse(VerifiedEmailSchema, claims);
-  return {
-    subject: claims.sub,
-    verifiedEmail: isEmailAuthoritative && emailClaims.success ? emailClaims.output.email : null,
-    nonce: claims.nonce ?? null,
-    expiresAt: new Date(claims.exp * SECOND_MS),
-  };
+function convertClaims(claims: JWTPayload, isEmailAuthoritative: boolean): VerifiedIdentity | null {
+  const result = v.safeParse(ClaimsSchema, claims);
+  if (!result.success) return null;
+  const { sub, exp, email, nonce } = result.output;
+  // Apple sends email_verified as a boolean or as a string.
+  const isEmailVerified = isEmailAuthoritative && (claims.email_verified === true || claims.email_verified === 'true');
+  return { subject: sub, email, isEmailVerified, nonce, expiresAt: new Date(exp * SECOND_MS) };
 }

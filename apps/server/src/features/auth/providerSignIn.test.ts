@@ -16,6 +16,11 @@ async function expectRefusal(credentials) {
   await expect(auth.createSession(credentials)).rejects.toMatchObject({ code: 'INVALID_IDENTITY_TOKEN' });
 }
 
+async function requestCode(email: string) {
+  await auth.sendEmailCode({ email });
+  return (await server.getLatestMail(email)).code;
+}
+
 describe.each(PROVIDER_NAMES)('sign-in with %s', (provider) => {
   test('opens a new account with the verified address', async () => {
     const email = `${randomUUID()}@example.com`;
@@ -33,19 +38,11 @@ describe.each(PROVIDER_NAMES)('sign-in with %s', (provider) => {
     expect(session.userId).toBe(player.id);
   });
 
-  test.each([false, 'false', undefined])(
-    'neither links nor stores an address with email_verified %j',
-    async (claim) => {
-      const player = await server.createPlayer();
+  test.each([false, 'false', undefined])('requires an email code if email_verified is %j', async (claim) => {
+    const credentials = await issueCredentials(provider, { email_verified: claim });
 
-      const session = await auth.createSession(
-        await issueCredentials(provider, { email: player.email, email_verified: claim }),
-      );
-
-      expect(session.userId).not.toBe(player.id);
-      expect((await server.createApi(session.token).me.get()).email).toBeNull();
-    },
-  );
+    await expect(auth.createSession(credentials)).rejects.toMatchObject({ code: 'EMAIL_CODE_REQUIRED' });
+  });
 
   test('finds the account again after the address has changed', async () => {
     const sub = randomUUID();
@@ -119,19 +116,55 @@ describe.each(PROVIDER_NAMES)('sign-in with %s', (provider) => {
   });
 });
 
-test.each([
-  { domain: 'gmail.com', isLinked: true },
-  { domain: 'example.com', isLinked: false },
-])(
-  'a Google account outside Workspace with an address at $domain has isLinked $isLinked',
-  async ({ domain, isLinked }) => {
-    const { id, email } = await server.createPlayer({ email: `${randomUUID()}@${domain}` });
+test('a Gmail address is linked without an email code', async () => {
+  const { id, email } = await server.createPlayer({ email: `${randomUUID()}@gmail.com` });
 
-    const session = await auth.createSession(await issueCredentials('google', { email, hd: undefined }));
+  const session = await auth.createSession(await issueCredentials('google', { email, hd: undefined }));
 
-    expect(session.userId === id).toBe(isLinked);
-  },
-);
+  expect(session.userId).toBe(id);
+});
+
+describe('a Google account with an address that Google does not host', () => {
+  const issueGoogleCredentials = (email: string) => issueCredentials('google', { email, sub: email, hd: undefined });
+
+  async function signInWithCode(email: string) {
+    const credentials = await issueGoogleCredentials(email);
+    await expect(auth.createSession(credentials)).rejects.toMatchObject({
+      code: 'EMAIL_CODE_REQUIRED',
+      data: { email },
+    });
+    return auth.createSession({ ...credentials, code: await requestCode(email) });
+  }
+
+  test('is linked to the account of that address by an email code', async () => {
+    const { id, email } = await server.createPlayer();
+
+    expect((await signInWithCode(email)).userId).toBe(id);
+  });
+
+  test('opens a new account that a later sign-in by email finds', async () => {
+    const email = `${randomUUID()}@example.com`;
+    const { userId } = await signInWithCode(email);
+
+    const session = await auth.createSession({ provider: 'email', email, code: await requestCode(email) });
+
+    expect(session.userId).toBe(userId);
+  });
+
+  test('needs no code once it is linked', async () => {
+    const { id, email } = await server.createPlayer();
+    await signInWithCode(email);
+
+    expect((await auth.createSession(await issueGoogleCredentials(email))).userId).toBe(id);
+  });
+
+  test("is not linked by another address's code", async () => {
+    const credentials = await issueGoogleCredentials((await server.createPlayer()).email);
+    const code = await requestCode(`${randomUUID()}@example.com`);
+
+    await expect(auth.createSession({ ...credentials, code })).rejects.toMatchObject({ code: 'INVALID_CODE' });
+  });
+});
 
 describe('Apple', () => {
   test('a token is refused with the hash from its own nonce claim in place of the nonce', async () => {

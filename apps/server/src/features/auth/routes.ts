@@ -14,11 +14,13 @@ export const authRoutes = {
     await sendSignInCode(context.server, { email: input.email, language, ipAddress: context.ipAddress });
     return {};
   }),
-  createSession: publicProcedure.auth.createSession.handler(({ context, input }) =>
-    input.provider === 'email'
-      ? signInWithEmailCode(context.server, { email: input.email, code: input.code, ipAddress: context.ipAddress })
-      : signInWithProvider(context.server, input, findAcceptedLanguage(context.acceptLanguage) ?? 'en'),
-  ),
+  createSession: publicProcedure.auth.createSession.handler(({ context, input }) => {
+    const { server, ipAddress, acceptLanguage } = context;
+    if (input.provider === 'email')
+      return signInWithEmailCode(server, { email: input.email, code: input.code, ipAddress });
+    const language = findAcceptedLanguage(acceptLanguage) ?? 'en';
+    return signInWithProvider(server, { credentials: input, language, ipAddress });
+  }),
   renewSession: userProcedure.auth.renewSession.handler(async ({ context }) => ({
     token: await renewSession(context.server, context.sessionId),
   })),
