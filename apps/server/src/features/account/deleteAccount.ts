@@ -6,6 +6,7 @@ import { enqueueRefreshTokenRevocations } from '../auth/appleRefreshTokens';
 import { deleteUserSessions } from '../auth/sessions';
 import { removeUserFromClub, selectOwnClubId } from '../clubs/membership';
 import { publishClubUpdate } from '../clubs/publishClubUpdate';
+import { banSignInIfSuspended } from '../moderation/signInBans';
 
 type DeletedMatch = { id: string; tableId: string | null };
 
@@ -20,6 +21,7 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
     await sql`SELECT FROM matches WHERE id = ANY (${matchIds}) ORDER BY id FOR NO KEY UPDATE`.execute(transaction);
 
     await removeUserFromClub(transaction, userId);
+    await banSignInIfSuspended(context, transaction, userId);
     await enqueueRefreshTokenRevocations(transaction, userId);
     const sessionIds = await deleteUserSessions(transaction, userId);
 

@@ -1,5 +1,6 @@
 import type { Language, Session } from '@table-tennis/contract';
 import type { ServerContext } from '../../context';
+import { assertSignInIsNotBanned } from '../moderation/signInBans';
 import { consumeEmailCode } from './emailCodes';
 import { requestEmailCode } from './requestEmailCode';
 import { createSession } from './sessions';
@@ -28,6 +29,7 @@ export async function signInWithEmailCode(
   request: SignInRequest & { code: string },
 ): Promise<Session> {
   const language = await consumeEmailCode(context, { ...request, purpose: 'signIn' });
+  await assertSignInIsNotBanned(context, { provider: 'email', subject: request.email });
   return createSession(context, await findOrCreateUserByEmail(context, request.email, language));
 }
 

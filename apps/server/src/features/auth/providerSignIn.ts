@@ -4,6 +4,7 @@ import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { acquireAdvisoryLock, runTransaction } from '../../database/transactions';
 import { createApiError } from '../../errors';
+import { assertSignInIsNotBanned } from '../moderation/signInBans';
 import { encryptRefreshToken } from './appleRefreshTokens';
 import { consumeEmailCode } from './emailCodes';
 import { findOrCreateUserByEmail } from './emailSignIn';
@@ -20,9 +21,12 @@ export async function signInWithProvider(context: ServerContext, request: Provid
   const { provider } = credentials;
   const identity = await verifyProviderCredentials(context, credentials);
   const { subject } = identity;
+  await assertSignInIsNotBanned(context, { provider, subject });
 
   const isLinked = (await findLinkedUserId(db, provider, subject)) !== undefined;
   const verifiedEmail = isLinked ? null : await verifyEmail(context, request, identity);
+  if (verifiedEmail !== null) await assertSignInIsNotBanned(context, { provider: 'email', subject: verifiedEmail });
+
   const refreshToken = await consumeProviderCredentials(context, credentials, identity);
   const encryptedRefreshToken = refreshToken === null ? null : await encryptRefreshToken(context, refreshToken);
 

@@ -63,7 +63,7 @@ export const de: PageTexts = {
       },
       {
         heading: 'Wie lange wir speichern',
-        text: 'Wir speichern deine Daten, bis du dein Konto löschst. Eine Sitzung endet nach 90 Tagen ohne Nutzung. Gegen Missbrauch zählen wir Anfragen etwa einen Tag lang unter einem nicht umkehrbaren Code deiner E-Mail- und IP-Adresse. Nach der Löschung bleiben deine Nachrichten und Spiele bei den beteiligten Spielern unter „Gelöschtes Konto“ erhalten; von dir angelegte Spielorte und Meldungen bleiben ohne Bezug zu dir bestehen.',
+        text: 'Wir speichern deine Daten, bis du dein Konto löschst. Eine Sitzung endet nach 90 Tagen ohne Nutzung. Gegen Missbrauch zählen wir Anfragen etwa einen Tag lang unter einem nicht umkehrbaren Code deiner E-Mail- und IP-Adresse. Nach der Löschung bleiben deine Nachrichten und Spiele bei den beteiligten Spielern unter „Gelöschtes Konto“ erhalten; von dir angelegte Spielorte und Meldungen bleiben ohne Bezug zu dir bestehen. Löschst du ein gesperrtes Konto, speichern wir zwei Jahre lang einen nicht umkehrbaren Code seiner E-Mail-Adresse und seiner Apple- oder Google-Kennung, nur um ein neues Konto damit zu verhindern.',
       },
       {
         heading: 'Deine Rechte',

@@ -63,7 +63,7 @@ export const en: PageTexts = {
       },
       {
         heading: 'How long we keep it',
-        text: 'We keep your data until you delete your account. A session ends after 90 days without use. To prevent abuse, we count requests under a one-way code of your email and IP address for about a day. After deletion, your messages and your matches stay with the other players involved, under “Deleted user”; venues you added and reports stay without a link to you.',
+        text: 'We keep your data until you delete your account. A session ends after 90 days without use. To prevent abuse, we count requests under a one-way code of your email and IP address for about a day. After deletion, your messages and your matches stay with the other players involved, under “Deleted user”; venues you added and reports stay without a link to you. If you delete a suspended account, we keep a one-way code of its email address and its Apple or Google ID for two years, only to keep them from opening a new account.',
       },
       {
         heading: 'Your rights',

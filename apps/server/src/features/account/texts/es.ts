@@ -62,7 +62,7 @@ export const es: PageTexts = {
       },
       {
         heading: 'Durante cuánto tiempo',
-        text: 'Guardamos tus datos hasta que eliminas tu cuenta. Una sesión termina tras 90 días sin uso. Para evitar abusos, contamos las solicitudes durante un día aproximadamente con un código irreversible de tu correo y tu dirección IP. Tras la eliminación, tus mensajes y partidos quedan para los jugadores implicados con el nombre «Usuario eliminado»; los lugares añadidos y las denuncias quedan sin vínculo contigo.',
+        text: 'Guardamos tus datos hasta que eliminas tu cuenta. Una sesión termina tras 90 días sin uso. Para evitar abusos, contamos las solicitudes durante un día aproximadamente con un código irreversible de tu correo y tu dirección IP. Tras la eliminación, tus mensajes y partidos quedan para los jugadores implicados con el nombre «Usuario eliminado»; los lugares añadidos y las denuncias quedan sin vínculo contigo. Si eliminas una cuenta suspendida, guardamos durante dos años un código irreversible de su correo y de su identificador de Apple o Google, solo para impedir que se usen en una cuenta nueva.',
       },
       {
         heading: 'Tus derechos',

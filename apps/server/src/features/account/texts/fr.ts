@@ -4,7 +4,7 @@ export const fr: PageTexts = {
   terms: {
     title: 'Conditions d’utilisation',
     introduction:
-      'Ces conditions s’appliquent à l’app Table Tennis Scoring, à ses apps pour montre et à ses écrans de table. Le service est fourni par :',
+      'Ces conditions s’appliquent à l’app Table Tennis Scoring, à ses apps pour montre et à ses écrans de table. Le service est fourni par :',
     sections: [
       {
         heading: 'Ton compte',
@@ -20,7 +20,7 @@ export const fr: PageTexts = {
       },
       {
         heading: 'Abonnements',
-        text: 'La formule gratuite comprend 10 matchs par mois civil. Plus et Pro sont sans limite ; Pro ajoute tout ton historique de statistiques et une fiche d’entraîneur. L’App Store ou Google Play facture le prix affiché avant l’achat et renouvelle l’abonnement chaque mois ou chaque année jusqu’à ce que tu l’y résilies. Résilie au moins 24 heures avant la fin de la période. Les remboursements sont gérés par la boutique. Supprimer l’app ou ton compte ne résilie pas un abonnement.',
+        text: 'La formule gratuite comprend 10 matchs par mois civil. Plus et Pro sont sans limite ; Pro ajoute tout ton historique de statistiques et une fiche d’entraîneur. L’App Store ou Google Play facture le prix affiché avant l’achat et renouvelle l’abonnement chaque mois ou chaque année jusqu’à ce que tu l’y résilies. Résilie au moins 24 heures avant la fin de la période. Les remboursements sont gérés par la boutique. Supprimer l’app ou ton compte ne résilie pas un abonnement.',
       },
       {
         heading: 'Rencontres',
@@ -39,7 +39,7 @@ export const fr: PageTexts = {
   privacy: {
     title: 'Politique de confidentialité',
     introduction:
-      'L’app ne contient ni publicité ni pistage, et nous ne vendons pas tes données. Le responsable du traitement est :',
+      'L’app ne contient ni publicité ni pistage, et nous ne vendons pas tes données. Le responsable du traitement est :',
     sections: [
       {
         heading: 'Ce que nous conservons',
@@ -47,7 +47,7 @@ export const fr: PageTexts = {
       },
       {
         heading: 'Ce que voient les autres',
-        text: 'Les joueurs connectés voient tes nom, niveau, région, club, cote, bilan et profil d’entraîneur. Un match sur une table de club s’affiche avec le nom des joueurs sur les écrans de ce club. Les messages sont visibles par les membres de la conversation et, en cas de signalement, par la modération ; ils ne sont pas chiffrés de bout en bout. Ton adresse e-mail n’est jamais montrée aux autres joueurs.',
+        text: 'Les joueurs connectés voient tes nom, niveau, région, club, cote, bilan et profil d’entraîneur. Un match sur une table de club s’affiche avec le nom des joueurs sur les écrans de ce club. Les messages sont visibles par les membres de la conversation et, en cas de signalement, par la modération ; ils ne sont pas chiffrés de bout en bout. Ton adresse e-mail n’est jamais montrée aux autres joueurs.',
       },
       {
         heading: 'Position',
@@ -55,7 +55,7 @@ export const fr: PageTexts = {
       },
       {
         heading: 'Appareil photo, Bluetooth et montre',
-        text: 'L’appareil photo ne sert qu’à scanner des codes QR, et aucune image ne quitte ton téléphone. Le Bluetooth ne sert qu’à tes boutons de score et à ta montre. Avec ton autorisation, une Apple Watch enregistre les matchs comme exercices dans l’app Santé ; nous ne recevons aucune donnée de santé.',
+        text: 'L’appareil photo ne sert qu’à scanner des codes QR, et aucune image ne quitte ton téléphone. Le Bluetooth ne sert qu’à tes boutons de score et à ta montre. Avec ton autorisation, une Apple Watch enregistre les matchs comme exercices dans l’app Santé ; nous ne recevons aucune donnée de santé.',
       },
       {
         heading: 'Autres destinataires',
@@ -63,7 +63,7 @@ export const fr: PageTexts = {
       },
       {
         heading: 'Durée de conservation',
-        text: 'Nous conservons tes données jusqu’à la suppression de ton compte. Une session prend fin après 90 jours sans utilisation. Contre les abus, nous comptons les requêtes pendant environ un jour sous un code irréversible de tes adresses e-mail et IP. Après la suppression, tes messages et tes matchs restent chez les joueurs concernés sous le nom « Compte supprimé » ; les lieux ajoutés et les signalements restent sans lien avec toi.',
+        text: 'Nous conservons tes données jusqu’à la suppression de ton compte. Une session prend fin après 90 jours sans utilisation. Contre les abus, nous comptons les requêtes pendant environ un jour sous un code irréversible de tes adresses e-mail et IP. Après la suppression, tes messages et tes matchs restent chez les joueurs concernés sous le nom « Compte supprimé » ; les lieux ajoutés et les signalements restent sans lien avec toi. Si tu supprimes un compte suspendu, nous conservons pendant deux ans un code irréversible de son adresse e-mail et de son identifiant Apple ou Google, uniquement pour empêcher qu’ils servent à un nouveau compte.',
       },
       {
         heading: 'Tes droits',
@@ -73,7 +73,7 @@ export const fr: PageTexts = {
   },
   contact: {
     title: 'Contact',
-    introduction: 'Pour une question, un problème ou une idée, écris-nous :',
+    introduction: 'Pour une question, un problème ou une idée, écris-nous :',
     sections: [
       {
         heading: 'Abonnements et remboursements',
@@ -88,7 +88,7 @@ export const fr: PageTexts = {
   deletion: {
     title: 'Supprimer le compte',
     consequences:
-      'Cela supprime définitivement ton adresse e-mail, ton profil, ta position, ta cote, tes statistiques et ta place dans les classements. Les autres joueurs gardent vos matchs et tes messages sous le nom « Compte supprimé ».',
+      'Cela supprime définitivement ton adresse e-mail, ton profil, ta position, ta cote, tes statistiques et ta place dans les classements. Les autres joueurs gardent vos matchs et tes messages sous le nom « Compte supprimé ».',
     billingWarning:
       'Supprimer ton compte ne résilie pas un abonnement. L’App Store ou Google Play continue de te facturer jusqu’à ce que tu l’y résilies.',
     alternatives:

@@ -63,7 +63,7 @@ export const it: PageTexts = {
       },
       {
         heading: 'Per quanto tempo',
-        text: 'Conserviamo i tuoi dati finché non elimini l’account. Una sessione termina dopo 90 giorni di inutilizzo. Contro gli abusi contiamo le richieste per circa un giorno con un codice irreversibile dei tuoi indirizzi email e IP. Dopo l’eliminazione, messaggi e partite restano ai giocatori coinvolti con il nome «Utente eliminato»; i luoghi aggiunti e le segnalazioni restano senza legami con te.',
+        text: 'Conserviamo i tuoi dati finché non elimini l’account. Una sessione termina dopo 90 giorni di inutilizzo. Contro gli abusi contiamo le richieste per circa un giorno con un codice irreversibile dei tuoi indirizzi email e IP. Dopo l’eliminazione, messaggi e partite restano ai giocatori coinvolti con il nome «Utente eliminato»; i luoghi aggiunti e le segnalazioni restano senza legami con te. Se elimini un account sospeso, conserviamo per due anni un codice irreversibile del suo indirizzo email e del suo identificativo Apple o Google, solo per impedire che vengano usati per un nuovo account.',
       },
       {
         heading: 'I tuoi diritti',
