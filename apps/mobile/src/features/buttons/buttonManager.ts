@@ -1,7 +1,7 @@
 import type { UserContext } from '../../runtime/userRuntime';
 import { showToast } from '../../ui';
 import type { DeviceRegistry } from '../devices/deviceRegistry';
-import { speakIfEnabled } from '../speech/spokenScoreSetting';
+import type { ScoreAnnouncer } from '../speech/scoreAnnouncer';
 import { getNoticeContent } from './buttonNotices';
 import { startButtonService, type ButtonService } from './buttonService';
 import type { ButtonNotice } from './pairedButtonEvents';
@@ -9,7 +9,11 @@ import type { ButtonNotice } from './pairedButtonEvents';
 export type ButtonManager = ButtonService;
 
 /** Runs the button service, and presents its notices as toasts and, during a match, as speech. */
-export function startButtonManager(context: UserContext, deviceRegistry: DeviceRegistry): ButtonManager {
+export function startButtonManager(
+  context: UserContext,
+  deviceRegistry: DeviceRegistry,
+  scoreAnnouncer: ScoreAnnouncer,
+): ButtonManager {
   const { adapters, locale, matchStore } = context;
   let unseenNotice: ButtonNotice | null = null;
 
@@ -21,7 +25,7 @@ export function startButtonManager(context: UserContext, deviceRegistry: DeviceR
 
   function handleNotice(notice: ButtonNotice): void {
     const { title, message, tone } = getNoticeContent(notice);
-    if (matchStore.getCurrentMatch()?.hasEnded === false) speakIfEnabled(context, [title, message]);
+    if (matchStore.getCurrentMatch()?.hasEnded === false) scoreAnnouncer.speakPhrases([title, message]);
 
     const isUncountedPress = tone === 'negative';
     if (adapters.appState.getState().isInForeground) showNotice(notice);

@@ -21,13 +21,14 @@ export type FeatureServices = {
 /** Runs before the first screen renders, so a service must not send a request while it starts. */
 export function startFeatureServices(context: UserContext): FeatureServices {
   const deviceRegistry = startDeviceRegistry(context);
+  const scoreAnnouncer = startScoreAnnouncer(context);
   return {
     backgroundScoring: startBackgroundScoring(context, deviceRegistry),
     purchaseSync: startPurchaseSync(context),
-    buttonManager: startButtonManager(context, deviceRegistry),
+    buttonManager: startButtonManager(context, deviceRegistry, scoreAnnouncer),
     chatService: startChatService(context),
     deviceRegistry,
-    scoreAnnouncer: startScoreAnnouncer(context),
+    scoreAnnouncer,
     watchRelay: startWatchRelay(context, deviceRegistry),
   };
 }
