@@ -32,6 +32,14 @@ export const disputesContract = {
     .route({ method: 'POST', path: '/v1/matches/{matchId}/dispute', summary: 'Dispute a result that another recorded' })
     .input(MatchIdInputSchema)
     .output(ResultReviewSchema),
+  disputeAll: oc
+    .route({
+      method: 'POST',
+      path: '/v1/matches/{matchId}/dispute-all',
+      summary: 'Block the creator of a match, and dispute all unconfirmed results of their matches',
+    })
+    .input(MatchIdInputSchema)
+    .output(ResultReviewSchema),
 };
 
 export const DISPUTE_ERROR_STATUSES = { REVIEW_CLOSED: 409 } as const;

@@ -1,5 +1,6 @@
 import { authJobs } from '../features/auth/jobs';
 import { billingJobs } from '../features/billing/jobs';
+import { reviewReminderJobs } from '../features/disputes/reviewReminders';
 import { deleteExpiredSignInBansJob } from '../features/moderation/signInBans';
 import { notificationsJobs } from '../features/notifications/jobs';
 import { tablesJobs } from '../features/tables/jobs';
@@ -12,5 +13,6 @@ export const allJobs: (Job | ScheduledJob)[] = [
   ...authJobs,
   ...billingJobs,
   ...notificationsJobs,
+  ...reviewReminderJobs,
   ...tablesJobs,
 ];

@@ -91,6 +91,7 @@ export const ACCESS_TABLE: Record<string, Row> = {
   'discover.shareLocation': [ANY_USER, () => ({ geohash: GEOHASH })],
   'disputes.confirm': [PARTICIPANT, getResultKey],
   'disputes.dispute': [PARTICIPANT, getResultKey],
+  'disputes.disputeAll': [PARTICIPANT, getResultKey],
   'disputes.getReview': [PARTICIPANT, getResultKey],
   'disputes.listUnconfirmed': [ANY_USER],
   'matches.appendEvents': [

@@ -2,8 +2,8 @@ import { useLinkingURL } from 'expo-linking';
 import { router, useSegments } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-// The links of tables, players and clubs, with either the https or the app's own scheme.
-const SHARED_PATH_PATTERN = /\/(t|p|clubs)\/[\w-]+$/;
+// The links of tables, players and clubs, with either the https or the app's own scheme. Messengers append a query.
+const SHARED_PATH_PATTERN = /\/(t|p|clubs)\/[\w-]+(?=\/?(?:[?#]|$))/;
 
 /** Opens a link that arrived before sign-in, once the user has signed in and saved a profile. */
 export function useDeferredLink(hasProfile: boolean): void {

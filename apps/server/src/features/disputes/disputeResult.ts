@@ -1,5 +1,5 @@
 import type { ResultReview } from '@table-tennis/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { runTransaction } from '../../database/transactions';
@@ -12,20 +12,25 @@ import { createReviewClosedError, getReview } from './reviews';
 export async function disputeResult(context: ServerContext, userId: string, matchId: string): Promise<ResultReview> {
   const now = context.clock.getNow();
   await requireMatchAccess(context.db, matchId, userId);
+  await recordDispute(context.db, userId, matchId, now);
 
-  await runTransaction(context.db, async (transaction) => {
+  const review = await getReview(context.db, userId, matchId, now);
+  if (!review.isDisputedByCurrentUser) throw createReviewClosedError(matchId, review);
+  await publishMatchUpdate(context, matchId);
+  return review;
+}
+
+/** Does nothing if the user's review of `matchId` is closed. */
+export function recordDispute(db: Database, userId: string, matchId: string, now: Date): Promise<void> {
+  return runTransaction(db, async (transaction) => {
     await lockMatchResult(transaction, matchId);
-    const review = await getReview(transaction, userId, matchId, now);
-    if (review.isDisputedByCurrentUser) return;
-    if (review.deadline === null) throw createReviewClosedError(matchId, review);
+    const { deadline } = await getReview(transaction, userId, matchId, now);
+    if (deadline === null) return;
 
     const needsModeratorFirst = await hasOpenDisputeWithOtherOpponent(transaction, userId, matchId);
     await openDispute(transaction, userId, matchId, now);
     if (!needsModeratorFirst) await setMatchReversed(transaction, matchId, true, now);
   });
-
-  await publishMatchUpdate(context, matchId);
-  return getReview(context.db, userId, matchId, now);
 }
 
 /** Several players can dispute one doubles match. A moderator decides it once. */
@@ -55,9 +60,6 @@ async function openDispute(transaction: Database, userId: string, matchId: strin
  * as equal, so an opponent cannot protect their results from reversal by deleting their account.
  */
 async function hasOpenDisputeWithOtherOpponent(db: Database, userId: string, matchId: string): Promise<boolean> {
-  const opponentIds = sql`
-    SELECT opponent.user_id FROM match_players AS own JOIN match_players AS opponent USING (match_id)
-    WHERE own.user_id = ${userId} AND opponent.side <> own.side`;
   const dispute = await db
     .selectFrom('matchResults')
     .innerJoin('disputes', 'disputes.matchId', 'matchResults.matchId')
@@ -67,10 +69,20 @@ async function hasOpenDisputeWithOtherOpponent(db: Database, userId: string, mat
     .where('disputes.status', '=', 'open')
     .where(
       sql<boolean>`NOT EXISTS (
-        ${opponentIds} AND match_id = disputes.match_id INTERSECT ${opponentIds} AND match_id = ${matchId}
+        ${buildOpponentIds(userId, sql.ref('disputes.matchId'))} INTERSECT ${buildOpponentIds(userId, sql.val(matchId))}
       )`,
     )
     .limit(1)
     .executeTakeFirst();
   return dispute !== undefined;
+}
+
+/** The user's opponents in a dispute: the other side, and the creator, who can name any players as that side. */
+function buildOpponentIds(userId: string, matchId: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`(
+    SELECT opponent.user_id FROM match_players AS own JOIN match_players AS opponent USING (match_id)
+    WHERE match_id = ${matchId} AND own.user_id = ${userId} AND opponent.side <> own.side
+    UNION ALL
+    SELECT creator_id FROM matches WHERE id = ${matchId} AND creator_id IS DISTINCT FROM ${userId}
+  )`;
 }

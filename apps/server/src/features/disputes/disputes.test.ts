@@ -37,6 +37,17 @@ describe('confirming', () => {
     expect(await listUnconfirmedMatchIds(recorder)).toEqual([]);
   });
 
+  test('the list has losses first, and then the earlier deadline', async () => {
+    const [recorder, player] = [await server.createPlayer(), await server.createPlayer()];
+    const win = await playMatch(recorder, player, { points: MATCH_TO_B });
+    server.clock.advanceBy(DAY_MS);
+    const earlierLoss = await playMatch(recorder, player);
+    server.clock.advanceBy(DAY_MS);
+    const laterLoss = await playMatch(recorder, player);
+
+    expect(await listUnconfirmedMatchIds(player)).toEqual([earlierLoss.id, laterLoss.id, win.id]);
+  });
+
   test('a confirmed result leaves the list', async () => {
     const { loser, matchId } = await recordResult();
 
@@ -202,6 +213,67 @@ describe('a second dispute', () => {
     await Promise.all(results.map(({ matchId }) => loser.api.disputes.dispute({ matchId })));
 
     expect((await loser.api.me.get()).ratedMatchCount).toBe(1);
+  });
+});
+
+describe("disputing all of a creator's results", () => {
+  test('restores the rating after several losses', async () => {
+    const { recorder, loser, matchId } = await recordResult();
+    await playMatch(recorder, loser);
+    await playMatch(recorder, loser);
+
+    await loser.api.disputes.disputeAll({ matchId });
+
+    expect((await loser.api.me.get()).rating).toBe(1200);
+  });
+
+  test('reverses the losses that the creator umpired against different opponents', async () => {
+    const { recorder, loser, matchId } = await recordResult();
+    await playMatch(recorder, loser, { sideA: [{ userId: (await server.createPlayer()).id }] });
+
+    await loser.api.disputes.disputeAll({ matchId });
+
+    expect((await loser.api.me.get()).rating).toBe(1200);
+  });
+
+  test('works after the creator has deleted their account', async () => {
+    const { recorder, loser, matchId } = await recordResult();
+    await playMatch(recorder, loser);
+    await recorder.api.account.delete();
+
+    await loser.api.disputes.disputeAll({ matchId });
+
+    expect((await loser.api.me.get()).rating).toBe(1200);
+  });
+
+  test('stops further results, also from a creator who was hidden by their own block', async () => {
+    const { recorder, loser, matchId } = await recordResult();
+    await recorder.api.blocks.create({ userId: loser.id });
+
+    await loser.api.disputes.disputeAll({ matchId });
+
+    await recorder.api.blocks.delete({ userId: loser.id });
+    await playMatch(recorder, loser);
+    expect((await loser.api.me.get()).rating).toBe(1200);
+  });
+
+  test("leaves another creator's result unconfirmed", async () => {
+    const { loser, matchId } = await recordResult();
+    const otherResult = await recordResult(loser);
+
+    await loser.api.disputes.disputeAll({ matchId });
+
+    expect(await listUnconfirmedMatchIds(loser)).toEqual([otherResult.matchId]);
+  });
+
+  test('does not reverse a confirmed result', async () => {
+    const confirmedResult = await recordResult();
+    const { recorder, loser } = confirmedResult;
+    await loser.api.disputes.confirm({ matchId: confirmedResult.matchId });
+
+    await loser.api.disputes.disputeAll({ matchId: (await playMatch(recorder, loser)).id });
+
+    expect(await isMatchReversed(confirmedResult)).toBe(false);
   });
 });
 

@@ -1,7 +1,8 @@
 import { DISPUTE_WINDOW_DAYS, LIMITS, type Match, type ResultReview } from '@table-tennis/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
-import type { ReviewStatus } from '../../database/schema.generated';
+import type { DB, ReviewStatus } from '../../database/schema.generated';
 import { createApiError, createNotFoundError, type ApiError } from '../../errors';
 import { addMilliseconds, DAY_MS } from '../../time';
 import { selectMatches } from '../matches/matchQueries';
@@ -12,40 +13,54 @@ const DISPUTE_WINDOW_MS = DISPUTE_WINDOW_DAYS * DAY_MS;
 type Review = ResultReview & { reviewStatus: ReviewStatus | null };
 
 export async function getReview(db: Database, userId: string, matchId: string, now: Date): Promise<Review> {
-  const { reviewStatus, disputeStatus, endedAt, isReversed } = await db
+  const unconfirmedResult = selectUnconfirmedResults(db, now)
+    .select('matchResults.endedAt')
+    .where('matchResults.matchId', '=', matchId)
+    .where('matchResults.userId', '=', userId);
+  const { reviewStatus, disputeStatus, unconfirmedSince } = await db
     .selectFrom('matchParticipants')
     .leftJoin('matchResults', (join) =>
       join.on('matchResults.matchId', '=', matchId).on('matchResults.userId', '=', userId),
     )
     .leftJoin('disputes', 'disputes.matchId', 'matchParticipants.matchId')
-    .select(['reviewStatus', 'endedAt', 'isReversed', 'disputes.status as disputeStatus'])
+    .select(['reviewStatus', 'disputes.status as disputeStatus', unconfirmedResult.as('unconfirmedSince')])
     .where('matchParticipants.matchId', '=', matchId)
     .where('matchParticipants.userId', '=', userId)
     .executeTakeFirstOrThrow(() => createNotFoundError('matchId', matchId));
 
-  const deadline = endedAt === null ? null : addMilliseconds(endedAt, DISPUTE_WINDOW_MS);
-  const isOpen =
-    reviewStatus === 'pending' && !isReversed && disputeStatus !== 'rejected' && deadline !== null && now < deadline;
   return {
     reviewStatus,
     disputeStatus,
-    deadline: isOpen ? deadline.toISOString() : null,
+    deadline: unconfirmedSince === null ? null : getDisputeDeadline(unconfirmedSince).toISOString(),
     isDisputedByCurrentUser: reviewStatus === 'disputed',
   };
 }
 
-/** Lists the results that the user may still confirm or dispute, newest first. */
-export async function listUnconfirmedResults({ db, clock }: ServerContext, userId: string): Promise<Match[]> {
-  const results = await db
+export function getDisputeDeadline(endedAt: Date): Date {
+  return addMilliseconds(endedAt, DISPUTE_WINDOW_MS);
+}
+
+/** Starts a query over the `match_results` rows that their player may still confirm or dispute. */
+export function selectUnconfirmedResults(
+  db: Database,
+  now: Date,
+): SelectQueryBuilder<DB, 'matchResults' | 'matches', object> {
+  return db
     .selectFrom('matchResults')
-    .leftJoin('disputes', 'disputes.matchId', 'matchResults.matchId')
+    .innerJoin('matches', 'matches.id', 'matchResults.matchId')
+    .where('reviewStatus', '=', 'pending')
+    .where('matchResults.isReversed', '=', false)
+    .where('matchResults.endedAt', '>', addMilliseconds(now, -DISPUTE_WINDOW_MS))
+    .where(sql<boolean>`NOT EXISTS (SELECT FROM disputes WHERE match_id = matches.id AND status = 'rejected')`);
+}
+
+/** Lists losses first, and then by deadline, so that other results cannot hide a false loss until it stands. */
+export async function listUnconfirmedResults({ db, clock }: ServerContext, userId: string): Promise<Match[]> {
+  const results = await selectUnconfirmedResults(db, clock.getNow())
     .select('matchResults.matchId')
     .where('userId', '=', userId)
-    .where('reviewStatus', '=', 'pending')
-    .where('isReversed', '=', false)
-    .where('disputes.status', 'is distinct from', 'rejected')
-    .where('endedAt', '>', addMilliseconds(clock.getNow(), -DISPUTE_WINDOW_MS))
-    .orderBy('endedAt', 'desc')
+    .orderBy('isWin')
+    .orderBy('matchResults.endedAt')
     .limit(LIMITS.pageSize)
     .execute();
   const matchIds = results.map((result) => result.matchId);

@@ -1,4 +1,5 @@
 import { playerProcedure } from '../../http/procedures';
+import { disputeAllResults } from './disputeAllResults';
 import { disputeResult } from './disputeResult';
 import { confirmResult, getReview, listUnconfirmedResults } from './reviews';
 
@@ -14,5 +15,8 @@ export const disputesRoutes = {
   ),
   dispute: playerProcedure.disputes.dispute.handler(({ context, input }) =>
     disputeResult(context.server, context.userId, input.matchId),
+  ),
+  disputeAll: playerProcedure.disputes.disputeAll.handler(({ context, input }) =>
+    disputeAllResults(context.server, context.userId, input.matchId),
   ),
 };

@@ -15,6 +15,7 @@ import type { Matches } from '../../database/schema.generated';
 import { runTransaction } from '../../database/transactions';
 import { createApiError, createNotFoundError } from '../../errors';
 import type { Caller } from '../auth/callers';
+import { scheduleReviewReminders } from '../disputes/reviewReminders';
 import { enqueueNotification } from '../notifications/notify';
 import { applyMatchRating } from '../ratings/ratings';
 import { recordMatchResults } from '../statistics/recordMatchResults';
@@ -105,5 +106,6 @@ async function endMatch(
   if (winningSide === null) return;
   if (rated) await applyMatchRating(transaction, match.id, ending.endedAt);
   await recordMatchResults(transaction, { matchId: match.id, setup, state });
+  await scheduleReviewReminders(transaction, match.id, ending.endedAt);
   await enqueueNotification(transaction, { kind: 'result', matchId: match.id });
 }
