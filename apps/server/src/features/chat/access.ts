@@ -12,10 +12,12 @@ export function isConversationVisibleTo(viewerId: string): RawBuilder<boolean> {
   )`;
 }
 
-/** True for the query's `messages` row unless its sender is hidden from `viewerId`. */
+/** True for the query's `messages` row unless its sender is hidden from `viewerId`, or was when their account was deleted. */
 export function isMessageVisibleTo(viewerId: string): RawBuilder<boolean> {
   return sql<boolean>`coalesce(
-    (SELECT ${isPlayerVisibleTo(viewerId)} FROM players WHERE players.id = messages.sender_id), true
+    (SELECT ${isPlayerVisibleTo(viewerId)} FROM players WHERE players.id = messages.sender_id),
+    (SELECT messages.seq <> ALL (viewer.hidden_message_seqs) FROM conversation_members viewer
+     WHERE viewer.conversation_id = messages.conversation_id AND viewer.user_id = ${viewerId})
   )`;
 }
 

@@ -10,6 +10,7 @@ import {
   sendText,
 } from '../../../test/chat';
 import { setUpTestServer } from '../../../test/setUpTestServer';
+import { suspendUser } from '../moderation/suspension';
 import { NEW_CONVERSATION_LIMIT } from './openConversation';
 
 const server = await setUpTestServer();
@@ -263,14 +264,42 @@ describe('account deletion', () => {
     await expect(sendText(mara, conversationId, 'Hello?')).rejects.toMatchObject({ code: 'CONVERSATION_CLOSED' });
   });
 
-  test("a blocked user's conversation does not come back", async () => {
-    const { mara, lena, conversationId } = await createDirectChat(server);
-    await sendText(lena, conversationId, 'An insult');
+  describe.each([
+    ['blocked', ({ mara, lena }) => mara.api.blocks.create({ userId: lena.id })],
+    ['suspended', ({ lena }) => suspendUser(server.context, lena.id)],
+  ])('of a %s user', (_state, hideLena) => {
+    async function deleteHiddenSender(chat) {
+      await sendText(chat.mara, chat.conversationId, 'Hello');
+      await sendText(chat.lena, chat.conversationId, 'An insult');
+      await hideLena(chat);
+      await deleteUser(chat.lena);
+    }
+
+    test('the direct conversation does not come back', async () => {
+      const chat = await createDirectChat(server);
+
+      await deleteHiddenSender(chat);
+
+      expect(await listConversations(chat.mara)).toEqual([]);
+    });
+
+    test('their group messages stay hidden', async () => {
+      const chat = await createGroupChat(server);
+
+      await deleteHiddenSender(chat);
+
+      expect(await listTexts(chat.mara, chat.conversationId)).toEqual(['Hello']);
+    });
+  });
+
+  test("one member's block does not hide the user's messages from another member", async () => {
+    const { mara, lena, jonas, conversationId } = await createGroupChat(server);
+    await sendText(lena, conversationId, 'Goodbye');
     await mara.api.blocks.create({ userId: lena.id });
 
     await deleteUser(lena);
 
-    expect(await listConversations(mara)).toEqual([]);
+    expect(await listTexts(jonas, conversationId)).toEqual(['Goodbye']);
   });
 
   test('the messages are deleted with the last member', async () => {
