@@ -2,7 +2,7 @@ import { createEvent } from '@table-tennis/scoring/test';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { setUpTestServer } from '../../apps/server/test/setUpTestServer';
 import { buildDraft } from './device';
-import { createOpposingPhones, waitUntil, type Phone } from './phones';
+import { createOpposingPhones, createPhone, waitUntil, type Phone } from './phones';
 
 const server = await setUpTestServer();
 let maraPhone: Phone;
@@ -10,6 +10,19 @@ let jonasPhone: Phone;
 
 beforeEach(async () => {
   [maraPhone, jonasPhone] = await createOpposingPhones(server);
+});
+
+test('a player who signs in on the scoring phone can continue its match', async () => {
+  const matchId = maraPhone.startMatch('AB');
+  await maraPhone.store.uploadPending();
+  maraPhone.stop();
+  const sharedPhone = createPhone(server, jonasPhone.player, maraPhone.player, maraPhone.deviceId);
+  await sharedPhone.store.refreshMatch(matchId);
+
+  sharedPhone.scorePoints(matchId, 'B');
+  await sharedPhone.store.uploadPending();
+
+  expect(await sharedPhone.getServerGames(matchId)).toEqual([{ a: 1, b: 2 }]);
 });
 
 describe('another phone', () => {
@@ -72,6 +85,17 @@ describe('another phone', () => {
       expect(jonasPhone.store.getMatch(matchId)?.hasPendingTakeover).toBe(!isOnline);
     },
   );
+
+  test('can withdraw a takeover that it has not uploaded', async () => {
+    jonasPhone.setOnline(false);
+    jonasPhone.store.takeOverScoring(matchId);
+    await jonasPhone.store.uploadPending();
+
+    jonasPhone.store.discardPendingOperations(matchId);
+    await jonasPhone.reconnect();
+
+    expect(await maraPhone.player.api.matches.get({ matchId })).toMatchObject({ scoringDeviceId: maraPhone.deviceId });
+  });
 
   test('takes over at the same score without asking the first phone anything', async () => {
     jonasPhone.store.takeOverScoring(matchId);

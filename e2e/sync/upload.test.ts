@@ -1,4 +1,4 @@
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { MATCH_TO_A, MATCH_TO_B } from '../../apps/server/test/matches';
 import { setUpTestServer } from '../../apps/server/test/setUpTestServer';
 import { buildDraft } from './device';
@@ -113,4 +113,45 @@ test('a match that the server rejects does not block a later one', async () => {
   await maraPhone.reconnect();
 
   expect(await jonasPhone.getServerGames(laterMatchId)).toEqual([{ a: 0, b: 1 }]);
+});
+
+describe('a match that its scorer was removed from while offline', () => {
+  let matchId: string;
+
+  beforeEach(async () => {
+    matchId = maraPhone.startMatch('');
+    await maraPhone.store.uploadPending();
+    await jonasPhone.store.refreshMatch(matchId);
+    jonasPhone.setOnline(false);
+    jonasPhone.store.takeOverScoring(matchId);
+    jonasPhone.scorePoints(matchId, MATCH_TO_B);
+    jonasPhone.store.endMatch(matchId, { outcome: 'completed' });
+    await maraPhone.player.api.blocks.create({ userId: jonasPhone.player.id });
+    await jonasPhone.reconnect();
+  });
+
+  test('is reported as rejected', () => {
+    expect(jonasPhone.store.uploadErrors.getState().get(matchId)).toBe('REJECTED');
+  });
+
+  test('keeps its points across a restart', () => {
+    jonasPhone.restart();
+
+    expect(jonasPhone.store.getMatch(matchId)?.unsentPointCount).toBe(MATCH_TO_B.length);
+  });
+
+  test('can be saved as a separate unrated match', async () => {
+    jonasPhone.store.saveRejectedMatch(matchId);
+    await jonasPhone.store.uploadPending();
+
+    const { matches } = await jonasPhone.player.api.matches.listHistory({});
+    expect(matches).toMatchObject([{ rated: false, winningSide: 'B' }]);
+  });
+
+  test.each(['saveRejectedMatch', 'discardMatch'] as const)('is removed from storage by %s', (action) => {
+    jonasPhone.store[action](matchId);
+    jonasPhone.restart();
+
+    expect(jonasPhone.store.getMatch(matchId)).toBeUndefined();
+  });
 });

@@ -18,6 +18,14 @@ export function getErrorCode(error: unknown): RequestErrorCode {
   return GATEWAY_STATUSES.includes(error.status) ? 'UNREACHABLE' : 'INTERNAL_SERVER_ERROR';
 }
 
+// oRPC derives the code of a response in another format from its status, and puts the response in `data`.
+const ProxyErrorSchema = v.object({ data: v.object({ status: v.number() }) });
+
+/** Whether the API itself answered with one of `codes`. A proxy's error page with the same status does not count. */
+export function isApiError(error: unknown, codes: readonly ErrorCode[]): boolean {
+  return codes.some((code) => code === getErrorCode(error)) && !v.is(ProxyErrorSchema, error);
+}
+
 const RateLimitErrorSchema = v.object({ data: v.object({ retryAfterSeconds: v.number() }) });
 
 export function getRetryAfterSeconds(error: unknown): number | null {

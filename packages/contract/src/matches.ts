@@ -33,6 +33,8 @@ const CreateMatchInputSchema = v.pipe(
     scoringDeviceId: OpaqueIdSchema,
     /** When the device created the match; defaults to the arrival time, and is never later. */
     createdAt: v.optional(TimestampSchema),
+    /** The time of this request by the clock of `createdAt`. The quota month is corrected by that clock's error. */
+    sentAt: v.optional(TimestampSchema),
     /** The table's public code. The match is stored without the table if the code is unknown. */
     tableCode: v.optional(v.pipe(v.string(), v.regex(/^[A-Z0-9]{6}$/))),
     /**

@@ -1,8 +1,8 @@
-import type { Match } from '@table-tennis/contract';
-import { getEffectiveEvents } from '@table-tennis/scoring';
-import { getErrorCode } from '../errors';
+import type { Match, MatchEnding } from '@table-tennis/contract';
+import { getEffectiveEvents, type MatchEvent } from '@table-tennis/scoring';
+import { isApiError } from '../errors';
 import { createLocalMatch, getCreateMatchInput, getMatchDraft, type MatchDraft } from './matchDraft';
-import { createMatchRecord, getOwnVersionEvents, type MatchRecord } from './matchRecord';
+import { createMatchRecord, getOwnVersionEvents, hasPendingOperations, type MatchRecord } from './matchRecord';
 import type { SyncDependencies } from './syncDependencies';
 
 const TABLE_CLAIM_TIMEOUT_MS = 4_000;
@@ -17,6 +17,8 @@ export type MatchCreation = {
   createMatchAtTable: (draft: MatchDraft) => Promise<string>;
   /** Turns this device's replaced score into a separate unrated match. Returns null if there is none. */
   saveOwnVersion: (matchId: string) => string | null;
+  /** Replaces a match whose upload was rejected with a separate unrated one. Returns null if nothing is pending. */
+  saveRejectedMatch: (matchId: string) => string | null;
 };
 
 export function createMatchCreation(
@@ -43,6 +45,14 @@ export function createMatchCreation(
     return match.id;
   }
 
+  function addUnratedCopy(match: Match, events: MatchEvent[], ending: MatchEnding | null): string {
+    const draft = { ...getMatchDraft(match), rated: false, table: null, conversationId: null };
+    return addMatch(
+      { ...buildLocalMatch(draft), createdAt: match.createdAt },
+      { pendingEvents: getEffectiveEvents(events), pendingEnding: ending },
+    );
+  }
+
   return {
     createMatch: (draft) => addMatch(buildLocalMatch(draft)),
 
@@ -51,9 +61,11 @@ export function createMatchCreation(
       const controller = new AbortController();
       const cancelTimeout = clock.setTimer(() => controller.abort(), TABLE_CLAIM_TIMEOUT_MS);
       try {
-        await api.matches.create(getCreateMatchInput(match, 'required'), { signal: controller.signal });
+        await api.matches.create(getCreateMatchInput(match, 'required', clock.getNowMs()), {
+          signal: controller.signal,
+        });
       } catch (error) {
-        if (['TABLE_IN_USE', 'NOT_FOUND'].includes(getErrorCode(error))) throw error;
+        if (isApiError(error, ['TABLE_IN_USE', 'NOT_FOUND'])) throw error;
       } finally {
         cancelTimeout();
       }
@@ -63,14 +75,18 @@ export function createMatchCreation(
     saveOwnVersion(matchId) {
       const record = repository.getRecord(matchId);
       if (!record?.ownVersion) return null;
-      const newMatchId = addMatch(
-        buildLocalMatch({ ...getMatchDraft(record.match), rated: false, table: null, conversationId: null }),
-        {
-          pendingEvents: getEffectiveEvents(getOwnVersionEvents(record, record.ownVersion)),
-          pendingEnding: record.ownVersion.ending,
-        },
-      );
+      const { match, ownVersion } = record;
+      const newMatchId = addUnratedCopy(match, getOwnVersionEvents(record, ownVersion), ownVersion.ending);
       repository.saveRecord({ ...record, ownVersion: null });
+      return newMatchId;
+    },
+
+    saveRejectedMatch(matchId) {
+      const record = repository.getRecord(matchId);
+      if (record === undefined || !hasPendingOperations(record)) return null;
+      const { match, serverEvents, pendingEvents, pendingEnding } = record;
+      const newMatchId = addUnratedCopy(match, [...serverEvents, ...pendingEvents], pendingEnding);
+      repository.removeRecord(matchId);
       return newMatchId;
     },
   };

@@ -1,11 +1,20 @@
-import { hasMatchEnded, MatchSchema, type ChannelPayload, type MatchProgress } from '@table-tennis/contract';
+import {
+  hasMatchEnded,
+  MatchEventSchema,
+  MatchSchema,
+  type ChannelPayload,
+  type MatchProgress,
+} from '@table-tennis/contract';
+import type { MatchEvent } from '@table-tennis/scoring';
 import * as v from 'valibot';
 import { coalesceCalls } from '../coalesceCalls';
-import { applyServerEvents, applyServerMatch, createMatchRecord, truncateServerEvents } from './matchRecord';
+import { isApiError } from '../errors';
+import { hasServerLostOperations, requeueLostOperations, requeueWholeMatch } from './backupRecovery';
+import { applyServerEvents, applyServerMatch, createMatchRecord } from './matchRecord';
 import type { SyncDependencies } from './syncDependencies';
 
 export type MatchDownloader = {
-  /** Fetches the match and the events that this device lacks. */
+  /** Fetches the match and the events that this device lacks, and queues what the server has lost. */
   refreshMatch: (matchId: string) => Promise<void>;
   /** Keeps the match current through the socket until the returned function is called. */
   followMatch: (matchId: string) => () => void;
@@ -14,36 +23,52 @@ export type MatchDownloader = {
 };
 
 /** Applies the server's changes. The open matches that this device scores are always followed, to learn of a takeover. */
-export function createMatchDownloader({ api, realtime, repository, deviceId }: SyncDependencies): MatchDownloader {
+export function createMatchDownloader(dependencies: SyncDependencies, startUpload: () => void): MatchDownloader {
+  const { api, realtime, repository, deviceId, userId } = dependencies;
   const followers = new Set<{ matchId: string }>();
   const unsubscribeByMatchId = new Map<string, () => void>();
   const refreshByMatchId = new Map<string, () => Promise<void>>();
   let isStopped = false;
 
+  async function fetchEvents(matchId: string, afterSeq: number): Promise<MatchEvent[]> {
+    const { events } = await api.matches.listEvents({ matchId, afterSeq });
+    return v.parse(v.array(MatchEventSchema), events);
+  }
+
   async function fetchMatch(matchId: string): Promise<void> {
-    if (repository.getRecord(matchId)?.isCreationPending) return;
-    const knownSeq = repository.getRecord(matchId)?.serverEvents.length ?? 0;
+    const knownRecord = repository.getRecord(matchId);
+    if (knownRecord?.isCreationPending) return;
+    const knownSeq = knownRecord?.serverEvents.length ?? 0;
     // A stored match that fails the schema would be unreadable at the next start, with its unsent points.
     const match = v.parse(MatchSchema, await api.matches.get({ matchId }));
     // Fetched after the match, so that the events reach at least to match.lastSeq.
-    const { events } =
-      match.lastSeq > knownSeq ? await api.matches.listEvents({ matchId, afterSeq: knownSeq }) : { events: [] };
+    const events = match.lastSeq > knownSeq ? await fetchEvents(matchId, knownSeq) : [];
     if (isStopped) return;
 
     const record = repository.getRecord(matchId);
     if (record === undefined) {
       if (knownSeq === 0) repository.saveRecord(createMatchRecord(match, events));
-      return;
+    } else if (knownRecord !== undefined && hasServerLostOperations(knownRecord, match)) {
+      repository.saveRecord(applyServerMatch(requeueLostOperations(record, match, dependencies), match));
+      startUpload();
+    } else {
+      repository.saveRecord(applyServerMatch(applyServerEvents(record, knownSeq, events, deviceId), match));
     }
-    const recordWithEvents =
-      match.lastSeq < knownSeq
-        ? truncateServerEvents(record, match.lastSeq, deviceId)
-        : applyServerEvents(record, knownSeq, events, deviceId);
-    repository.saveRecord(applyServerMatch(recordWithEvents, match));
+  }
+
+  async function fetchOrRequeueMatch(matchId: string): Promise<void> {
+    try {
+      await fetchMatch(matchId);
+    } catch (error) {
+      const isCreator = userId !== null && repository.getRecord(matchId)?.match.creatorId === userId;
+      if (!isCreator || !isApiError(error, ['NOT_FOUND'])) throw error;
+      repository.updateRecord(matchId, requeueWholeMatch);
+      startUpload();
+    }
   }
 
   function refreshMatch(matchId: string): Promise<void> {
-    const runRefresh = refreshByMatchId.get(matchId) ?? coalesceCalls(() => fetchMatch(matchId));
+    const runRefresh = refreshByMatchId.get(matchId) ?? coalesceCalls(() => fetchOrRequeueMatch(matchId));
     refreshByMatchId.set(matchId, runRefresh);
     return runRefresh();
   }
@@ -92,6 +117,7 @@ export function createMatchDownloader({ api, realtime, repository, deviceId }: S
       if (unsubscribeByMatchId.has(matchId)) continue;
       const unsubscribe = realtime.subscribe(`match:${matchId}`, {
         onSubscribed: () => requestRefresh(matchId),
+        onRejected: () => requestRefresh(matchId),
         onPayload: (payload) => handlePayload(matchId, payload),
         onMatchProgress: handleMatchProgress,
       });

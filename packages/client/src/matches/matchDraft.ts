@@ -1,7 +1,7 @@
 import type { CreateMatchInput, Match, MatchPlayer, MatchTable, PlayerInput } from '@table-tennis/contract';
 import { getOpposingSide, type MatchSetup } from '@table-tennis/scoring';
 
-/** Stands in for a player whose name this device does not know. */
+/** The placeholder for a player whose name this device does not have. */
 const UNKNOWN_GUEST_NAME = '?';
 
 /** `userId` is null for a guest. */
@@ -44,6 +44,7 @@ export function createLocalMatch(draft: MatchDraft, origin: MatchOrigin): Match 
 export function getCreateMatchInput(
   match: Match,
   tableOccupancy: CreateMatchInput['tableOccupancy'],
+  nowMs: number,
 ): CreateMatchInput {
   const { table, conversationId, sideA, sideB, ...settings } = getMatchDraft(match);
   return {
@@ -53,6 +54,7 @@ export function getCreateMatchInput(
     sideB: sideB.map(convertToPlayerInput),
     scoringDeviceId: match.scoringDeviceId,
     createdAt: match.createdAt,
+    sentAt: new Date(nowMs).toISOString(),
     tableCode: table?.code,
     tableOccupancy,
     conversationId: conversationId ?? undefined,

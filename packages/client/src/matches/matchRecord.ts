@@ -120,13 +120,3 @@ function differsFromEndedMatch({ match, serverEvents, pendingEvents, pendingEndi
   const { outcome, winningSide } = getEndedMatchFields(pendingEnding, replayMatch(match, serverEvents));
   return outcome !== match.outcome || winningSide !== match.winningSide;
 }
-
-/** Handles a server that was restored from a backup: the scoring device uploads the events after `lastSeq` again. */
-export function truncateServerEvents(record: MatchRecord, lastSeq: number, deviceId: string): MatchRecord {
-  const missingEvents = getScoringDeviceId(record) === deviceId ? record.serverEvents.slice(lastSeq) : [];
-  return {
-    ...record,
-    serverEvents: record.serverEvents.slice(0, lastSeq),
-    pendingEvents: [...missingEvents, ...record.pendingEvents],
-  };
-}

@@ -16,6 +16,7 @@ export type MatchRepository = {
   removeRecord: (matchId: string) => void;
   /** Ignores later saves, so that a late response cannot overwrite what a newer store has written. */
   close: () => void;
+  isClosed: () => boolean;
 };
 
 export function createMatchRepository(storage: KeyValueStorage, deviceId: string): MatchRepository {
@@ -58,5 +59,6 @@ export function createMatchRepository(storage: KeyValueStorage, deviceId: string
     close() {
       isClosed = true;
     },
+    isClosed: () => isClosed,
   };
 }

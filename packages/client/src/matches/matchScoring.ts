@@ -18,15 +18,16 @@ export type MatchScoring = {
   /** Makes this the scoring device again, at the score that another device replaced. */
   restoreOwnVersion: (matchId: string) => void;
   discardOwnVersion: (matchId: string) => void;
+  /** Drops the unsent events and ending, so that the match shows the server's score again. */
+  discardPendingOperations: (matchId: string) => void;
 };
 
-export function createMatchScoring(
-  { repository, clock, generateId, deviceId, sourceDevice, userId }: SyncDependencies,
-  startUpload: () => void,
-): MatchScoring {
-  function createOrigin(): EventOrigin {
-    return { id: generateId(), sourceDevice, deviceId, capturedAt: new Date(clock.getNowMs()).toISOString() };
-  }
+export function createEventOrigin({ clock, generateId, deviceId, sourceDevice }: SyncDependencies): EventOrigin {
+  return { id: generateId(), sourceDevice, deviceId, capturedAt: new Date(clock.getNowMs()).toISOString() };
+}
+
+export function createMatchScoring(dependencies: SyncDependencies, startUpload: () => void): MatchScoring {
+  const { repository, clock, userId } = dependencies;
 
   function applyChanges(matchId: string, getChanges: (record: MatchRecord) => Partial<MatchRecord>): void {
     repository.updateRecord(matchId, (record) => ({
@@ -40,7 +41,7 @@ export function createMatchScoring(
   function takeOverAt(matchId: string, { afterSeq, unsentEvents, ending }: OwnVersion): void {
     const view = repository.views.getState().get(matchId);
     if (view === undefined || view.hasEnded || (view.isScoringDevice && view.ownVersionState === null)) return;
-    const takeover: MatchEvent = { ...createOrigin(), type: 'takeover', afterSeq };
+    const takeover: MatchEvent = { ...createEventOrigin(dependencies), type: 'takeover', afterSeq };
     applyChanges(matchId, () => ({
       pendingEvents: [takeover, ...unsentEvents],
       pendingEnding: ending,
@@ -52,7 +53,7 @@ export function createMatchScoring(
     recordInput(matchId, input, origin) {
       const view = repository.views.getState().get(matchId);
       // An event that the server would reject must not enter the queue, where it would block the later ones.
-      const event = v.parse(MatchEventSchema, { ...createOrigin(), ...origin, ...input });
+      const event = v.parse(MatchEventSchema, { ...createEventOrigin(dependencies), ...origin, ...input });
       if (view?.events.some(({ id }) => id === event.id)) return 'duplicate';
       if (view === undefined || view.hasEnded) return 'matchEnded';
       if (!view.isScoringDevice) return 'notScoringDevice';
@@ -83,5 +84,7 @@ export function createMatchScoring(
     },
 
     discardOwnVersion: (matchId) => repository.updateRecord(matchId, (record) => ({ ...record, ownVersion: null })),
+
+    discardPendingOperations: (matchId) => applyChanges(matchId, () => ({ pendingEvents: [], pendingEnding: null })),
   };
 }

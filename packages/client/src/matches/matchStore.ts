@@ -1,4 +1,5 @@
 import type { ReadonlyStore } from '../readonlyStore';
+import { findViewsMissingFromHistory } from './backupRecovery';
 import { createMatchCreation, type MatchCreation } from './matchCreation';
 import { createMatchDownloader, type MatchDownloader } from './matchDownloader';
 import { createMatchRepository, type MatchViews } from './matchRepository';
@@ -24,6 +25,8 @@ export type MatchStore = MatchCreation &
     setCurrentMatch: (matchId: string) => void;
     /** Removes this device's copy of a match, unless the server lacks part of it. */
     removeUploadedMatch: (matchId: string) => void;
+    /** Removes this device's copy of a match with its pending operations, for a match whose upload was rejected. */
+    discardMatch: (matchId: string) => void;
     stop: () => void;
   };
 
@@ -33,12 +36,15 @@ function isBeingScored(view: MatchView | undefined): boolean {
 
 /** Keeps matches on the device and in sync with the server. Every change works offline. */
 export function createMatchStore(options: MatchStoreOptions): MatchStore {
-  const { clock, realtime } = options;
+  const { api, clock, realtime, userId } = options;
   const repository = createMatchRepository(options.storage, options.deviceId);
   const dependencies = { ...options, repository };
-  const downloader = createMatchDownloader(dependencies);
+  const downloader = createMatchDownloader(dependencies, startUpload);
   const uploadQueue = createUploadQueue({ ...dependencies, refreshMatch: downloader.refreshMatch });
-  const startUpload = (): void => void uploadQueue.uploadPending();
+
+  function startUpload(): void {
+    void uploadQueue.uploadChanges();
+  }
 
   function listViewsByRecency(): MatchView[] {
     return [...repository.views.getState().values()]
@@ -51,17 +57,32 @@ export function createMatchStore(options: MatchStoreOptions): MatchStore {
     return view !== undefined && clock.getNowMs() - view.lastUsedAtMs < CURRENT_MATCH_TIMEOUT_MS ? view : undefined;
   }
 
-  /** Removes only matches that the server has in full. */
-  function evictCachedMatches(): void {
-    const cachedViews = listViewsByRecency().filter((view) => {
+  /** The matches that the server has acknowledged in full and that no subscription keeps current. */
+  function listCachedViews(): MatchView[] {
+    return listViewsByRecency().filter((view) => {
       const isNeeded = !view.isUploaded || view.ownVersionState !== null || isBeingScored(view);
       return !isNeeded && !downloader.isFollowed(view.match.id);
     });
-    for (const view of cachedViews.slice(MAX_CACHED_MATCH_COUNT)) repository.removeRecord(view.match.id);
+  }
+
+  function evictCachedMatches(): void {
+    for (const view of listCachedViews().slice(MAX_CACHED_MATCH_COUNT)) repository.removeRecord(view.match.id);
+  }
+
+  /** Finds the cached matches that a restored server has lost. Their refresh queues them again. */
+  async function verifyCachedMatches(): Promise<void> {
+    if (userId === null) return;
+    // Oldest first and one at a time, so that ratings apply in the order of play. One failure does not skip the rest.
+    for (const { match } of await findViewsMissingFromHistory(api, listCachedViews().reverse()))
+      await downloader.refreshMatch(match.id).catch(() => undefined);
   }
 
   const stopObservingConnection = realtime.status.subscribe(({ isConnected }) => {
-    if (isConnected) startUpload();
+    if (!isConnected) return;
+    startUpload();
+    verifyCachedMatches().catch(() => {
+      // The next reconnect verifies them again.
+    });
   });
   evictCachedMatches();
 
@@ -86,6 +107,7 @@ export function createMatchStore(options: MatchStoreOptions): MatchStore {
     removeUploadedMatch(matchId) {
       if (repository.views.getState().get(matchId)?.isUploaded) repository.removeRecord(matchId);
     },
+    discardMatch: repository.removeRecord,
     stop() {
       stopObservingConnection();
       uploadQueue.stop();

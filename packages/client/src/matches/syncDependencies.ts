@@ -19,3 +19,5 @@ export type MatchStoreOptions = {
 };
 
 export type SyncDependencies = MatchStoreOptions & { repository: MatchRepository };
+
+export type UploadDependencies = SyncDependencies & { refreshMatch: (matchId: string) => Promise<void> };

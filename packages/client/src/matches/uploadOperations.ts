@@ -4,23 +4,17 @@ import * as v from 'valibot';
 import { getErrorCode } from '../errors';
 import { getCreateMatchInput } from './matchDraft';
 import { applyServerEvents, applyServerMatch, type MatchRecord } from './matchRecord';
-import type { SyncDependencies } from './syncDependencies';
+import type { UploadDependencies } from './syncDependencies';
 
-export type UploadDependencies = SyncDependencies & { refreshMatch: (matchId: string) => Promise<void> };
-
-/** Sends the first pending operation of `record`: its creation, then its events, then its ending. Each is idempotent. */
-export async function uploadNextOperation(dependencies: UploadDependencies, record: MatchRecord): Promise<void> {
-  if (record.isCreationPending) await uploadCreation(dependencies, record);
-  else if (record.pendingEvents.length > 0) await uploadEvents(dependencies, record);
-  else if (record.pendingEnding !== null) await uploadEnding(dependencies, record, record.pendingEnding);
-}
-
-async function uploadCreation({ api, repository }: UploadDependencies, record: MatchRecord): Promise<void> {
+export async function uploadCreation(
+  { api, repository, clock }: UploadDependencies,
+  record: MatchRecord,
+): Promise<void> {
   const view = repository.views.getState().get(record.match.id);
   const isInProgress = view?.state.winningSide === null && !view.hasEnded;
   const match = v.parse(
     MatchSchema,
-    await api.matches.create(getCreateMatchInput(record.match, isInProgress ? 'ifFree' : 'none')),
+    await api.matches.create(getCreateMatchInput(record.match, isInProgress ? 'ifFree' : 'none', clock.getNowMs())),
   );
 
   // If the first response was lost, another device may have scored since. The next refresh fetches those events.
@@ -29,7 +23,7 @@ async function uploadCreation({ api, repository }: UploadDependencies, record: M
   );
 }
 
-async function uploadEvents(dependencies: UploadDependencies, record: MatchRecord): Promise<void> {
+export async function uploadEvents(dependencies: UploadDependencies, record: MatchRecord): Promise<void> {
   const { repository, refreshMatch, deviceId } = dependencies;
   const input = {
     matchId: record.match.id,
@@ -64,13 +58,14 @@ async function sendAppend(
     try {
       return await realtime.appendEvents(input);
     } catch (error) {
-      if (getErrorCode(error) !== 'UNREACHABLE') throw error;
+      // Only the HTTP response to a rate-limited append has retryAfterSeconds.
+      if (!['UNREACHABLE', 'TOO_MANY_REQUESTS'].includes(getErrorCode(error))) throw error;
     }
   }
   return api.matches.appendEvents(input);
 }
 
-async function uploadEnding(
+export async function uploadEnding(
   { api, repository }: UploadDependencies,
   record: MatchRecord,
   ending: MatchEnding,

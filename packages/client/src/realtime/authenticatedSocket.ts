@@ -11,7 +11,7 @@ import * as v from 'valibot';
 import { getRetryDelayMs } from '../backoff';
 import type { CancelTimer, Clock } from '../clock';
 
-const SILENCE_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + 10_000;
+const HEARTBEAT_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + 10_000;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 const FrameSchema = v.pipe(v.string(), v.parseJson(), ServerMessageSchema);
@@ -45,14 +45,14 @@ export function createAuthenticatedSocket(options: SocketOptions, listener: Sock
     minReconnectionDelay: getRetryDelayMs(1),
     maxReconnectionDelay: getRetryDelayMs(4),
   });
-  let cancelSilenceTimeout: CancelTimer | undefined;
+  let cancelHeartbeatTimeout: CancelTimer | undefined;
 
   function sendMessage(message: ClientMessage): void {
     socket.send(JSON.stringify(message));
   }
 
   function handleDisconnect(): void {
-    cancelSilenceTimeout?.();
+    cancelHeartbeatTimeout?.();
     listener.onDisconnect();
   }
 
@@ -61,17 +61,17 @@ export function createAuthenticatedSocket(options: SocketOptions, listener: Sock
     socket.reconnect();
   }
 
-  function restartSilenceTimeout(): void {
-    cancelSilenceTimeout?.();
-    cancelSilenceTimeout = options.clock.setTimer(reconnectSocket, SILENCE_TIMEOUT_MS);
+  function restartHeartbeatTimeout(): void {
+    cancelHeartbeatTimeout?.();
+    cancelHeartbeatTimeout = options.clock.setTimer(reconnectSocket, HEARTBEAT_TIMEOUT_MS);
   }
 
   socket.onopen = () => {
-    restartSilenceTimeout();
+    restartHeartbeatTimeout();
     sendMessage({ type: 'authenticate', token: options.getToken() ?? '' });
   };
   socket.onmessage = (event) => {
-    restartSilenceTimeout();
+    restartHeartbeatTimeout();
     // A newer server may send message types that this release does not know.
     const result = v.safeParse(FrameSchema, event.data);
     if (result.success) listener.onMessage(result.output);
