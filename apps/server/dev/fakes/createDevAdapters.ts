@@ -2,13 +2,12 @@ import { createSmtpMailer } from '../../src/adapters/mailer';
 import type { ServerAdapters } from '../../src/adapters/serverAdapters';
 import type { ServerConfig } from '../../src/config';
 import { createFakeIdentityProviders, type FakeIdentityProviders } from './identityProviders';
-import { createFakePurchaseVerifiers, type FakePurchaseVerifiers } from './purchaseVerifiers';
+import { createFakePurchaseVerifiers } from './purchaseVerifiers';
 import { createFakePushSender, type FakePushSender } from './pushSender';
 
 type DevAdapters = ServerAdapters & {
   pushSender: FakePushSender;
   identityProviders: FakeIdentityProviders;
-  purchaseVerifiers: FakePurchaseVerifiers;
 };
 
 export function createDevAdapters(config: ServerConfig, printLine: (line: string) => void): DevAdapters {

@@ -1,38 +1,25 @@
-import { findPlan, type Store } from '@table-tennis/contract';
+import { findPlan } from '@table-tennis/contract';
+import type { PurchaseVerifiers } from '../../src/adapters/purchaseVerifiers';
 import type { PurchaseVerifier, StoreSubscription } from '../../src/adapters/stores/purchaseVerifier';
 import { addMilliseconds, DAY_MS } from '../../src/time';
 
-type FakePurchaseVerifier = PurchaseVerifier & {
-  /** Sets the store's answer for a subscription, whose id is also its purchase token and its notification payload. */
-  setSubscription: (subscription: StoreSubscription) => void;
-  setReachable: (isReachable: boolean) => void;
-};
-
-export type FakePurchaseVerifiers = Record<Store, FakePurchaseVerifier>;
-
-/** Accepts the tokens of the app's fake billing, 'fake:<productId>:<accountId>', as subscriptions that renew for ever. */
-function createFakePurchaseVerifier(): FakePurchaseVerifier {
-  const subscriptionById = new Map<string, StoreSubscription>();
+/** Accepts the tokens of the app's fake billing, 'fake:<productId>:<accountId>', as subscriptions that always renew. */
+function createFakePurchaseVerifier(): PurchaseVerifier {
   const latestTokenByAccountId = new Map<string | null, string>();
-  let isReachable = true;
-
-  function fetchSubscription(token: string): Promise<StoreSubscription | null> {
-    if (!isReachable) return Promise.reject(new Error('The fake store is unreachable'));
-    return Promise.resolve(subscriptionById.get(token) ?? parseFakeToken(token));
-  }
 
   return {
-    fetchSubscription,
-    async verifyPurchase(token) {
-      const subscription = await fetchSubscription(token);
-      if (subscription === null || subscriptionById.has(token)) return subscription;
+    verifyPurchase(token) {
+      const subscription = parseFakeToken(token);
+      if (subscription === null) return Promise.resolve(null);
       const previousToken = latestTokenByAccountId.get(subscription.accountId) ?? null;
       latestTokenByAccountId.set(subscription.accountId, token);
-      return { ...subscription, replacedSubscriptionId: previousToken === token ? null : previousToken };
+      return Promise.resolve({
+        ...subscription,
+        replacedSubscriptionId: previousToken === token ? null : previousToken,
+      });
     },
-    decodeNotification: (payload) => Promise.resolve(payload),
-    setSubscription: (subscription) => void subscriptionById.set(subscription.storeSubscriptionId, subscription),
-    setReachable: (value) => void (isReachable = value),
+    fetchSubscription: (token) => Promise.resolve(parseFakeToken(token)),
+    decodeNotification: () => Promise.resolve(null),
   };
 }
 
@@ -48,9 +35,10 @@ function parseFakeToken(token: string): StoreSubscription | null {
     expiresAt: addMilliseconds(new Date(), (plan.period === 'annual' ? 365 : 30) * DAY_MS),
     accountId,
     replacedSubscriptionId: null,
+    acknowledgePurchase: null,
   };
 }
 
-export function createFakePurchaseVerifiers(): FakePurchaseVerifiers {
+export function createFakePurchaseVerifiers(): PurchaseVerifiers {
   return { appStore: createFakePurchaseVerifier(), googlePlay: createFakePurchaseVerifier() };
 }

@@ -29,6 +29,15 @@ export async function startGooglePlay() {
         return buildPurchase(state);
       },
     );
+    app.post<{ Params: { productId: string; token: string } }>(
+      `/androidpublisher/v3/applications/${APPLICATION_ID}/purchases/subscriptions/:productId/tokens/:token([^:]+)::acknowledge`,
+      async ({ params }, reply) => {
+        const state = stateByToken.get(params.token);
+        if (state?.productId !== params.productId) return reply.status(400).send({ error: { code: 400 } });
+        state.isAcknowledged = true;
+        return reply.status(204).send();
+      },
+    );
   });
 
   function createVerifier({ acceptsTestPurchases = false, packageName = APPLICATION_ID } = {}) {
@@ -66,9 +75,12 @@ function buildPurchase(state: SubscriptionState) {
     refunded: 'EXPIRED',
     unpaid: 'ON_HOLD',
   };
+  const identifiers = { obfuscatedExternalAccountId: state.accountId };
   return {
     subscriptionState: `SUBSCRIPTION_STATE_${stateNames[state.status]}`,
-    externalAccountIdentifiers: { obfuscatedExternalAccountId: state.accountId },
+    acknowledgementState: `ACKNOWLEDGEMENT_STATE_${state.isAcknowledged ? 'ACKNOWLEDGED' : 'PENDING'}`,
+    externalAccountIdentifiers: state.isResubscription ? undefined : identifiers,
+    outOfAppPurchaseContext: state.isResubscription ? { expiredExternalAccountIdentifiers: identifiers } : undefined,
     linkedPurchaseToken: state.replacedPurchaseToken,
     testPurchase: state.isTestPurchase ? {} : undefined,
     lineItems: [

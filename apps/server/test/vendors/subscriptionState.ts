@@ -15,6 +15,9 @@ export type SubscriptionState = {
   nextProductId?: string;
   replacedPurchaseToken?: string;
   isTestPurchase?: boolean;
+  isAcknowledged: boolean;
+  /** Bought in the Play Store, after a subscription of `accountId` had expired. */
+  isResubscription?: boolean;
 };
 
 export function createSubscriptionState(overrides: Partial<SubscriptionState>): SubscriptionState {
@@ -24,6 +27,7 @@ export function createSubscriptionState(overrides: Partial<SubscriptionState>): 
     status: 'active',
     expiresAt: FIRST_PERIOD_END,
     willRenew: true,
+    isAcknowledged: false,
     ...overrides,
   };
 }

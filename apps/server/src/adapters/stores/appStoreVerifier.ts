@@ -69,6 +69,7 @@ export function createAppStoreVerifier(options: AppStoreOptions): PurchaseVerifi
       expiresAt: new Date(Math.max(transaction.expiresDate, renewal.gracePeriodExpiresDate ?? 0)),
       accountId: transaction.appAccountToken ?? null,
       replacedSubscriptionId: null,
+      acknowledgePurchase: null,
     };
   }
 

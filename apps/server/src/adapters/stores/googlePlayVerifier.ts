@@ -60,9 +60,22 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): PurchaseVe
     try {
       const { data } = await purchases.subscriptionsv2.get({ packageName: options.packageName, token: purchaseToken });
       if (data.testPurchase !== undefined && !options.acceptsTestPurchases) return null;
-      return convertPurchase(purchaseToken, data);
+      return convertPurchase(purchaseToken, data, (productId) => acknowledgePurchase(purchaseToken, productId));
     } catch (error) {
       if (v.is(UnknownTokenErrorSchema, error)) return null;
+      throw createRedactedError(error);
+    }
+  }
+
+  async function acknowledgePurchase(token: string, productId: string): Promise<void> {
+    try {
+      await purchases.subscriptions.acknowledge({
+        packageName: options.packageName,
+        subscriptionId: productId,
+        token,
+        requestBody: {},
+      });
+    } catch (error) {
       throw createRedactedError(error);
     }
   }
@@ -70,7 +83,7 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): PurchaseVe
   return {
     fetchSubscription,
     verifyPurchase: fetchSubscription,
-    // The message is not signed. It can only make the server ask Google about a token that it has already stored.
+    // The message is not signed. It can only make the server ask Google about a token.
     decodeNotification(base64Data) {
       const result = v.safeParse(NotificationSchema, Buffer.from(base64Data, 'base64').toString());
       if (!result.success) return Promise.resolve(null);
@@ -90,6 +103,7 @@ function createRedactedError(error: unknown): Error {
 function convertPurchase(
   purchaseToken: string,
   purchase: androidpublisher_v3.Schema$SubscriptionPurchaseV2,
+  acknowledgeProduct: (productId: string) => Promise<void>,
 ): StoreSubscription | null {
   // After a deferred change of plan there are two items. The current one expires last.
   const [item] = (purchase.lineItems ?? []).toSorted((first, second) =>
@@ -97,14 +111,21 @@ function convertPurchase(
   );
   if (!item?.productId || !item.expiryTime) return null;
 
-  const renewingProductId = item.autoRenewingPlan?.autoRenewEnabled ? item.productId : null;
+  const { productId } = item;
+  const renewingProductId = item.autoRenewingPlan?.autoRenewEnabled ? productId : null;
+  const isActive = ACTIVE_STATES.includes(purchase.subscriptionState ?? '');
+  const needsAcknowledgement = isActive && purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
+  // A resubscription in the Play Store has only the identifiers of the expired subscription.
+  const accountIdentifiers =
+    purchase.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers ?? purchase.externalAccountIdentifiers;
   return {
     storeSubscriptionId: purchaseToken,
-    productId: item.productId,
+    productId,
     renewalProductId: item.deferredItemReplacement?.productId ?? renewingProductId,
-    isActive: ACTIVE_STATES.includes(purchase.subscriptionState ?? ''),
+    isActive,
     expiresAt: new Date(item.expiryTime),
-    accountId: purchase.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? null,
+    accountId: accountIdentifiers?.obfuscatedExternalAccountId ?? null,
     replacedSubscriptionId: purchase.linkedPurchaseToken ?? null,
+    acknowledgePurchase: needsAcknowledgement ? () => acknowledgeProduct(productId) : null,
   };
 }

@@ -14,6 +14,8 @@ export type StoreSubscription = {
   accountId: string | null;
   /** The subscription that this one replaced in a change of plan. */
   replacedSubscriptionId: string | null;
+  /** Null unless the store waits for this call. Google Play refunds a purchase that is not acknowledged in three days. */
+  acknowledgePurchase: (() => Promise<void>) | null;
 };
 
 /** Each function returns null for a value that the store did not issue for this app, and throws if the store is unreachable. */

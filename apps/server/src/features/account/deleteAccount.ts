@@ -7,6 +7,7 @@ import { deleteUserSessions } from '../auth/sessions';
 import { removeUserFromClub, selectOwnClubId } from '../clubs/membership';
 import { publishClubUpdate } from '../clubs/publishClubUpdate';
 import { banSignInIfSuspended } from '../moderation/signInBans';
+import { selectOwnMatchIds } from './ownMatches';
 
 type DeletedMatch = { id: string; tableId: string | null };
 
@@ -35,17 +36,6 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
     if (tableId !== null) realtime.publish([`table:${tableId}`], { type: 'matchUpdated', matchId });
   }
   if (clubId !== null) await publishClubUpdate(context, clubId);
-}
-
-/** The matches that the user played or umpired, oldest first. */
-export async function selectOwnMatchIds(db: Database, userId: string): Promise<string[]> {
-  const rows = await db
-    .selectFrom('matchParticipants')
-    .select('matchId')
-    .where('userId', '=', userId)
-    .orderBy('matchCreatedAt')
-    .execute();
-  return rows.map((row) => row.matchId);
 }
 
 /** Deletes those of `matchIds` that no account can open any more, and with them the names of their guests. */

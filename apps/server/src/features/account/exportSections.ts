@@ -1,10 +1,6 @@
-import type { Match } from '@table-tennis/contract';
 import type { Database } from '../../database/connection';
 import { selectPairedDevices } from '../devices/pairedDevices';
-import { selectMatches } from '../matches/matchQueries';
-import { selectOwnMatchIds } from './deleteAccount';
-
-const MATCH_BATCH_SIZE = 200;
+import { selectOwnMatches } from './ownMatches';
 
 type ExportSection = {
   /** The foreign keys to a user that this section accounts for. A test compares them with the database's. */
@@ -180,12 +176,3 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
       db.selectFrom('mutedNotificationKinds').select('kind').where('userId', '=', userId).execute(),
   },
 };
-
-async function selectOwnMatches(db: Database, userId: string): Promise<Match[]> {
-  const matchIds = await selectOwnMatchIds(db, userId);
-  const matches: Match[] = [];
-  for (let startIndex = 0; startIndex < matchIds.length; startIndex += MATCH_BATCH_SIZE) {
-    matches.push(...(await selectMatches(db, matchIds.slice(startIndex, startIndex + MATCH_BATCH_SIZE), userId)));
-  }
-  return matches;
-}

@@ -121,6 +121,14 @@ describe.each(STORES)('a purchase in %s', (store) => {
     expect(await getTier(player)).toBe('plus');
   });
 
+  test('that no app has reported sets the tier through its notification', async () => {
+    const { player, sendNotification } = await buySubscription(store);
+
+    await sendNotification(server.anonymousApi);
+
+    expect(await getTier(player)).toBe('plus');
+  });
+
   test('is answered with 503 while the store is unreachable', async () => {
     const { recordPurchase } = await buySubscription(store);
     stores[store].startOutage();
@@ -249,6 +257,40 @@ test('a change of plan in Google Play ends the replaced subscription', async () 
   expect(await getTier(player)).toBe('plus');
 });
 
+describe('a Google Play purchase that the app has not acknowledged', () => {
+  test('is acknowledged after its notification', async () => {
+    const { state, sendNotification } = await buySubscription('googlePlay');
+
+    await sendNotification(server.anonymousApi);
+
+    expect(state.isAcknowledged).toBe(true);
+  });
+
+  test('is acknowledged within a day of being recorded', async () => {
+    const { state } = await createSubscriber('googlePlay');
+
+    await runChecksAt(addMilliseconds(server.clock.getNow(), DAY_MS));
+
+    expect(state.isAcknowledged).toBe(true);
+  });
+
+  test('stays unacknowledged while it has no owner', async () => {
+    const { state, sendNotification } = await buySubscription('googlePlay', { accountId: undefined });
+
+    await sendNotification(server.anonymousApi);
+
+    expect(state.isAcknowledged).toBe(false);
+  });
+});
+
+test('a resubscription in the Play Store goes to the account of the expired subscription', async () => {
+  const { player, sendNotification } = await buySubscription('googlePlay', { isResubscription: true });
+
+  await sendNotification(server.anonymousApi);
+
+  expect(await getTier(player)).toBe('plus');
+});
+
 test('a package name that Google Play does not know is not mistaken for an unknown subscription', async () => {
   const { purchaseToken } = await buySubscription('googlePlay');
   const verifier = stores.googlePlay.createVerifier({ packageName: 'com.example.misspelled' });
@@ -279,9 +321,9 @@ test("a change of tier is published to the user's open apps", async () => {
   expect(await socket.waitForPayload('currentUserUpdated')).toEqual({ type: 'currentUserUpdated' });
 });
 
-test('a malformed notification is ignored', async () => {
-  const { billing } = server.anonymousApi;
-
-  expect(await billing.receiveAppStoreNotification({ signedPayload: 'a.b.c' })).toEqual({});
-  expect(await billing.receiveGooglePlayNotification({ message: { data: btoa('not JSON') } })).toEqual({});
+test.each([
+  ['receiveAppStoreNotification', { signedPayload: 'a.b.c' }],
+  ['receiveGooglePlayNotification', { message: { data: btoa('not JSON') } }],
+])('%s ignores a malformed notification', async (routeName, notification) => {
+  expect(await server.anonymousApi.billing[routeName](notification)).toEqual({});
 });

@@ -1,7 +1,7 @@
 import { publicProcedure, userProcedure } from '../../http/procedures';
 import { getBillingStatus } from './entitlement';
 import { recordPurchase } from './recordPurchase';
-import { handleStoreNotification } from './subscriptionChecks';
+import { handleStoreNotification } from './storeNotifications';
 
 export const billingRoutes = {
   getStatus: userProcedure.billing.getStatus.handler(({ context }) => getBillingStatus(context.server, context.userId)),

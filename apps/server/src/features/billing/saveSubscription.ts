@@ -14,12 +14,13 @@ const MAX_CHECK_INTERVAL_MS = DAY_MS;
 /**
  * Stores a store's answer, updates the tiers that depend on it, and returns the id of the subscription's one owner.
  * That is the first of these accounts that still exists: the one that bought it, the one that has it, `claimantId`.
+ * If none exists, it stores nothing and returns null.
  */
 export async function saveSubscription(
   context: ServerContext,
   store: Store,
   subscription: StoreSubscription,
-  claimantId: string,
+  claimantId?: string,
 ): Promise<string | null> {
   const { storeSubscriptionId, accountId } = subscription;
   const now = context.clock.getNow();
@@ -78,6 +79,7 @@ export async function endSubscription(
 /** Returns those of `candidateIds` that are users' ids, in the given order. */
 async function lockExistingUsers(transaction: Database, candidateIds: (string | undefined)[]): Promise<string[]> {
   const uuids = candidateIds.filter((id) => v.is(UuidSchema, id));
+  if (uuids.length === 0) return [];
   const users = await transaction
     .selectFrom('users')
     .select('id')
