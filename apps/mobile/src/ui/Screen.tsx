@@ -69,7 +69,8 @@ export function ScrollScreen({ header, footer, onRefresh, backgroundColor, child
   return (
     <Screen header={header} backgroundColor={backgroundColor}>
       <KeyboardAwareScrollView
-        bottomOffset={(hasFooter ? footerHeight - bottomInset : 0) + FOCUSED_FIELD_MARGIN}
+        // Without a footer, the offset leaves room for a button below the field.
+        bottomOffset={(hasFooter ? footerHeight - bottomInset : sizes.buttonHeight) + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { paddingBottom: sizes.screenMargin + (hasFooter ? 0 : bottomInset) }]}

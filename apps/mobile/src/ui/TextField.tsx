@@ -12,6 +12,7 @@ export type TextFieldProps = TextInputProps & {
   label: string;
   /** Shows the label as the placeholder instead of above the field. */
   isLabelHidden?: boolean;
+  isOnHero?: boolean;
   errorMessage?: string;
   icon?: IconSource;
   trailing?: ReactNode;
@@ -21,6 +22,7 @@ export type TextFieldProps = TextInputProps & {
 export function TextField({
   label,
   isLabelHidden = false,
+  isOnHero = false,
   errorMessage,
   icon,
   trailing,
@@ -45,7 +47,7 @@ export function TextField({
         style={[
           styles.frame,
           {
-            backgroundColor: colors.surface,
+            backgroundColor: isOnHero ? colors.heroOverlay : colors.surface,
             borderColor: errorMessage === undefined ? focusBorderColor : colors.negative,
           },
         ]}
@@ -54,7 +56,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholder={isLabelHidden ? label : undefined}
-          placeholderTextColor={colors.textMuted}
+          placeholderTextColor={isOnHero ? colors.onHeroMuted : colors.textMuted}
           cursorColor={colors.primary}
           selectionHandleColor={colors.primary}
           keyboardAppearance={colorScheme}
