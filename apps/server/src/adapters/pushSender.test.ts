@@ -81,6 +81,21 @@ test('a token of another Expo project does not stop the other pushes', async () 
   expect(await sender.sendPushes(messages)).toEqual(messages.map(({ token }) => ({ status: 'accepted', id: token })));
 });
 
+test('a refused push to another Expo project does not reject, which would repeat the other pushes', async () => {
+  const [ownMessage, foreignMessage] = createMessages(2);
+  const { sender } = await setUpSender(() => [{ status: 'ok', id: 'ticket-1' }], {
+    getErrors(chunk) {
+      if (chunk.length > 1) return [{ code: 'PUSH_TOO_MANY_EXPERIENCE_IDS' }];
+      return chunk[0].to === foreignMessage.token ? [{ code: 'UNAUTHORIZED' }] : undefined;
+    },
+  });
+
+  expect(await sender.sendPushes([ownMessage, foreignMessage])).toEqual([
+    { status: 'accepted', id: 'ticket-1' },
+    { status: 'failed', errorCode: 'UNAUTHORIZED' },
+  ]);
+});
+
 test('only DeviceNotRegistered in a ticket means an unregistered token', async () => {
   const { sender } = await setUpSender(() => [
     createExpoError('DeviceNotRegistered'),

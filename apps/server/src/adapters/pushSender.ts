@@ -25,7 +25,14 @@ export type PushSender = {
 const EnvironmentSchema = v.object({ EXPO_ACCESS_TOKEN: v.optional(v.string()) });
 
 /** Expo refuses a whole request if one token in it belongs to another Expo project, and any user can register one. */
-const MixedProjectsErrorSchema = v.object({ code: v.literal('PUSH_TOO_MANY_EXPERIENCE_IDS') });
+const MIXED_PROJECTS_ERROR_CODE = 'PUSH_TOO_MANY_EXPERIENCE_IDS';
+const UNKNOWN_ERROR_CODE = 'Unknown';
+
+const RequestErrorSchema = v.object({ code: v.string() });
+
+function getRequestErrorCode(error: unknown): string {
+  return v.is(RequestErrorSchema, error) ? error.code : UNKNOWN_ERROR_CODE;
+}
 
 function convertMessage({ token, title, body, subject }: PushMessage): ExpoPushMessage {
   return { to: token, title, body, data: subject, channelId: subject.kind, sound: 'default', priority: 'high' };
@@ -34,7 +41,7 @@ function convertMessage({ token, title, body, subject }: PushMessage): ExpoPushM
 /** Leaves out Expo's `message`, which quotes the token. */
 function convertFailure({ details }: ExpoPushErrorReceipt): PushFailure {
   if (details?.error === 'DeviceNotRegistered') return { status: 'unregistered' };
-  return { status: 'failed', errorCode: details?.error ?? 'Unknown' };
+  return { status: 'failed', errorCode: details?.error ?? UNKNOWN_ERROR_CODE };
 }
 
 export function createExpoPushSender(
@@ -42,15 +49,30 @@ export function createExpoPushSender(
   httpAgent: Dispatcher = new Agent({ headersTimeout: RESPONSE_TIMEOUT_MS, bodyTimeout: RESPONSE_TIMEOUT_MS }),
 ): PushSender {
   const expo = new Expo({ accessToken: parseEnvironment(EnvironmentSchema, environment).EXPO_ACCESS_TOKEN, httpAgent });
+
+  async function sendRequest(messages: ExpoPushMessage[]): Promise<PushTicket[]> {
+    const tickets = await expo.sendPushNotificationsAsync(messages);
+    return tickets.map((ticket) =>
+      ticket.status === 'ok' ? { status: 'accepted', id: ticket.id } : convertFailure(ticket),
+    );
+  }
+
+  /** Never rejects, because a retry would repeat the pushes that were accepted. */
+  async function sendSeparately(messages: ExpoPushMessage[]): Promise<PushTicket[]> {
+    const results = await Promise.allSettled(messages.map((message) => sendRequest([message])));
+    return results.flatMap((result): PushTicket[] =>
+      result.status === 'fulfilled'
+        ? result.value
+        : [{ status: 'failed', errorCode: getRequestErrorCode(result.reason) }],
+    );
+  }
+
   async function sendChunk(chunk: ExpoPushMessage[]): Promise<PushTicket[]> {
     try {
-      const tickets = await expo.sendPushNotificationsAsync(chunk);
-      return tickets.map((ticket) =>
-        ticket.status === 'ok' ? { status: 'accepted', id: ticket.id } : convertFailure(ticket),
-      );
+      return await sendRequest(chunk);
     } catch (error) {
-      if (chunk.length === 1 || !v.is(MixedProjectsErrorSchema, error)) throw error;
-      return (await Promise.all(chunk.map((message) => sendChunk([message])))).flat();
+      if (getRequestErrorCode(error) !== MIXED_PROJECTS_ERROR_CODE) throw error;
+      return sendSeparately(chunk);
     }
   }
 

@@ -4,12 +4,15 @@ import { NOTIFICATION_TEXTS } from './texts';
 
 type JoinRequestEvent = { clubId: string; requesterId: string; adminIds: string[] };
 
+/** Returns none if the request has been answered or withdrawn since it was made. */
 export async function composeJoinRequestNotifications(
   db: Database,
   { clubId, requesterId, adminIds }: JoinRequestEvent,
 ): Promise<Notification[]> {
   const names = await db
-    .selectFrom(['clubs', 'players'])
+    .selectFrom('clubJoinRequests')
+    .innerJoin('clubs', 'clubs.id', 'clubJoinRequests.clubId')
+    .innerJoin('players', 'players.id', 'clubJoinRequests.userId')
     .select(['clubs.name as clubName', 'players.displayName as requesterName'])
     .where('clubs.id', '=', clubId)
     .where('players.id', '=', requesterId)

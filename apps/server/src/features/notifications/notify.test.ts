@@ -4,6 +4,7 @@ import { MATCH_TO_A, playMatch, startMatch } from '../../../test/matches';
 import { createPlayerWithPushToken, sendMessageTo } from '../../../test/notifications';
 import { setUpTestServer, TEST_START_TIME } from '../../../test/setUpTestServer';
 import { openTestSocket } from '../../../test/testSocket';
+import { sendPushesJob } from './jobs';
 
 const server = await setUpTestServer();
 
@@ -126,6 +127,17 @@ test('a join request is pushed to the admin of the club', async () => {
       subject: { kind: 'joinRequest', clubId: club.id },
     },
   ]);
+});
+
+test('a retried push of a join request is dropped once the request is withdrawn', async () => {
+  const { id: clubId } = await mara.api.clubs.create(CLUB_FIELDS);
+  await jonas.api.clubs.requestToJoin({ clubId });
+  const earlierPushes = await mara.getPushes();
+  await jonas.api.clubs.withdrawJoinRequest();
+
+  await sendPushesJob.run(server.context, { kind: 'joinRequest', clubId, requesterId: jonas.id, adminIds: [mara.id] });
+
+  expect(await mara.getPushes()).toEqual(earlierPushes);
 });
 
 test('a group message is not pushed to a member who has blocked its sender', async () => {
