@@ -112,6 +112,7 @@ test('devices', async ({ openPhone }) => {
   await captureScreen(phone, 'devices/settings-rows');
 });
 
+// A toast keeps the language in which it was shown, so every variant has the same text.
 test('button notices on Live scoring', async ({ openPhone }) => {
   const mira = await createPlayer({ displayName: 'Mira Kessler' });
   const jan = await createPlayer({ displayName: 'Jan Winter' });
@@ -136,4 +137,26 @@ test('button notices on Live scoring', async ({ openPhone }) => {
   await phone.getByText('Jan is keeping score').waitFor();
   await sendButtonPress(phone, 'single');
   await captureScreen(phone, 'devices/live-not-counted');
+});
+
+test('iTag clicks that arrive together, in German', async ({ openPhone }) => {
+  const mira = await createPlayer({ displayName: 'Mira Kessler' });
+  const phone = await openPhone({ player: mira, path: '/settings/devices?section=buttons' });
+  await testNewButton(phone, 'iTag');
+  await getButton(phone, 'Finish pairing').click();
+  await getButton(phone, /^Pair a second/).waitFor();
+  await captureScreen(phone, 'devices/one-itag');
+  await getButton(phone, 'Back').click();
+  await openNewMatch(phone, [mira], [await createPlayer({ displayName: 'Jan Winter' })]);
+  await recordPoints(phone, 'AABABBA');
+  await holdLongTimers(phone);
+
+  await phone.evaluate(() => {
+    const { adapters, runtime } = window.preview;
+    runtime.locale.setLanguage('de');
+    adapters.bluetooth.iTag.sendPress('single');
+    adapters.bluetooth.iTag.sendPress('single');
+  });
+  await phone.getByText('Knopfdruck nicht gezählt').waitFor();
+  await captureScreen(phone, 'devices/live-ambiguous');
 });
