@@ -63,3 +63,8 @@ export function normalizeSearchText(text: string): string {
     .replace(/[\p{P}\s]+/gu, ' ')
     .trim();
 }
+
+/** Returns the normalized words of `text`. They hold only letters and digits. */
+export function getSearchWords(text: string): string[] {
+  return normalizeSearchText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+}

@@ -1,7 +1,7 @@
 import { oc } from '@orpc/contract';
 import * as v from 'valibot';
 import { QueryNumberSchema, UuidSchema } from './fields';
-import { createSingleLineTextSchema, SearchTextSchema } from './text';
+import { createSingleLineTextSchema, normalizeSearchText, SearchTextSchema } from './text';
 
 export const VENUE_SEARCH_RADIUS_KM = 50;
 export const VENUE_LIMITS = { nameMinLength: 2, nameMaxLength: 60, addressMaxLength: 120, maxTableCount: 200 } as const;
@@ -31,6 +31,11 @@ const VenueSchema = v.object({
   freeTableCount: v.nullable(v.number()),
 });
 export type Venue = v.InferOutput<typeof VenueSchema>;
+
+/** A venue matches a query if this text contains each of the query's `getSearchWords`. */
+export function getVenueSearchText({ name, address }: Pick<Venue, 'name' | 'address'>): string | null {
+  return name === null && address === null ? null : normalizeSearchText(`${name ?? ''} ${address ?? ''}`);
+}
 
 export const NewVenueSchema = v.object({
   ...CoordinatesSchema.entries,

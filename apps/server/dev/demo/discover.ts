@@ -1,4 +1,4 @@
-import { GEOHASH_LENGTH, type CoachProfileInput } from '@table-tennis/contract';
+import { GEOHASH_LENGTH, getVenueSearchText, type CoachProfileInput } from '@table-tennis/contract';
 import ngeohash from 'ngeohash';
 import type { ServerContext } from '../../src/context';
 import { saveCoachProfile } from '../../src/features/coaches/saveCoachProfile';
@@ -45,11 +45,13 @@ export async function loadDemoDiscover(context: ServerContext, players: DemoPlay
     for (const key of playerKeys) await setSharedGeohash(context.db, players.getUserId(key), geohash);
   }
 
-  for (const [name, address, latitude, longitude, tableCount, isIndoor] of VENUES)
+  for (const [name, address, latitude, longitude, tableCount, isIndoor] of VENUES) {
+    const searchText = getVenueSearchText({ name, address });
     await context.db
       .insertInto('venues')
-      .values({ name, address, latitude, longitude, tableCount, isIndoor })
+      .values({ name, address, latitude, longitude, tableCount, isIndoor, searchText })
       .execute();
+  }
 
   await loadDemoCoaches(context, players);
 }

@@ -1,6 +1,7 @@
 import {
   decodeVenueBundle,
-  normalizeSearchText,
+  getSearchWords,
+  getVenueSearchText,
   VENUE_SEARCH_RADIUS_KM,
   type NearbyVenues,
   type Venue,
@@ -18,14 +19,14 @@ export type NearbyVenue = Venue & { distanceMeters: number };
 
 export function searchVenueBundle(bundle: VenueBundle, origin: Position, searchText: string): NearbyVenue[] {
   const radiusDegrees = RADIUS_METERS / METERS_PER_LATITUDE_DEGREE;
-  const searchKey = normalizeSearchText(searchText);
+  const searchWords = getSearchWords(searchText);
   const candidates = decodeVenueBundle(bundle, origin.latitude - radiusDegrees, origin.latitude + radiusDegrees);
   // Comparing longitudes first spares most of the costly distance calculations.
   const maxLongitudeDifference = radiusDegrees / getLongitudeScale(origin.latitude);
   const matches = candidates.filter(
     (venue) =>
       getLongitudeDifference(origin, venue) <= maxLongitudeDifference &&
-      (searchKey === '' || containsEveryWord(venue, searchKey)),
+      searchWords.every((word) => getVenueSearchText(venue)?.includes(word)),
   );
   return sortByDistance(matches, origin)
     .filter((venue) => venue.distanceMeters <= RADIUS_METERS)
@@ -35,12 +36,6 @@ export function searchVenueBundle(bundle: VenueBundle, origin: Position, searchT
 function getLongitudeDifference(first: Position, second: Position): number {
   const difference = Math.abs(first.longitude - second.longitude);
   return Math.min(difference, 360 - difference);
-}
-
-function containsEveryWord({ name, address }: Venue, searchKey: string): boolean {
-  if (name === null && address === null) return false;
-  const venueKey = normalizeSearchText(`${name ?? ''} ${address ?? ''}`);
-  return searchKey.split(' ').every((word) => venueKey.includes(word));
 }
 
 /** Lists each venue once. The server's record is newer than the bundled one, so it wins. */

@@ -1,4 +1,4 @@
-import type { NewVenue, Venue } from '@table-tennis/contract';
+import { getVenueSearchText, type NewVenue, type Venue } from '@table-tennis/contract';
 import type { ServerContext } from '../../context';
 import { acquireAdvisoryLock, runTransaction } from '../../database/transactions';
 import { createApiError } from '../../errors';
@@ -32,7 +32,13 @@ export async function createVenue(
 
     const { id } = await transaction
       .insertInto('venues')
-      .values({ ...venue, address: venue.address === '' ? null : venue.address, source: 'player', creatorId })
+      .values({
+        ...venue,
+        address: venue.address === '' ? null : venue.address,
+        searchText: getVenueSearchText(venue),
+        source: 'player',
+        creatorId,
+      })
       .returning('id')
       .executeTakeFirstOrThrow();
     return getVenue(transaction, id);

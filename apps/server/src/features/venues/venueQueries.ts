@@ -1,4 +1,10 @@
-import { VENUE_SEARCH_RADIUS_KM, type NearbyVenues, type NearbyVenuesInput, type Venue } from '@table-tennis/contract';
+import {
+  getSearchWords,
+  VENUE_SEARCH_RADIUS_KM,
+  type NearbyVenues,
+  type NearbyVenuesInput,
+  type Venue,
+} from '@table-tennis/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { DB } from '../../database/schema.generated';
@@ -37,11 +43,11 @@ export async function listNearbyVenues(db: Database, { query, ...origin }: Nearb
   let nearest = selectListedVenues(db)
     .select(buildDistanceMeters('venues.earthPoint', origin).as('distanceMeters'))
     .orderBy('distanceMeters');
-  if (query !== undefined) {
+  const searchWords = getSearchWords(query ?? '');
+  if (searchWords.length > 0) {
     // Without the radius, a text that matches nothing would be compared with every venue in the world.
     nearest = nearest.where(isNearby).where('searchText', 'is not', null);
-    for (const word of query.split(' '))
-      nearest = nearest.where(sql<boolean>`strpos(search_text, normalize_search_text(${word})) > 0`);
+    for (const word of searchWords) nearest = nearest.where(sql<boolean>`strpos(search_text, ${word}) > 0`);
   }
 
   const [venues, clubs, removedVenues] = await Promise.all([

@@ -3,7 +3,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { CLUB_FIELDS } from '../../../../test/clubs';
 import { setUpTestServer } from '../../../../test/setUpTestServer';
 import { createVenueBundle } from '../createVenueBundle';
-import { selectListedVenues } from '../venueQueries';
+import { listNearbyVenues, selectListedVenues } from '../venueQueries';
 import { readVenueFile } from './readVenueFile';
 import { saveVenueFile } from './saveVenueFile';
 
@@ -30,6 +30,15 @@ test('a changed record updates its venue', async () => {
   await importRows('node/1,47.01,15,Volksgarten,3');
 
   expect(await listVenues()).toMatchObject([{ latitude: 47.01, name: 'Volksgarten', tableCount: 3 }]);
+});
+
+test('a renamed venue is found by its new name', async () => {
+  await importRows('node/1,47,15,Stadtpark');
+
+  await importRows('node/1,47,15,Alte Mühle');
+
+  const { venues } = await listNearbyVenues(db, { latitude: 47, longitude: 15, query: 'muehle' });
+  expect(venues).toMatchObject([{ name: 'Alte Mühle' }]);
 });
 
 test('a record from another source only completes the venue beside it', async () => {

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { getVenueSearchText } from '@table-tennis/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection';
 import { runTransaction } from '../../../database/transactions';
@@ -89,13 +90,15 @@ function fillUnknownFields(venue: VenueRow, fallback: VenueRow): VenueRow {
 }
 
 async function upsertVenues(db: Database, venues: VenueRow[]): Promise<void> {
+  const rows = venues.map((venue) => ({ ...venue, searchText: getVenueSearchText(venue) }));
   await sql`
-    INSERT INTO venues (id, name, address, latitude, longitude, table_count, is_indoor, source)
-    SELECT * FROM json_to_recordset(${JSON.stringify(venues)}) AS imported (
+    INSERT INTO venues (id, name, address, latitude, longitude, table_count, is_indoor, source, search_text)
+    SELECT * FROM json_to_recordset(${JSON.stringify(rows)}) AS imported (
       id uuid, name text, address text, latitude double precision, longitude double precision,
-      "tableCount" integer, "isIndoor" boolean, source venue_source
+      "tableCount" integer, "isIndoor" boolean, source venue_source, "searchText" text
     )
     ON CONFLICT (id) DO UPDATE SET
       name = excluded.name, address = excluded.address, latitude = excluded.latitude, longitude = excluded.longitude,
-      table_count = excluded.table_count, is_indoor = excluded.is_indoor`.execute(db);
+      table_count = excluded.table_count, is_indoor = excluded.is_indoor, search_text = excluded.search_text
+  `.execute(db);
 }
