@@ -7,7 +7,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ComponentProps, ReactNode } from 'react';
 import { useAdapters } from '../../runtime/contexts';
 import { CardList, Icon, LabeledGroup, ListRow, ScreenHeader, ScrollScreen } from '../../ui';
-import { useOpenPage } from './PageLink';
+import { useOpenPage } from './useOpenPage';
 
 const CREDITS = [
   {

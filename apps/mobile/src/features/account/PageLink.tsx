@@ -1,16 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Text } from 'react-native';
-import { useAppRuntime } from '../../runtime/contexts';
 import { useColors } from '../../ui';
-
-type PagePath = '/terms' | '/privacy' | '/contact';
-
-/** Returns a function that opens one of the server's pages in the browser, in the app's language. */
-export function useOpenPage(): (path: PagePath) => void {
-  const { adapters, locale } = useAppRuntime();
-  return (path) =>
-    adapters.externalLinks.openUrl(`${adapters.apiBaseUrl}${path}?language=${locale.getState().language}`);
-}
+import { useOpenPage, type PagePath } from './useOpenPage';
 
 /** A link inside a sentence. It inherits the font of the enclosing text. */
 export function PageLink({ path, children }: PropsWithChildren<{ path: PagePath }>): ReactNode {

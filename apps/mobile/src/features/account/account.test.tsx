@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createPlayer } from '../../../../server/test/backend/backendClient';
+import { createPlayer, getLatestMail, runSql } from '../../../../server/test/backend/backendClient';
 import { createInMemoryAdapters } from '../../../test/inMemoryBackend';
-import { pressButton, renderApp } from '../../../test/renderApp';
+import { enterText, pressButton, renderApp } from '../../../test/renderApp';
 
 describe('sign-in with a provider', () => {
   test('Apple opens the account that has the same address', async () => {
@@ -22,6 +22,17 @@ describe('sign-in with a provider', () => {
     expect(await screen.findByLabelText('Your name')).toBeOnTheScreen();
   });
 
+  test('Google opens the account of an address that it cannot verify, after a mailed code', async () => {
+    const { email } = await createPlayer({ displayName: 'Mara Keller', email: `${randomUUID()}@example.org` });
+    renderApp().adapters.signInProviders.setResponse({ email });
+    await pressButton('Sign in with Google');
+    await screen.findByText(/^Confirm your address/);
+
+    await enterText('Code', (await getLatestMail(email)).code);
+
+    expect(await screen.findByText('Hi, Mara')).toBeOnTheScreen();
+  });
+
   test("a failure in the provider's sheet suggests the email address", async () => {
     renderApp().adapters.signInProviders.setResponse('failed');
 
@@ -37,6 +48,23 @@ describe('sign-in with a provider', () => {
 
     expect(screen.queryAllByText('Sign in with Apple').length).toBe(0);
   });
+});
+
+test('a player whose address has reached its limit of codes signs in with the backup code', async () => {
+  const { email, api } = await createPlayer({ displayName: 'Mara Keller' });
+  for (let codeIndex = 0; codeIndex < 8; codeIndex += 1) {
+    await api.auth.sendEmailCode({ email });
+    await getLatestMail(email);
+    await runSql(`UPDATE email_codes SET requested_at = now() - interval '1 minute' WHERE email = $1`, [email]);
+  }
+  renderApp();
+  await enterText('Email address', email);
+  await pressButton('Send me a code');
+  await screen.findByText(/15-digit backup code/);
+
+  await enterText('Code', /\d{5} \d{5} \d{5}/.exec((await getLatestMail(email)).text)[0]);
+
+  expect(await screen.findByText('Hi, Mara')).toBeOnTheScreen();
 });
 
 test("Export my data shares the user's data as a JSON file", async () => {

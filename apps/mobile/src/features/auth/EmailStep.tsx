@@ -6,23 +6,18 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
-import { Banner, Button, Column, DisplayText, FormTextField, TableIllustration, Text, useWindowClass } from '../../ui';
-import { useErrorMessage } from '../common/errorMessages';
+import { Button, Column, DisplayText, FormTextField, TableIllustration, Text, useWindowClass } from '../../ui';
 import { ProviderSignInButtons } from './ProviderSignInButtons';
+import { SignInErrorBanner } from './SignInErrorBanner';
 import { TermsNotice } from './TermsNotice';
-import { useSendCodeMutation } from './useSendCodeMutation';
+import { useSendCodeMutation, type SentCode } from './useSendCodeMutation';
 
 const EmailFormSchema = v.object({ email: EmailSchema });
 
-export function EmailStep({
-  initialEmail,
-  onCodeSent,
-}: {
-  initialEmail: string;
-  onCodeSent: (email: string) => void;
-}): ReactNode {
+type EmailStepProps = { initialEmail: string; onCodeSent: (sentCode: SentCode) => void };
+
+export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNode {
   const { t } = useLingui();
-  const getErrorMessage = useErrorMessage();
   const sendCode = useSendCodeMutation();
   const { isShort, isNarrow } = useWindowClass();
   const { control, handleSubmit } = useForm({
@@ -31,13 +26,7 @@ export function EmailStep({
   });
 
   const submitForm = handleSubmit(({ email }) =>
-    sendCode.mutate(email, {
-      onSuccess: () => onCodeSent(email),
-      onError(error) {
-        const wasJustSent = (getRetryAfterSeconds(error) ?? Infinity) <= SIGN_IN_CODE_RESEND_SECONDS;
-        if (wasJustSent) onCodeSent(email);
-      },
-    }),
+    sendCode.mutate(email, { onSuccess: (kind) => onCodeSent({ email, kind }) }),
   );
   const isUnreachable = sendCode.isError && getErrorCode(sendCode.error) === 'UNREACHABLE';
 
@@ -60,6 +49,7 @@ export function EmailStep({
         name="email"
         label={t`Email address`}
         isLabelHidden
+        isOnHero
         icon={Mail}
         invalidMessage={t`Enter an email address like name@example.com.`}
         inputMode="email"
@@ -69,13 +59,13 @@ export function EmailStep({
         returnKeyType="send"
         onSubmitEditing={() => void submitForm()}
       />
-      {sendCode.isError && <Banner tone="negative" message={getErrorMessage(sendCode.error)} />}
+      {sendCode.isError && <SignInErrorBanner error={sendCode.error} />}
       <Button
         label={isUnreachable ? t`Try again` : t`Send me a code`}
         isLoading={sendCode.isPending}
         onPress={() => void submitForm()}
       />
-      <ProviderSignInButtons />
+      <ProviderSignInButtons onCodeSent={onCodeSent} />
       <TermsNotice />
     </>
   );

@@ -1,13 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
-import { getErrorCode } from '@table-tennis/client';
-import type { ProviderCredentials, ProviderName } from '@table-tennis/contract';
+import { EmailCodeRequiredErrorSchema, type ProviderCredentials, type ProviderName } from '@table-tennis/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import * as v from 'valibot';
 import type { SignInProvider } from '../../adapters/signInProviders';
 import { useAppRuntime } from '../../runtime/contexts';
-import { Banner, Row, Text, useColors } from '../../ui';
-import { useErrorMessage } from '../common/errorMessages';
+import { Row, Text, useColors } from '../../ui';
+import { ProviderFailureBanner, SignInErrorBanner } from './SignInErrorBanner';
+import { useSendCodeMutation, type SentCode } from './useSendCodeMutation';
 
 /** The providers that both this build and the server are configured for. */
 function useAvailableProviders(): (SignInProvider & { name: ProviderName })[] {
@@ -23,15 +24,22 @@ function useAvailableProviders(): (SignInProvider & { name: ProviderName })[] {
   });
 }
 
-export function ProviderSignInButtons(): ReactNode {
+export function ProviderSignInButtons({ onCodeSent }: { onCodeSent: (sentCode: SentCode) => void }): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
   const { publicApi, signIn } = useAppRuntime();
-  const getErrorMessage = useErrorMessage();
   const providers = useAvailableProviders();
+  const sendCode = useSendCodeMutation();
   const createSession = useMutation({
-    mutationFn: (credentials: ProviderCredentials) => publicApi.auth.createSession(credentials),
-    onSuccess: signIn,
+    async mutationFn(providerCredentials: ProviderCredentials) {
+      try {
+        signIn(await publicApi.auth.createSession(providerCredentials));
+      } catch (error) {
+        if (!v.is(EmailCodeRequiredErrorSchema, error)) throw error;
+        const { email } = error.data;
+        onCodeSent({ email, kind: await sendCode.mutateAsync(email), providerCredentials });
+      }
+    },
   });
   const requestCredentials = useMutation({
     mutationFn: (provider: SignInProvider) => provider.requestCredentials(),
@@ -44,14 +52,6 @@ export function ProviderSignInButtons(): ReactNode {
 
   function startSignIn(provider: SignInProvider): void {
     if (!requestCredentials.isPending && !createSession.isPending) requestCredentials.mutate(provider);
-  }
-
-  function getFailureMessage(): string {
-    const errorCode = getErrorCode(createSession.error);
-    if (requestCredentials.isError || errorCode === 'INVALID_IDENTITY_TOKEN')
-      return t`That sign-in didn’t work. Try again, or use your email address.`;
-    if (errorCode === 'ACCOUNT_SUSPENDED') return t`This account has been suspended.`;
-    return getErrorMessage(createSession.error);
   }
 
   const labels: Record<ProviderName, string> = { apple: t`Sign in with Apple`, google: t`Sign in with Google` };
@@ -67,9 +67,8 @@ export function ProviderSignInButtons(): ReactNode {
         )}
         {rule}
       </Row>
-      {(requestCredentials.isError || createSession.isError) && (
-        <Banner tone="negative" message={getFailureMessage()} />
-      )}
+      {requestCredentials.isError && <ProviderFailureBanner />}
+      {createSession.isError && <SignInErrorBanner error={createSession.error} />}
       {providers.map((provider) => (
         <provider.Button key={provider.name} label={labels[provider.name]} onPress={() => startSignIn(provider)} />
       ))}

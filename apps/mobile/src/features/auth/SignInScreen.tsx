@@ -3,24 +3,28 @@ import { useState, type ReactNode } from 'react';
 import { ColorSchemeScope, ScreenHeader, ScrollScreen } from '../../ui';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
+import type { SentCode } from './useSendCodeMutation';
 
 export function SignInScreen(): ReactNode {
   const [email, setEmail] = useState('');
-  const [isCodeSent, setIsCodeSent] = useState(false);
-  const showEmailStep = (): void => setIsCodeSent(false);
+  const [sentCode, setSentCode] = useState<SentCode | null>(null);
+  const showEmailStep = (): void => setSentCode(null);
 
-  function handleCodeSent(recipient: string): void {
-    setEmail(recipient);
-    setIsCodeSent(true);
+  function showCodeStep(newCode: SentCode): void {
+    setEmail(newCode.email);
+    setSentCode(newCode);
   }
 
   return (
     <ColorSchemeScope scheme="dark">
-      <ScrollScreen backgroundColor={lightColors.hero} header={isCodeSent && <ScreenHeader onLeave={showEmailStep} />}>
-        {isCodeSent ? (
-          <CodeStep email={email} onBack={showEmailStep} />
+      <ScrollScreen
+        backgroundColor={lightColors.hero}
+        header={sentCode !== null && <ScreenHeader onLeave={showEmailStep} />}
+      >
+        {sentCode === null ? (
+          <EmailStep initialEmail={email} onCodeSent={showCodeStep} />
         ) : (
-          <EmailStep initialEmail={email} onCodeSent={handleCodeSent} />
+          <CodeStep sentCode={sentCode} onCodeSent={showCodeStep} onBack={showEmailStep} />
         )}
       </ScrollScreen>
     </ColorSchemeScope>

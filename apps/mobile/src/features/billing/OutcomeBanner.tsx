@@ -3,7 +3,7 @@ import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { Banner, type Tone } from '../../ui';
-import { useOpenPage } from '../account/PageLink';
+import { useOpenPage } from '../account/useOpenPage';
 import type { PurchaseOutcome } from './purchaseSync';
 
 const NOTICES: Record<Exclude<PurchaseOutcome, 'recorded'>, { tone: Tone; message: MessageDescriptor }> = {

@@ -13,15 +13,9 @@ const LANGUAGE_NAMES: Record<Language, string> = {
   es: 'Español',
 };
 
-export function LanguageRow({
-  title,
-  language,
-  onChange,
-}: {
-  title?: string;
-  language: Language;
-  onChange: (language: Language) => void;
-}): ReactNode {
+type LanguageRowProps = { language: Language; onChange: (language: Language) => void };
+
+export function LanguageRow({ language, onChange }: LanguageRowProps): ReactNode {
   const { t } = useLingui();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -34,12 +28,12 @@ export function LanguageRow({
     <>
       <ListRow
         icon={Languages}
-        title={title ?? t`Language`}
+        title={t`Language`}
         value={LANGUAGE_NAMES[language]}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Sheet title={title ?? t`Language`} onClose={() => setIsSheetOpen(false)}>
+        <Sheet title={t`Language`} onClose={() => setIsSheetOpen(false)}>
           <CardList>
             {LANGUAGES.map((option) => (
               <RadioRow
