@@ -1,10 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { COACH_PROFILE, GEOHASH, POSITION } from '../../../test/access/fixture';
 import { createDirectChat, createGroupChat, listTexts, openChat, sendText } from '../../../test/chat';
+import { buildMatchInput } from '../../../test/matches';
+import { createPlayerWithPushToken } from '../../../test/notifications';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { openTestSocket } from '../../../test/testSocket';
 
 const server = await setUpTestServer();
+
+/** A coach who shares their location, and so can appear in every list of players. */
+async function createListedPlayer() {
+  const player = await createPlayerWithPushToken(server, { displayName: `P${randomUUID().slice(0, 8)}`, tier: 'pro' });
+  await player.api.discover.shareLocation({ geohash: GEOHASH });
+  await player.api.coaches.saveProfile(COACH_PROFILE);
+  return player;
+}
 
 describe.each([
   ['the blocker', 'mara', 'lena'],
@@ -17,6 +28,35 @@ describe.each([
     await chat.mara.api.blocks.create({ userId: chat.lena.id });
     return { ...chat, viewer: chat[viewerKey], other: chat[otherKey] };
   }
+
+  test.each([
+    ['search', (viewer, other) => viewer.api.players.search({ query: other.displayName })],
+    ['nearby players', (viewer) => viewer.api.discover.listPlayers({ geohash: GEOHASH, ratingRange: 'any' })],
+    ['nearby coaches', (viewer) => viewer.api.coaches.listNearby(POSITION)],
+    ['a profile', (viewer, other) => viewer.api.profiles.get({ userId: other.id }).catch((error) => error.code)],
+    ['a new match', (viewer, other) => viewer.api.matches.create(buildMatchInput(viewer, other))],
+  ])('no longer sees the other in %s', async (_feature, fetchResponse) => {
+    const players = { mara: await createListedPlayer(), lena: await createListedPlayer() };
+    const [viewer, other] = [players[viewerKey], players[otherKey]];
+    const responseBefore = await fetchResponse(viewer, other);
+
+    await players.mara.api.blocks.create({ userId: players.lena.id });
+
+    expect(JSON.stringify(responseBefore)).toContain(other.displayName);
+    expect(JSON.stringify(await fetchResponse(viewer, other))).not.toContain(other.displayName);
+  });
+
+  test("gets no push for the other's message in a shared group", async () => {
+    const players = { mara: await createPlayerWithPushToken(server), lena: await createPlayerWithPushToken(server) };
+    const jonas = await server.createPlayer();
+    const conversationId = await openChat(jonas, players.mara, players.lena);
+    await players.mara.api.blocks.create({ userId: players.lena.id });
+
+    await sendText(players[otherKey], conversationId, 'After the block');
+    await sendText(jonas, conversationId, 'From Jonas');
+
+    expect(await players[viewerKey].getPushes()).toMatchObject([{ body: 'From Jonas' }]);
+  });
 
   test('no longer has the conversation in the list', async () => {
     const { viewer } = await arrangeBlock(createDirectChat);
