@@ -166,7 +166,7 @@ export const chatPayloadSchemas = [
   v.object({ type: v.literal('messageUpdated'), conversationId: v.string(), messageId: v.string() }),
   /** On a member's `user:{id}`: refetch the chats list, the unread count and the upcoming proposals. */
   v.object({ type: v.literal('conversationUpdated'), conversationId: v.string() }),
-  /** On the `user:{id}` of both players of a block: discard every cached response that can name a player. */
+  /** On `user:{id}`, after a block or a chat partner's suspension: discard every cached response that can name a player. */
   v.object({ type: v.literal('visiblePlayersChanged') }),
 ] as const;
 

@@ -1,7 +1,7 @@
 import { getErrorCode } from '@table-tennis/client';
 import type { UserContext } from '../../runtime/userRuntime';
 
-/** After a block or an unblock: replaces or discards everything cached, because any response can name the player. */
+/** After a player is hidden or shown again: replaces or discards everything cached, because any response can name the player. */
 export async function refreshVisiblePlayers({ queryClient, matchStore }: UserContext): Promise<void> {
   const uploadedMatchIds = [...matchStore.views.getState().values()]
     .filter((view) => view.isUploaded)

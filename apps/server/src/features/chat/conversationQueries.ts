@@ -34,6 +34,19 @@ export async function selectConversations(
   return conversations;
 }
 
+/** The ids of everyone who shares a conversation with `userId`. */
+export async function selectChatPartnerIds(db: Database, userId: string): Promise<string[]> {
+  const partners = await db
+    .selectFrom('conversationMembers as own')
+    .innerJoin('conversationMembers as partner', 'partner.conversationId', 'own.conversationId')
+    .select('partner.userId')
+    .distinct()
+    .where('own.userId', '=', userId)
+    .where('partner.userId', '<>', userId)
+    .execute();
+  return partners.map((partner) => partner.userId);
+}
+
 export async function getConversation(db: Database, conversationId: string, viewerId: string): Promise<Conversation> {
   await requireConversationAccess(db, conversationId, viewerId);
   const conversation = (await selectConversations(db, [conversationId], viewerId)).get(conversationId);
