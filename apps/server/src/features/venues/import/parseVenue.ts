@@ -9,7 +9,7 @@ import {
 } from '@table-tennis/contract';
 import * as v from 'valibot';
 import type { VenueSource } from '../../../database/schema.generated';
-import { getField, type SourceRecord } from './sourceRecord';
+import { getField, NEGATIVE_VALUES, type SourceRecord } from './sourceRecord';
 
 export type VenueRow = Omit<Venue, 'clubId' | 'freeTableCount'> & { source: VenueSource };
 
@@ -18,7 +18,7 @@ const MAX_TEXT_LENGTH = 255;
 const OSM_ELEMENT_PATTERN = /^(node|way|relation)\/\d+$/;
 const OSM_URL_PATTERN = /^https?:\/\/(?:www\.)?openstreetmap\.org\/((?:node|way|relation)\/\d+)$/;
 const INDOOR_VALUES = ['yes', 'y', 'true', '1', 'ja', 'oui', 'si', 'sì', 'sí', 'indoor', 'room', 'area', 'corridor'];
-const OUTDOOR_VALUES = ['no', 'n', 'false', '0', 'nein', 'non', 'outdoor'];
+const OUTDOOR_VALUES = [...NEGATIVE_VALUES, 'outdoor'];
 
 /** A coordinate has no thousands separator, so a comma in it is a decimal comma. */
 function createCoordinateSchema(limit: number): v.GenericSchema<string, number> {

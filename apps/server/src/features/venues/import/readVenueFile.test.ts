@@ -38,6 +38,10 @@ describe('CSV', () => {
     expect(() => readLines(...lines)).toThrow(message);
   });
 
+  test.each(['Privat', 'privé', 'private;customers', 'residents only', 'false'])('access %j is private', (access) => {
+    expect(readLines('lat,lon,Zugang', `47,15,${access}`).venues).toEqual([]);
+  });
+
   test('a repeated row does not add tables', () => {
     expect(readLines('lat,lon,tables', '47,15,2', '47,15,2').venues).toMatchObject([{ tableCount: 2 }]);
   });

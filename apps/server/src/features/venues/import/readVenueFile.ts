@@ -1,10 +1,13 @@
+import { getSearchWords } from '@table-tennis/contract';
 import { parseVenue, type VenueRow } from './parseVenue';
 import { readCsvRecords } from './readCsvRecords';
 import { readJsonRecords } from './readJsonRecords';
-import { getField } from './sourceRecord';
+import { getField, NEGATIVE_VALUES } from './sourceRecord';
 import { createVenueIndex } from './venueIndex';
 
-const PRIVATE_ACCESS_VALUES = ['private', 'no', 'residents', 'employees'];
+const PRIVATE_ACCESS_VALUES = [...NEGATIVE_VALUES, 'residents', 'employees'];
+/** Private, privat, privé, privato, privado. */
+const PRIVATE_ACCESS_PREFIX = 'priv';
 
 export type VenueFile = {
   recordCount: number;
@@ -32,9 +35,9 @@ export function readVenueFile(text: string): VenueFile {
     const access = getField(record, 'access')?.toLowerCase() ?? '';
     const identity = venue.source === 'openStreetMap' ? venue.id : JSON.stringify([...record.fields]);
     const earlierLabel = labelByIdentity.get(identity);
-    if (PRIVATE_ACCESS_VALUES.includes(access)) {
+    if (isPrivateAccess(access)) {
       file.privateVenueIds.push(venue.id);
-      file.skippedRecords.push({ label, cause: `access is "${access}"` });
+      file.skippedRecords.push({ label, cause: `access is ${JSON.stringify(access)}` });
     } else if (earlierLabel !== undefined) {
       file.skippedRecords.push({ label, cause: `it repeats ${earlierLabel}` });
     } else {
@@ -43,6 +46,13 @@ export function readVenueFile(text: string): VenueFile {
     }
   }
   return { ...file, venues: mergeAdjacentTables(file.venues) };
+}
+
+/** `access` can hold several values or a note, such as 'private;customers'. */
+function isPrivateAccess(access: string): boolean {
+  return getSearchWords(access).some(
+    (word) => word.startsWith(PRIVATE_ACCESS_PREFIX) || PRIVATE_ACCESS_VALUES.includes(word),
+  );
 }
 
 /** Sources often have one record per table. A group keeps its lowest id, whatever the order of the file. */

@@ -10,6 +10,8 @@ export type SourceRecord = {
   problem?: string;
 };
 
+export const NEGATIVE_VALUES = ['no', 'n', 'false', '0', 'nein', 'non'];
+
 /** The accepted column and tag names of each field, in order of preference. */
 const FIELD_NAMES = {
   latitude: ['latitude', 'lat', 'breitengrad', 'latitudine', 'latitud'],
@@ -21,7 +23,7 @@ const FIELD_NAMES = {
   houseNumber: ['addr:housenumber', 'house number', 'hausnummer'],
   city: ['addr:city', 'city', 'stadt', 'ville', 'comune', 'ciudad'],
   indoor: ['indoor', 'is indoor'],
-  access: ['access'],
+  access: ['access', 'zugang', 'accès', 'accesso', 'acceso'],
   leisure: ['leisure'],
   building: ['building'],
   osmType: ['osm type', 'type'],
