@@ -6,7 +6,6 @@ import Monitor from 'lucide-react-native/icons/monitor';
 import Share from 'lucide-react-native/icons/share';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
-import { useAdapters } from '../../runtime/contexts';
 import { Badge, CardList, IconButton, ListRow, Row, ScreenHeader, ScrollScreen, StatTile } from '../../ui';
 import { ClubTables } from '../tables/ClubTables';
 import { countFreeTables, useTablesQuery } from '../tables/tableQueries';
@@ -17,6 +16,7 @@ import { ClubLoader } from './ClubLoader';
 import { useClubRefresh } from './clubQueries';
 import { JoinControls } from './JoinControls';
 import { MembersPreview } from './MembersPreview';
+import { useClubSharing } from './useClubSharing';
 
 export function ClubScreen(): ReactNode {
   return <ClubLoader>{(club) => <ClubPage club={club} />}</ClubLoader>;
@@ -24,23 +24,16 @@ export function ClubScreen(): ReactNode {
 
 function ClubPage({ club }: { club: Club }): ReactNode {
   const { t } = useLingui();
-  const { sharing } = useAdapters();
+  const shareClub = useClubSharing(club);
   const refreshClub = useClubRefresh();
   const tablesQuery = useTablesQuery(club.id, { followsPoints: true });
   const tables = tablesQuery.data?.tables;
   const tableCount = tables?.length ?? 0;
-  const { name, url, memberCount, role } = club;
+  const { memberCount, role } = club;
 
-  const shareButton = (
-    <IconButton
-      label={t`Share club`}
-      icon={Share}
-      onPress={() => void sharing.shareText(t`Play table tennis at ${name}: ${url}`).catch(console.warn)}
-    />
-  );
   return (
     <ScrollScreen
-      header={<ScreenHeader trailing={shareButton} />}
+      header={<ScreenHeader trailing={<IconButton label={t`Share club`} icon={Share} onPress={shareClub} />} />}
       footer={(role === 'visitor' || role === 'applicant') && <JoinControls club={club} />}
       onRefresh={refreshClub}
     >

@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import type { JoinRequest } from '@table-tennis/contract';
+import type { Club, JoinRequest } from '@table-tennis/contract';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useUserRuntime } from '../../runtime/contexts';
@@ -13,14 +14,17 @@ import { PlayerRow } from '../players/PlayerRow';
 import { useClubErrorToast } from './clubErrors';
 import { ClubLoader } from './ClubLoader';
 import { useClubMutation } from './clubQueries';
+import { useClubSharing } from './useClubSharing';
 
 export function JoinRequestsScreen(): ReactNode {
-  return <ClubLoader requiresAdmin>{(club) => <JoinRequestList clubId={club.id} />}</ClubLoader>;
+  return <ClubLoader requiresAdmin>{(club) => <JoinRequestList club={club} />}</ClubLoader>;
 }
 
-function JoinRequestList({ clubId }: { clubId: string }): ReactNode {
+function JoinRequestList({ club }: { club: Club }): ReactNode {
   const { t } = useLingui();
   const { queries } = useUserRuntime();
+  const shareClub = useClubSharing(club);
+  const clubId = club.id;
   const query = useInfiniteQuery(
     queries.clubs.listJoinRequests.infiniteOptions({
       input: (cursor: string | null) => ({ clubId, cursor: cursor ?? undefined }),
@@ -38,7 +42,9 @@ function JoinRequestList({ clubId }: { clubId: string }): ReactNode {
         icon={UserCheck}
         title={t`No open requests`}
         message={t`Share the club’s page to invite more players.`}
-      />
+      >
+        <Button isCompact icon={Share} label={t`Share club`} onPress={shareClub} />
+      </MessageCard>
     );
   return (
     <Screen header={<ScreenHeader title={t`Join requests`} />}>

@@ -8,6 +8,19 @@ import { confirmAction } from '../../../test/confirmAction';
 
 const CLUB_PATH = '/clubs/00000000-0000-4000-8000-00000000000c';
 
+test('a club is created from Home, with the region of the phone’s position', async () => {
+  renderApp({ player: await createPlayer({ regionCode: 'DE-HH' }) });
+
+  await pressButton(/^Find your club/);
+  await pressButton('Create a club');
+  await enterText('Club name', 'TTC Au');
+  await pressButton('Use my location');
+  await enterText('Town or district', 'Au');
+  await pressButton('Create club');
+
+  expect(await screen.findByText('Au · Bavaria')).toBeOnTheScreen();
+});
+
 test('the club page shows an edit after saving', async () => {
   const { admin, clubId } = await createTestClub(await createPlayer());
   renderApp({ player: admin, url: `/clubs/${clubId}` });
