@@ -38,6 +38,29 @@ test('the club page of an admin, with members and requests', async ({ openPhone 
   await captureScreen(phone, 'clubs/member-actions');
 });
 
+test('an admin’s hidden member, and no join requests', async ({ openPhone }) => {
+  const admin = await createPlayer({ displayName: 'Ida Petersen' });
+  const { clubId, addMember } = await createTestClub(admin, DISTANT_CLUB);
+  await addMember(await createPlayer({ displayName: 'Ole Hansen' }));
+  const hiddenMember = await addMember(await createPlayer());
+  await hiddenMember.api.blocks.create({ userId: admin.id });
+  const phone = await openPhone({ player: admin, path: `/clubs/${clubId}` });
+  await getButton(phone, 'See all').click();
+  await getButton(phone, 'Remove hidden member').waitFor();
+  await captureScreen(phone, 'clubs/members-hidden');
+
+  await getButton(phone, 'Back').click();
+  await getButton(phone, /^Join requests/).click();
+  await phone.getByText('No open requests').waitFor();
+  await captureScreen(phone, 'clubs/requests-empty');
+});
+
+test('a link to an unknown table', async ({ openPhone }) => {
+  const phone = await openPhone({ player: await createPlayer(), path: '/t/000000' });
+  await phone.getByText('Unknown table code').waitFor();
+  await captureScreen(phone, 'scan/link-unknown');
+});
+
 test('finding and joining a club', async ({ openPhone }) => {
   const player = await createPlayer({ displayName: 'Ida Petersen' });
   const phone = await openPhone({ player, path: '/clubs' });
@@ -147,9 +170,9 @@ test('scanning a table', async ({ openPhone }) => {
   for (const [name, code] of Object.entries({ 'in-use': tableCode, 'unknown-code': '000000', offline: '111111' })) {
     await phone.context().setOffline(name === 'offline');
     await scanQrCode(phone, getTableUrl(getBackendUrl(), code));
-    await getButton(phone, 'Try again').waitFor();
+    await getButton(phone, 'Score on my phone only').waitFor();
     await captureScreen(phone, `scan/${name}`);
-    await getButton(phone, 'Try again').click();
+    await getButton(phone, 'Close').click();
   }
 
   await phone.context().setOffline(false);

@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useAdapters } from '../../runtime/contexts';
@@ -16,32 +16,21 @@ const RESCAN_GAP_MS = 2_000;
 const CORNER_MARKS_PATH =
   'M2 26V14A12 12 0 0 1 14 2h12M74 2h12a12 12 0 0 1 12 12v12M98 74v12a12 12 0 0 1-12 12H74M26 98H14A12 12 0 0 1 2 86V74';
 
-type QrScannerProps = {
-  onScan: (text: string) => void;
-  /** The camera keeps running without reporting. A code that is still in view afterwards is reported again. */
-  isPaused?: boolean;
-};
-
 /** A square viewfinder as wide as its parent, or a card that explains why there is none. */
-export function QrScanner({ onScan, isPaused = false }: QrScannerProps): ReactNode {
+export function QrScanner({ onScan }: { onScan: (text: string) => void }): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
   const { camera, clock, externalLinks, haptics } = useAdapters();
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
   const [hasFailed, setHasFailed] = useState(false);
-  const lastDetection = useRef<{ text: string; detectedAtMs: number } | null>(null);
-
-  useEffect(() => {
-    if (isPaused) lastDetection.current = null;
-  }, [isPaused]);
+  const detectedAtMsByText = useRef(new Map<string, number>());
 
   function handleDetection(text: string): void {
-    if (isPaused) return;
-    const previous = lastDetection.current;
+    const previousDetectedAtMs = detectedAtMsByText.current.get(text) ?? -Infinity;
     const detectedAtMs = clock.getNowMs();
-    lastDetection.current = { text, detectedAtMs };
-    if (previous?.text === text && detectedAtMs - previous.detectedAtMs < RESCAN_GAP_MS) return;
+    detectedAtMsByText.current.set(text, detectedAtMs);
+    if (detectedAtMs - previousDetectedAtMs < RESCAN_GAP_MS) return;
     haptics.playFeedback('selection');
     onScan(text);
   }

@@ -10,7 +10,6 @@ export function useCameraPermission(): CameraPermission | null {
   useEffect(() => {
     const handleFailure = (): void => setPermission('denied');
     camera.requestPermission().then(setPermission, handleFailure);
-    // iOS also reports a state change when its prompt opens, at which point the permission is not granted yet.
     return appState.subscribe(({ isInForeground }, previousState) => {
       if (isInForeground && !previousState.isInForeground) camera.getPermission().then(setPermission, handleFailure);
     });

@@ -15,7 +15,8 @@ const CodeFormSchema = v.object({ code: TableCodeSchema });
 
 export function ScanTableScreen(): ReactNode {
   const { t } = useLingui();
-  const { openTable, isPending, problem, clearProblem } = useOpenTable();
+  const opener = useOpenTable();
+  const { openTable, isPending, problem, clearProblem } = opener;
   const [hasScannedForeignCode, setHasScannedForeignCode] = useState(false);
   const { control, handleSubmit } = useForm({
     resolver: standardSchemaResolver(CodeFormSchema),
@@ -25,6 +26,7 @@ export function ScanTableScreen(): ReactNode {
   const { codeLength } = TABLE_LIMITS;
 
   function handleScan(text: string): void {
+    if (isPending || problem !== null) return;
     const code = parseTableUrl(text);
     setHasScannedForeignCode(code === null);
     if (code !== null) openTable(code);
@@ -37,7 +39,7 @@ export function ScanTableScreen(): ReactNode {
       ) : (
         <Text color="textMuted" align="center">{t`Scan the table’s QR code, or type its code.`}</Text>
       )}
-      <QrScanner isPaused={isPending || problem !== null} onScan={handleScan} />
+      <QrScanner onScan={handleScan} />
       <FormTextField
         control={control}
         name="code"
@@ -61,7 +63,7 @@ export function ScanTableScreen(): ReactNode {
       {problem !== null && (
         <Sheet title={problem.title} onClose={clearProblem}>
           <Text color="textMuted">{problem.message}</Text>
-          <TableProblemButtons onRetry={clearProblem} />
+          <TableProblemButtons opener={opener} onTryAnotherCode={clearProblem} />
         </Sheet>
       )}
     </ScrollScreen>

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { MessageCard, ScreenHeader, ScrollScreen, SkeletonList } from '../../ui';
 import { TableProblemButtons } from './TableProblemButtons';
@@ -9,7 +9,8 @@ import { useOpenTable } from './useOpenTable';
 export function TableLinkScreen(): ReactNode {
   const { t } = useLingui();
   const { code } = useLocalSearchParams<{ code: string }>();
-  const { openTable, problem } = useOpenTable();
+  const opener = useOpenTable();
+  const { openTable, problem } = opener;
   const openLinkedTable = useEffectEvent(openTable);
   useEffect(() => openLinkedTable(code), [code]);
 
@@ -19,8 +20,8 @@ export function TableLinkScreen(): ReactNode {
         <SkeletonList rowCount={2} />
       ) : (
         <>
-          <MessageCard {...problem} iconColor="warning" />
-          <TableProblemButtons onRetry={() => openTable(code)} />
+          <MessageCard icon={problem.icon} iconColor="warning" title={problem.title} message={problem.message} />
+          <TableProblemButtons opener={opener} onTryAnotherCode={() => router.replace('/scan')} />
         </>
       )}
     </ScrollScreen>

@@ -2,12 +2,20 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui';
+import type { TableOpener } from './useOpenTable';
 
-export function TableProblemButtons({ onRetry }: { onRetry: () => void }): ReactNode {
+type TableProblemButtonsProps = { opener: TableOpener; onTryAnotherCode: () => void };
+
+export function TableProblemButtons({ opener, onTryAnotherCode }: TableProblemButtonsProps): ReactNode {
   const { t } = useLingui();
+  const retryCode = opener.problem?.retryCode ?? null;
   return (
     <>
-      <Button label={t`Try again`} onPress={onRetry} />
+      {retryCode === null ? (
+        <Button label={t`Try another code`} onPress={onTryAnotherCode} />
+      ) : (
+        <Button label={t`Try again`} isLoading={opener.isPending} onPress={() => opener.openTable(retryCode)} />
+      )}
       <Button variant="outline" label={t`Score on my phone only`} onPress={() => router.replace('/new-match')} />
     </>
   );

@@ -1,6 +1,8 @@
-import { formatTypedCode, getTableUrl } from '@table-tennis/contract';
+import { once } from 'node:events';
+import { formatTypedCode, getTableUrl, REALTIME_PATH } from '@table-tennis/contract';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createPlayer } from '../../../../server/test/backend/backendClient';
+import { WebSocket } from 'ws';
+import { createPlayer, getBackendUrl } from '../../../../server/test/backend/backendClient';
 import { createTestClub } from '../../../../server/test/clubs';
 import { startMatch } from '../../../../server/test/matches';
 import { confirmAction } from '../../../test/confirmAction';
@@ -21,6 +23,13 @@ async function openScanner(permission: 'granted' | 'denied' = 'granted') {
 
   const scanTable = (code = club.tableCode) => scanQrCode(getTableUrl(adapters.apiBaseUrl, code));
   return { ...app, ...club, player, scanQrCode, scanTable };
+}
+
+async function connectScreenSocket(screenToken: string) {
+  const socket = new WebSocket(getBackendUrl().replace('http', 'ws') + REALTIME_PATH);
+  await once(socket, 'open');
+  socket.send(JSON.stringify({ type: 'authenticate', token: screenToken }));
+  return socket;
 }
 
 test('scanning a free table opens New match with the table', async () => {
@@ -72,19 +81,40 @@ test('the camera is not reported as off while its permission prompt is open', as
   expect(screen.queryAllByText('Camera access is off').length).toBe(0);
 });
 
-test('Try again accepts the code that is still in view', async () => {
+test('Try again looks up the same code without another scan', async () => {
   const { adapters, scanTable } = await openScanner();
   act(() => adapters.network.setState({ isOnline: false }));
   await scanTable();
-  await pressButton('Try again');
+  await screen.findByText('No connection');
   act(() => adapters.network.setState({ isOnline: true }));
 
-  await waitFor(async () => {
-    await scanTable();
-    expect(screen.getByRole('button', { name: 'Open table' })).toBeDisabled();
-  });
+  await pressButton('Try again');
 
   expect(await screen.findByText('Table 1')).toBeOnTheScreen();
+});
+
+test('a code that stays in view is not looked up again after its message is closed', async () => {
+  const { adapters, scanTable } = await openScanner();
+  jest.spyOn(adapters.clock, 'getNowMs').mockReturnValue(adapters.clock.getNowMs());
+  await scanTable('000000');
+
+  await pressButton('Try another code');
+  await scanTable('000000');
+
+  expect(screen.getByRole('button', { name: 'Open table' })).toBeEnabled();
+});
+
+test('a player whose table was taken after the scan is told so at Start match', async () => {
+  const { admin, tableCode, scanTable } = await openScanner();
+  await scanTable();
+  await pressButton('Choose opponent');
+  await enterText('Player or guest name', 'Lena');
+  await pressButton(/as a guest/);
+  await startMatch(admin, await createPlayer(), { tableCode });
+
+  await pressButton('Start match');
+
+  expect(await screen.findByText(/^Another match has just started on this table/)).toBeOnTheScreen();
 });
 
 test('a foreign QR code has its own message', async () => {
@@ -130,6 +160,30 @@ test('a participant who opens the table’s link gets their own match', async ()
 
   await screen.findByText('Game 1');
   expect(getPathname()).toBe(`/matches/${matchId}/live`);
+});
+
+test('Live scoring shows that the table screen has disconnected', async () => {
+  const { admin, tableCode, pairScreen } = await createTestClub(await createPlayer());
+  const screenSocket = await connectScreenSocket((await pairScreen()).screenToken);
+  const { matchId } = await startMatch(admin, await createPlayer(), { tableCode });
+  renderApp({ player: admin, url: `/matches/${matchId}/live` });
+  await pressButton('Score on this phone');
+  await screen.findByLabelText('Table screen: connected');
+
+  screenSocket.close();
+
+  expect(await screen.findByLabelText('Table screen: disconnected')).toBeOnTheScreen();
+});
+
+test('the pairing sheet reports that a screen has used its code', async () => {
+  const { admin, clubId, tableId } = await createTestClub(await createPlayer());
+  renderApp({ player: admin, url: `/clubs/${clubId}/tables/${tableId}` });
+  await pressButton('Show pairing code');
+  const pairingCode = (await screen.findByText(/^[A-Z\d]{4} [A-Z\d]{4}$/)).props.children;
+
+  await act(() => admin.api.screens.pair({ pairingCode }));
+
+  expect(await screen.findByText('The screen is paired.')).toBeOnTheScreen();
 });
 
 test('a new table is offered the next number', async () => {
