@@ -1,10 +1,12 @@
-import { GAME_TO_A } from '@table-tennis/scoring/test';
+import { createEvent, createPointEvents, GAME_TO_A } from '@table-tennis/scoring/test';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { openLiveMatch } from './liveMatch';
 import { pressButton } from './renderApp';
 import type { TestAdapters } from './testAdapters';
 import { startTestRuntime } from './testRuntime';
+
+const OPPONENT_DEVICE_ID = 'phone-2';
 
 function scoreOnWatch({ watch }: TestAdapters, points: string) {
   act(() => {
@@ -21,6 +23,12 @@ async function openMatchWithWatch() {
   act(() => watch.setStatus('reachable'));
   await app.waitForUpload();
   return { ...app, watch, getWatchState: watch.app.state.getState };
+}
+
+async function takeOverAsOpponent({ jonas, matchId }: Awaited<ReturnType<typeof openLiveMatch>>) {
+  const events = [{ ...createEvent({ type: 'takeover', afterSeq: 0 }), deviceId: OPPONENT_DEVICE_ID }];
+  await jonas.api.matches.appendEvents({ matchId, expectedSeq: 0, events });
+  await screen.findByRole('button', { name: 'Score on this phone' });
 }
 
 test('a match played and confirmed on the watch is rated, and the watch shows the change', async () => {
@@ -70,21 +78,11 @@ test('the watch shows a delayed upload only while the phone is offline', async (
 });
 
 test('a queued point is rejected after the opponent takes over the scoring', async () => {
-  const { adapters, watch, jonas, matchId, getWatchState } = await openMatchWithWatch();
+  const app = await openMatchWithWatch();
+  const { adapters, watch, getWatchState } = app;
   act(() => watch.setStatus('unreachable'));
   scoreOnWatch(adapters, 'A');
-  const origin = {
-    id: 'takeover-1',
-    sourceDevice: 'phone',
-    deviceId: 'phone-2',
-    capturedAt: new Date().toISOString(),
-  } as const;
-  await jonas.api.matches.appendEvents({
-    matchId,
-    expectedSeq: 0,
-    events: [{ ...origin, type: 'takeover', afterSeq: 0 }],
-  });
-  await screen.findByRole('button', { name: 'Score on this phone' });
+  await takeOverAsOpponent(app);
 
   act(() => watch.setStatus('reachable'));
 
@@ -92,6 +90,18 @@ test('a queued point is rejected after the opponent takes over the scoring', asy
     notice: { reason: 'notScoringDevice' },
     snapshot: { match: { status: 'readOnly', sideA: { pointCount: 0 } } },
   });
+});
+
+test("opening the watch app shows the opponent's latest score while the phone is locked", async () => {
+  const app = await openMatchWithWatch();
+  await takeOverAsOpponent(app);
+  act(() => app.adapters.appState.setState({ isInForeground: false }));
+  const events = createPointEvents('BB', { deviceId: OPPONENT_DEVICE_ID });
+  await app.jonas.api.matches.appendEvents({ matchId: app.matchId, expectedSeq: 1, events });
+
+  act(() => app.watch.app.sendPendingInputs());
+
+  await waitFor(() => expect(app.getWatchState().snapshot?.match?.sideB.pointCount).toBe(2));
 });
 
 test('the icon on Live scoring follows the connection of the watch', async () => {

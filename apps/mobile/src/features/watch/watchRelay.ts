@@ -35,6 +35,15 @@ export function startWatchRelay(context: UserContext, deviceRegistry: DeviceRegi
     deviceRegistry.addDevice({ id: watchId, kind: 'watch', name: WATCH_PLATFORM_NAMES[watch.platform] });
   }
 
+  /** Only an open Live scoring screen follows a match that another device scores. */
+  function refreshReadOnlyMatch(): void {
+    const view = matchStore.getCurrentMatch();
+    if (view === undefined || view.isScoringDevice || view.hasEnded) return;
+    matchStore.refreshMatch(view.match.id).catch(() => {
+      // The watch sends its next message when the player raises the wrist again.
+    });
+  }
+
   const core = startRelayCore({
     link: watch,
     matchStore,
@@ -49,6 +58,7 @@ export function startWatchRelay(context: UserContext, deviceRegistry: DeviceRegi
       if (isWatchForgotten(watchId)) return;
       registerWatch(watchId);
       deviceRegistry.recordSeen(watchId, batteryPercent);
+      refreshReadOnlyMatch();
     },
     onError: console.error,
   });
