@@ -81,6 +81,11 @@ void test('the watch app has an icon', () => {
   assert.ok(existsSync(resolveFile('targets/watch/Assets.xcassets/AppIcon.appiconset/App-Icon-1024x1024@1x.png')));
 });
 
+void test('both watch apps have the display font', () => {
+  assert.ok(existsSync(resolveFile('targets/watch/BarlowCondensed-Bold.ttf')));
+  assert.ok(existsSync(resolveFile('wear/src/main/res/font/barlow_condensed_bold.ttf')));
+});
+
 void test('the watch app is entitled to HealthKit only', () => {
   const entitlements = readPropertyList(resolveFile('ios/.targets/TableTennisWatch/generated.entitlements'));
   assert.deepEqual(entitlements, { 'com.apple.developer.healthkit': true });

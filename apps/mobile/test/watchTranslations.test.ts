@@ -8,7 +8,7 @@ const WEAR_OS_DIRECTORY = path.join(import.meta.dirname, '../wear/src/main');
 
 function readSources(directory: string) {
   return readdirSync(directory, { recursive: true, encoding: 'utf8' })
-    .filter((fileName) => /\.(swift|kt)$/.test(fileName))
+    .filter((fileName) => /\.(swift|kt|xml)$/.test(fileName))
     .map((fileName) => readFileSync(path.join(directory, fileName), 'utf8'))
     .join('\n');
 }
@@ -29,7 +29,7 @@ test.each(LanguageSchema.options)('the Wear OS app has exactly the texts that it
   const valuesDirectory = language === 'en' ? 'values' : `values-${language}`;
   const catalog = readFileSync(`${WEAR_OS_DIRECTORY}/res/${valuesDirectory}/strings.xml`, 'utf8');
 
-  const usedKeys = collectKeys(readSources(`${WEAR_OS_DIRECTORY}/kotlin`), /R\.string\.(\w+)/g);
+  const usedKeys = collectKeys(readSources(WEAR_OS_DIRECTORY), /(?:R\.string\.|@string\/)(\w+)/g);
 
   expect(collectKeys(catalog, /name="(\w+)"/g)).toEqual(usedKeys);
 });

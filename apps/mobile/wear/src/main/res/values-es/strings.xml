@@ -1,5 +1,6 @@
 <?xml version="1.0" encoding="utf-8"?>
 <resources>
+  <string name="app_name">Tenis de mesa</string>
   <string name="games">Juegos %1$d–%2$d</string>
   <string name="serve">Saque</string>
   <string name="add_point">Sumar un punto</string>
@@ -13,7 +14,7 @@
   <string name="pending_count">%1$d en espera</string>
   <string name="no_phone">Sin móvil</string>
   <string name="read_only">Anota otro dispositivo</string>
-  <string name="upload_delayed">Sin red – se enviará</string>
+  <string name="upload_delayed">Sin conexión – se enviará</string>
   <string name="hint_counted_twice">¿Contado dos veces?</string>
   <string name="hint_change_ends">Cambio de lado</string>
   <string name="hint_time_out">Tiempo muerto</string>
@@ -29,7 +30,7 @@
   <string name="reason_match_ended">Ese partido ya había terminado.</string>
   <string name="reason_not_scoring_device">Ahora otro dispositivo lleva el marcador.</string>
   <string name="reason_too_many_events">Este partido no admite más entradas. Termínalo en el móvil.</string>
-  <string name="reason_quota_used_up">Has usado los partidos gratis de este mes. Pásate a ilimitados en el móvil.</string>
+  <string name="reason_quota_used_up">Has usado los partidos gratis de este mes. Consigue partidos ilimitados en el móvil.</string>
   <string name="reason_watch_forgotten">Vuelve a vincular este reloj en los ajustes de la app en el móvil.</string>
   <string name="match_in_progress">Partido en curso</string>
 </resources>

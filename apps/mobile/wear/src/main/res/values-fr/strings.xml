@@ -1,5 +1,6 @@
 <?xml version="1.0" encoding="utf-8"?>
 <resources>
+  <string name="app_name">Tennis de table</string>
   <string name="games">Manches %1$d–%2$d</string>
   <string name="serve">Service</string>
   <string name="add_point">Ajouter un point</string>

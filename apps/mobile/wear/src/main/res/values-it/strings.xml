@@ -1,5 +1,6 @@
 <?xml version="1.0" encoding="utf-8"?>
 <resources>
+  <string name="app_name">Tennistavolo</string>
   <string name="games">Set %1$d–%2$d</string>
   <string name="serve">Servizio</string>
   <string name="add_point">Aggiungi un punto</string>
@@ -29,7 +30,7 @@
   <string name="reason_match_ended">La partita era già finita.</string>
   <string name="reason_not_scoring_device">Ora tiene il punteggio un altro dispositivo.</string>
   <string name="reason_too_many_events">Questa partita non accetta altri inserimenti. Terminala sul telefono.</string>
-  <string name="reason_quota_used_up">Hai usato le partite gratuite del mese. Passa alle illimitate sul telefono.</string>
+  <string name="reason_quota_used_up">Hai usato le partite gratuite del mese. Sblocca le partite illimitate sul telefono.</string>
   <string name="reason_watch_forgotten">Abbina di nuovo questo orologio nelle impostazioni dell’app sul telefono.</string>
   <string name="match_in_progress">Partita in corso</string>
 </resources>

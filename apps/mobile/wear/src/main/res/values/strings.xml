@@ -1,5 +1,6 @@
 <?xml version="1.0" encoding="utf-8"?>
 <resources>
+  <string name="app_name">Table Tennis</string>
   <string name="games">Games %1$d–%2$d</string>
   <string name="serve">Serve</string>
   <string name="add_point">Add a point</string>
