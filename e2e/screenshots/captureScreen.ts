@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import type { Language } from '@table-tennis/contract';
 import { listTextsOutsideCatalogs } from './pseudoLocale';
 
@@ -11,6 +11,7 @@ const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
 const LARGE_PHONE = { width: 430, height: 932, insets: { top: 59, bottom: 34 } };
 const LARGE_TEXT_SCALE = 1.3;
 const SETTLE_TIME_MS = 150;
+const CAPTURE_TIMEOUT_MS = 60_000;
 
 type Variant = { language: Language; colorScheme: 'light' | 'dark'; device: typeof SMALL_PHONE };
 
@@ -37,6 +38,7 @@ const DOCUMENT_RULES = [
 
 /** Writes the phone's current screen to `screenshots/<name>.<variant>.png` and checks its accessibility. It ends in English. */
 export async function captureScreen(phone: Page, name: string, { isLandscape = false } = {}) {
+  test.setTimeout(test.info().timeout + CAPTURE_TIMEOUT_MS);
   const devTools = await phone.context().newCDPSession(phone);
   await phone.mouse.move(0, 0);
   const takeScreenshot = async (variantName: string) => {
