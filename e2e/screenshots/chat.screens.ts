@@ -25,11 +25,11 @@ function setOnline(phone: Page, isOnline: boolean) {
 }
 
 /** For `beforeLoad`: keeps the demo data's messages unread for other scenarios. */
-const keepUnread = (page: Page) => page.route('**/read-position', (route) => route.fulfill({ json: {} }));
+const stubReadPositionRequests = (page: Page) => page.route('**/read-position', (route) => route.fulfill({ json: {} }));
 
 test('the demo chats', async ({ openPhone }) => {
   const player = await createSessionFor('mara@example.com');
-  const phone = await openPhone({ player, path: '/chats', beforeLoad: keepUnread });
+  const phone = await openPhone({ player, path: '/chats', beforeLoad: stubReadPositionRequests });
   await getButton(phone, /^Lena Roth/).waitFor();
   await captureScreen(phone, 'chat/list');
 
@@ -48,7 +48,7 @@ test('the demo chats', async ({ openPhone }) => {
 
 test('details, Add players and a new chat', async ({ openPhone }) => {
   const player = await createSessionFor('mara@example.com');
-  const phone = await openPhone({ player, path: '/chats', beforeLoad: keepUnread });
+  const phone = await openPhone({ player, path: '/chats', beforeLoad: stubReadPositionRequests });
   await getButton(phone, 'New chat').click();
   await phone.getByText('Players you know').waitFor();
   await captureScreen(phone, 'chat/new-chat');
@@ -175,6 +175,37 @@ test('a deleted user and a removed message', async ({ openPhone }) => {
   const phone = await openPhone({ player, path });
   await phone.getByText('Removed by a moderator').waitFor();
   await captureScreen(phone, 'chat/deleted-user');
+});
+
+test('leaving a group', async ({ openPhone }) => {
+  const { player, other } = await createChat();
+  const [tom, eva] = [
+    await createPlayer({ displayName: 'Tom Adler' }),
+    await createPlayer({ displayName: 'Eva Lenz' }),
+  ];
+  const conversationId = await openChat(player, other, tom, eva);
+  await sendText(tom, conversationId, 'Doubles on Friday?');
+  await sendText(other, conversationId, 'Not for me, sorry.');
+  await other.api.chat.leaveConversation({ conversationId });
+  const phone = await openPhone({ player, path: `/chats/${conversationId}` });
+  await phone.getByText(/left the chat$/).waitFor();
+  await captureScreen(phone, 'chat/departure');
+
+  await getButton(phone, /^Chat details/).click();
+  await captureScreen(phone, 'chat/group-details');
+
+  await getButton(phone, 'Leave chat').click();
+  await captureScreen(phone, 'chat/leave');
+});
+
+test('an abandoned match and a message that is too long', async ({ openPhone }) => {
+  const { player, other, conversationId, path } = await createChat();
+  const match = await startMatch(other, player, { conversationId, points: 'AAB' });
+  await other.api.matches.finish({ ...match, outcome: 'abandoned' });
+  const phone = await openPhone({ player, path });
+  await getButton(phone, /^Abandoned/).waitFor();
+  await phone.getByLabel('Your message').fill('What happened there? '.repeat(100));
+  await captureScreen(phone, 'chat/message-too-long');
 });
 
 test('reporting and blocking', async ({ openPhone }) => {

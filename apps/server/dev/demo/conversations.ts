@@ -26,6 +26,8 @@ export const DEMO_CONVERSATIONS: DemoConversation[] = [
     startsWithLatestMatch: true,
     unreadCount: 2,
     messages: [
+      { sender: 'lena', ageInMinutes: 48, body: 'Did you get your new rubbers in the end?' },
+      { sender: 'mara', ageInMinutes: 27, body: 'Glued them on last night.' },
       { sender: 'mara', ageInMinutes: 26, body: 'I’ve been practising against sidespin. Ready for another round?' },
       { sender: 'lena', ageInMinutes: 9, body: 'Always! I’ll bring a new serve then.' },
       { sender: 'lena', ageInMinutes: 8, body: '', proposal: { daysAhead: 5, hour: 19 } },
@@ -47,6 +49,8 @@ export const DEMO_CONVERSATIONS: DemoConversation[] = [
     otherMembers: ['jonas'],
     unreadCount: 0,
     messages: [
+      { sender: 'mara', ageInMinutes: 6 * MINUTES_PER_DAY + 20, body: 'Is the hall open over the holidays?' },
+      { sender: 'jonas', ageInMinutes: 6 * MINUTES_PER_DAY, body: 'From six, as usual. I have the key.' },
       { sender: 'jonas', ageInMinutes: MINUTES_PER_DAY + 40, body: 'Got time for a few games this week?' },
       {
         sender: 'mara',
@@ -73,6 +77,24 @@ export const DEMO_CONVERSATIONS: DemoConversation[] = [
         body: 'I am. That’s usually where the first bounce lands. One hour should do it, weekdays after five.',
       },
       { sender: 'mara', ageInMinutes: 3 * MINUTES_PER_DAY, body: 'Great, I’ll send you a time.' },
+    ],
+  },
+  {
+    otherMembers: ['greta'],
+    unreadCount: 0,
+    messages: [
+      { sender: 'greta', ageInMinutes: 4 * MINUTES_PER_DAY + 90, body: 'Hi! We’re about the same level. Fancy a hit?' },
+      { sender: 'mara', ageInMinutes: 4 * MINUTES_PER_DAY + 60, body: 'Gladly. Your club or mine?' },
+      { sender: 'greta', ageInMinutes: 4 * MINUTES_PER_DAY, body: 'Yours, once I’m back from Vienna.' },
+    ],
+  },
+  {
+    otherMembers: ['chen', 'theo'],
+    unreadCount: 0,
+    messages: [
+      { sender: 'theo', ageInMinutes: 5 * MINUTES_PER_DAY + 35, body: 'Multiball before training, anyone?' },
+      { sender: 'chen', ageInMinutes: 5 * MINUTES_PER_DAY + 30, body: 'Only if someone else picks them up.' },
+      { sender: 'mara', ageInMinutes: 5 * MINUTES_PER_DAY, body: 'Count me in.' },
     ],
   },
   {

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import * as v from 'valibot';
 import {
   Column,
@@ -24,15 +24,20 @@ import { getProposalHref } from '../links';
 import { useDraft } from '../useDraft';
 import { useOutbox } from '../useOutbox';
 
+const MAX_FONT_SCALE = 1.3;
+const LINE_HEIGHT = 22;
+
 export function Composer({ conversationId, onSend }: { conversationId: string; onSend: () => void }): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
   const colorScheme = useActiveColorScheme();
+  const { fontScale } = useWindowDimensions();
   const outbox = useOutbox();
   const guardStorage = useStorageErrorGuard();
   const requestPushPermission = usePushPermissionPrompt();
   const [draft, setDraft] = useDraft(`message.${conversationId}`);
   const canSend = v.safeParse(MessageBodySchema, draft).success;
+  const singleLineHeight = sizes.touchTarget + LINE_HEIGHT * (Math.min(fontScale, MAX_FONT_SCALE) - 1);
 
   function sendDraft(): void {
     outbox.enqueueMessage({ conversationId, content: { kind: 'text', body: draft } });
@@ -63,13 +68,14 @@ export function Composer({ conversationId, onSend }: { conversationId: string; o
           placeholder={t`Your message`}
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           multiline
           value={draft}
           onChangeText={setDraft}
           style={[
             styles.input,
-            draft === '' && styles.emptyInput,
+            // Returns to one line as soon as a message of several lines is sent.
+            draft === '' && { height: singleLineHeight },
             { color: colors.text, backgroundColor: colors.surface, borderColor: colors.border },
           ]}
         />
@@ -98,11 +104,7 @@ const styles = StyleSheet.create({
     borderRadius: sizes.touchTarget / 2,
     fontFamily: FONTS.regular,
     fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
-  // Returns to one line as soon as a message of several lines is sent.
-  emptyInput: { height: sizes.touchTarget },
   sendButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -37,7 +37,7 @@ export function ProposalCard({
         onLongPress={onLongPress}
         style={styles.summary}
       >
-        <ProposalSummary proposal={{ ...proposal, state }} />
+        <ProposalSummary proposal={{ ...proposal, state }} isVenueLinked />
         {proposal.body !== '' && <Text>{proposal.body}</Text>}
       </LongPressArea>
       {canBeAnswered && isUpcoming && (state === 'open' || state === 'accepted') && (

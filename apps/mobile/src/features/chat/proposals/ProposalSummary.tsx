@@ -13,7 +13,9 @@ const TILE_TONES: Record<Proposal['state'], Tone> = {
   expired: 'neutral',
 };
 
-export function ProposalSummary({ proposal }: { proposal: Omit<Proposal, 'kind' | 'body'> }): ReactNode {
+type ProposalSummaryProps = { proposal: Omit<Proposal, 'kind' | 'body'>; isVenueLinked?: boolean };
+
+export function ProposalSummary({ proposal, isVenueLinked = false }: ProposalSummaryProps): ReactNode {
   const { t } = useLingui();
   const { formatProposalTime, getVenueName } = useProposalTexts();
   const venueName = getVenueName(proposal);
@@ -37,7 +39,7 @@ export function ProposalSummary({ proposal }: { proposal: Omit<Proposal, 'kind' 
         </Text>
         <Text variant="heading">{formatProposalTime(proposal.proposalAt)}</Text>
         {venueName !== null && (
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color={isVenueLinked ? 'primary' : 'textMuted'}>
             {venueName}
           </Text>
         )}
