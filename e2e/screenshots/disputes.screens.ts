@@ -11,6 +11,20 @@ test("the demo player's doubles result to confirm", async ({ openPhone }) => {
   await captureScreen(phone, 'disputes/home-doubles');
 });
 
+test('invented results, and their dispute', async ({ openPhone }) => {
+  const player = await createPlayer({ displayName: 'Ida Sommer', regionCode: 'DE-HH' });
+  const creator = await createPlayer({ displayName: 'Konstantin Papadopoulos' });
+  await Promise.all(Array.from({ length: 4 }, () => playMatch(creator, player)));
+  const phone = await openPhone({ player });
+  await phone.setViewportSize({ width: 320, height: 568 });
+  await getButton(phone, '2 more results to confirm').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'disputes/home-many');
+
+  await getButton(phone, 'Dispute').first().click();
+  await getButton(phone, 'This match never happened').click();
+  await captureScreen(phone, 'disputes/dispute-all');
+});
+
 test('a result to confirm, and its dispute', async ({ openPhone }) => {
   const player = await createPlayer({ displayName: 'Ida Sommer', ratedMatchCount: 12, regionCode: 'DE-HH' });
   await playMatch(await createPlayer({ displayName: 'Konstantin Papadopoulos' }), player);

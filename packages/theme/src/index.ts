@@ -8,6 +8,8 @@ const fixedColors = {
   onHeroMuted: '#B9C6EA',
   /** Fills and rules drawn over `hero`. */
   heroOverlay: 'rgba(255, 255, 255, 0.14)',
+  positiveHeroOverlay: 'rgba(79, 217, 154, 0.16)',
+  negativeHeroOverlay: 'rgba(255, 138, 144, 0.16)',
   /** Badges drawn over a side's colour. */
   sideOverlay: 'rgba(0, 0, 0, 0.25)',
   backdrop: 'rgba(4, 8, 20, 0.62)',

@@ -14,6 +14,8 @@ type ConfirmationProps = {
   onClose: () => void;
   isLoading?: boolean;
   errorMessage?: string;
+  /** Further actions, shown above 'Cancel'. */
+  children?: ReactNode;
 };
 
 /** The body of a sheet that asks before a destructive action. */
@@ -25,6 +27,7 @@ export function Confirmation({
   onClose,
   isLoading,
   errorMessage,
+  children,
 }: ConfirmationProps): ReactNode {
   const { t } = useLingui();
   return (
@@ -32,6 +35,7 @@ export function Confirmation({
       <Text color="textMuted">{message}</Text>
       {errorMessage !== undefined && <Banner tone="negative" message={errorMessage} />}
       <Button variant="destructive" label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
+      {children}
       <Button variant="outline" label={cancelLabel ?? t`Cancel`} onPress={onClose} />
     </>
   );

@@ -7,6 +7,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { Card } from './Card';
 import { Icon, type IconSource } from './Icon';
 import { ListRow } from './ListRow';
+import { useColors } from './theme';
 import { TONES, type Tone } from './tones';
 
 const TOAST_TYPE = 'notice';
@@ -20,6 +21,7 @@ export function showToast(notice: Notice): void {
 }
 
 function NoticeCard({ title, message, tone = 'primary', icon = Info, onPress }: Notice): ReactNode {
+  const colors = useColors();
   // The limit keeps a toast clear of the camera cutout in landscape.
   const width = Math.min(useWindowDimensions().width - 2 * sizes.screenMargin, sizes.maxOverlayWidth);
 
@@ -30,7 +32,13 @@ function NoticeCard({ title, message, tone = 'primary', icon = Info, onPress }: 
 
   return (
     // A toast without an action lets taps through, because it can cover Undo or a score half.
-    <Card style={[styles.card, { width }, onPress === undefined && styles.untouchable]}>
+    <Card
+      style={[
+        styles.card,
+        { width, backgroundColor: colors.surfaceSelected },
+        onPress === undefined && styles.untouchable,
+      ]}
+    >
       <ListRow
         title={title}
         subtitle={message}

@@ -23,7 +23,7 @@ export function DisputeSection({ match }: { match: Match }): ReactNode {
   return (
     <>
       <DisputeBanner isReversed={match.isReversed} review={review} />
-      {review !== undefined && review.deadline !== null && <ReviewCard matchId={match.id} deadline={review.deadline} />}
+      {review !== undefined && review.deadline !== null && <ReviewCard match={match} deadline={review.deadline} />}
     </>
   );
 }
@@ -48,7 +48,7 @@ function DisputeBanner({ isReversed, review }: { isReversed: boolean; review: Re
   );
 }
 
-function ReviewCard({ matchId, deadline }: { matchId: string; deadline: string }): ReactNode {
+function ReviewCard({ match, deadline }: { match: Match; deadline: string }): ReactNode {
   const { t } = useLingui();
   const { formatDate } = useFormat();
   const date = formatDate(deadline, { day: 'numeric', month: 'long', hour: 'numeric', minute: '2-digit' });
@@ -58,7 +58,7 @@ function ReviewCard({ matchId, deadline }: { matchId: string; deadline: string }
         <Text role="heading" variant="heading">{t`Is this result right?`}</Text>
         <Text variant="caption" color="textMuted">{t`You can dispute it until ${date}.`}</Text>
       </Column>
-      <ReviewButtons matchId={matchId} />
+      <ReviewButtons match={match} />
     </Card>
   );
 }

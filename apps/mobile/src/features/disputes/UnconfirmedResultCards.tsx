@@ -1,33 +1,34 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Match } from '@table-tennis/contract';
-import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { useUserRuntime } from '../../runtime/contexts';
-import { Card, Text } from '../../ui';
+import { useState, type ReactNode } from 'react';
+import { Card, Text, TextButton } from '../../ui';
 import { joinDetails } from '../common/useFormat';
 import { MatchRow } from '../matches/MatchRow';
 import { findParticipantName } from '../matches/useMatchTexts';
 import { ReviewButtons } from './ReviewButtons';
+import { useUnconfirmedResults } from './reviewQueries';
 
 // After a club evening, a card for every result would push the rest of Home off the screen.
-const MAX_CARD_COUNT = 2;
+const COLLAPSED_CARD_COUNT = 2;
 
 export function UnconfirmedResultCards(): ReactNode {
   const { t } = useLingui();
-  const { queries } = useUserRuntime();
-  const matches = useQuery(queries.disputes.listUnconfirmed.queryOptions()).data?.matches ?? [];
-  const hiddenCount = matches.length - MAX_CARD_COUNT;
+  const matches = useUnconfirmedResults();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shownMatches = isExpanded ? matches : matches.slice(0, COLLAPSED_CARD_COUNT);
+  const hiddenCount = matches.length - shownMatches.length;
 
   return (
     <>
-      {matches.slice(0, MAX_CARD_COUNT).map((match) => (
+      {shownMatches.map((match) => (
         <UnconfirmedResultCard key={match.id} match={match} />
       ))}
       {hiddenCount > 0 && (
-        <Text variant="caption" color="textMuted" align="center">
-          {t`${plural(hiddenCount, { one: '# more result', other: '# more results' })} to confirm`}
-        </Text>
+        <TextButton
+          label={t`${plural(hiddenCount, { one: '# more result', other: '# more results' })} to confirm`}
+          onPress={() => setIsExpanded(true)}
+        />
       )}
     </>
   );
@@ -46,7 +47,7 @@ function UnconfirmedResultCard({ match }: { match: Match }): ReactNode {
         </Text>
       )}
       <MatchRow match={match} />
-      <ReviewButtons matchId={match.id} />
+      <ReviewButtons match={match} />
     </Card>
   );
 }

@@ -16,6 +16,7 @@ import {
   SkeletonBlock,
   TabHeader,
   Touchable,
+  useWindowClass,
 } from '../../ui';
 import { UpcomingProposalCards } from '../chat/UpcomingProposalCards';
 import { HomeClubCard } from '../clubs/HomeClubCard';
@@ -35,12 +36,15 @@ const RATING_CARD_HEIGHT = 190;
 export function HomeScreen(): ReactNode {
   const { t } = useLingui();
   const { userId, queryClient, matchStore } = useUserRuntime();
+  const { isNarrow } = useWindowClass();
   const userQuery = useCurrentUserQuery();
   const displayName = useOwnDisplayName();
   const firstName = getFirstName(displayName);
   // Fetched here, so that New match has them later in a hall without reception.
   usePlayerSuggestions();
 
+  const refreshScreen = (): Promise<unknown> =>
+    Promise.all([matchStore.uploadPending(), queryClient.invalidateQueries()]);
   const settingsButton = (
     <Touchable aria-label={t`Settings`} onPress={() => router.push('/settings')}>
       <Avatar userId={userId} name={displayName} size={sizes.touchTarget} />
@@ -50,33 +54,40 @@ export function HomeScreen(): ReactNode {
   return (
     <ScrollScreen
       header={<TabHeader overline={userQuery.data?.club?.name} title={t`Hi, ${firstName}`} trailing={settingsButton} />}
-      onRefresh={() => Promise.all([matchStore.uploadPending(), queryClient.invalidateQueries()])}
+      onRefresh={refreshScreen}
     >
       {userQuery.data === undefined ? (
         <QueryPlaceholder
-          query={userQuery}
+          query={{ error: userQuery.error, isError: userQuery.isError, refetch: refreshScreen }}
           errorTitle={t`Couldn’t load your rating`}
           skeleton={<SkeletonBlock height={RATING_CARD_HEIGHT} radius={radii.hero} />}
         />
       ) : (
         <RatingCard user={userQuery.data} />
       )}
+      {/* With icons, the buttons would not fit side by side on a narrow phone. */}
       <ButtonRow>
-        <Button icon={Plus} label={t`New match`} onPress={() => router.push('/new-match')} />
-        <Button variant="outline" icon={ScanLine} label={t`Scan table`} onPress={() => router.push('/scan')} />
+        <Button icon={isNarrow ? undefined : Plus} label={t`New match`} onPress={() => router.push('/new-match')} />
+        <Button
+          variant="outline"
+          icon={isNarrow ? undefined : ScanLine}
+          label={t`Scan table`}
+          onPress={() => router.push('/scan')}
+        />
       </ButtonRow>
       <OpenMatchCards />
       <UnconfirmedResultCards />
       <UpcomingProposalCards />
       <HomeClubCard />
-      <RecentMatches />
+      <RecentMatches isErrorHidden={userQuery.isLoadingError} />
     </ScrollScreen>
   );
 }
 
-function RecentMatches(): ReactNode {
+function RecentMatches({ isErrorHidden }: { isErrorHidden: boolean }): ReactNode {
   const { t } = useLingui();
   const { matches, query } = useMatchHistory();
+  if (matches === undefined && isErrorHidden) return null;
   if (matches === undefined) return <QueryPlaceholder query={query} errorTitle={t`Couldn’t load your matches`} />;
   if (matches.length === 0) return <NoMatchesCard />;
   return (

@@ -5,9 +5,10 @@ import { radii } from '@table-tennis/theme';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column, DisplayText, HeroCard, Row, Text, TextButton, useColors } from '../../ui';
+import { Badge, Column, DisplayText, HeroCard, Row, Text, TextButton, useColors } from '../../ui';
+import { formatSignedNumber } from '../common/useFormat';
 import { useAllowance } from '../me/useAllowance';
-import { RatingChangeBadge } from '../players/RatingChangeBadge';
+import { getRatingChangeTone } from '../players/RatingChangeBadge';
 import { Sparkline } from './Sparkline';
 
 export function RatingCard({ user }: { user: CurrentUser }): ReactNode {
@@ -25,7 +26,7 @@ export function RatingCard({ user }: { user: CurrentUser }): ReactNode {
             <DisplayText size={64} color="onHero">
               {user.rating}
             </DisplayText>
-            {previousRating !== undefined && <RatingChangeBadge change={user.rating - previousRating} />}
+            {previousRating !== undefined && <LastChangeBadge change={user.rating - previousRating} />}
           </Row>
         </Column>
         <Sparkline values={user.recentRatings} />
@@ -38,6 +39,18 @@ export function RatingCard({ user }: { user: CurrentUser }): ReactNode {
       <View style={[styles.divider, { backgroundColor: colors.heroOverlay }]} />
       <QuotaMeter />
     </HeroCard>
+  );
+}
+
+function LastChangeBadge({ change }: { change: number }): ReactNode {
+  const colors = useColors();
+  const backgroundColor = change < 0 ? colors.negativeHeroOverlay : colors.positiveHeroOverlay;
+  return (
+    <Badge
+      label={formatSignedNumber(change)}
+      tone={getRatingChangeTone(change)}
+      style={change !== 0 && { backgroundColor }}
+    />
   );
 }
 
@@ -81,7 +94,7 @@ function QuotaMeter(): ReactNode {
 
 const styles = StyleSheet.create({
   divider: { height: 1, marginTop: 10, marginBottom: 2 },
-  unlimited: { paddingTop: 12 },
-  quotaText: { flex: 1, fontSize: 14, paddingVertical: 2 },
+  unlimited: { marginTop: 6, marginBottom: -6 },
+  quotaText: { flex: 1, fontSize: 14, paddingVertical: 8 },
   segment: { flex: 1, height: 6, borderRadius: radii.pill },
 });

@@ -5,6 +5,8 @@ import { useColors } from '../../ui';
 
 const HEIGHT = 80;
 const MARKER_RADIUS = 5;
+// More than the radius, because a fractional layout width is rounded.
+const PADDING = MARKER_RADIUS + 2;
 const MIN_WIDTH = 48;
 
 /** The course of the latest ratings, in the width that is left beside the rating. */
@@ -16,8 +18,8 @@ export function Sparkline({ values }: { values: number[] }): ReactNode {
   const minValue = Math.min(...values);
   const valueRange = Math.max(Math.max(...values) - minValue, 1);
   const points = values.map((value, index) => ({
-    x: MARKER_RADIUS + (index / (values.length - 1)) * (width - 2 * MARKER_RADIUS),
-    y: MARKER_RADIUS + (1 - (value - minValue) / valueRange) * (HEIGHT - 4 * MARKER_RADIUS),
+    x: PADDING + (index / (values.length - 1)) * (width - 2 * PADDING),
+    y: PADDING + (1 - (value - minValue) / valueRange) * (HEIGHT - 3 * PADDING),
   }));
   const lastPoint = points.at(-1);
   const line = points.map(({ x, y }) => `${x},${y}`).join(' ');
@@ -36,10 +38,7 @@ export function Sparkline({ values }: { values: number[] }): ReactNode {
               <Stop offset="1" stopColor={colors.primary} stopOpacity={0} />
             </LinearGradient>
           </Defs>
-          <Polygon
-            points={`${MARKER_RADIUS},${HEIGHT} ${line} ${lastPoint.x},${HEIGHT}`}
-            fill={`url(#${gradientId})`}
-          />
+          <Polygon points={`${PADDING},${HEIGHT} ${line} ${lastPoint.x},${HEIGHT}`} fill={`url(#${gradientId})`} />
           <Polyline
             points={line}
             fill="none"

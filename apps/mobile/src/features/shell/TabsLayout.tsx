@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FONTS, HasTabBarContext, Icon, useColors } from '../../ui';
 import { useUnreadMessageCount } from '../chat/useUnreadMessageCount';
+import { useUnconfirmedResults } from '../disputes/reviewQueries';
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -17,17 +18,13 @@ export function TabsLayout(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const unreadMessageCount = useUnreadMessageCount();
+  const unconfirmedResultCount = useUnconfirmedResults().length;
   const tabs = [
-    { name: 'index', title: t`Home`, icon: House },
+    { name: 'index', title: t`Home`, icon: House, badgeCount: unconfirmedResultCount },
     { name: 'stats', title: t`Stats`, icon: ChartLine },
     { name: 'rankings', title: t`Rankings`, icon: Trophy },
     { name: 'discover', title: t`Discover`, icon: Compass },
-    {
-      name: 'chats',
-      title: t`Chats`,
-      icon: MessageCircle,
-      badge: unreadMessageCount > 0 ? unreadMessageCount : undefined,
-    },
+    { name: 'chats', title: t`Chats`, icon: MessageCircle, badgeCount: unreadMessageCount },
   ];
 
   return (
@@ -54,15 +51,15 @@ export function TabsLayout(): ReactNode {
           },
         }}
       >
-        {tabs.map(({ name, title, icon, badge }) => (
+        {tabs.map(({ name, title, icon, badgeCount = 0 }) => (
           <Tabs.Screen
             key={name}
             name={name}
             options={{
               title,
               // The default label on iOS is in English.
-              tabBarAccessibilityLabel: badge === undefined ? title : `${title}, ${badge}`,
-              tabBarBadge: badge,
+              tabBarAccessibilityLabel: badgeCount === 0 ? title : `${title}, ${badgeCount}`,
+              tabBarBadge: badgeCount === 0 ? undefined : badgeCount,
               tabBarIcon: ({ focused }) => <Icon source={icon} color={focused ? 'primary' : 'textMuted'} size={24} />,
             }}
           />
