@@ -29,5 +29,6 @@ export * from './Toasts';
 export * from './tones';
 export * from './Touchable';
 export * from './useAnnouncement';
+export * from './useIsMotionReduced';
 export * from './usePullToRefresh';
 export * from './useWindowClass';

@@ -4,10 +4,20 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 import { router } from 'expo-router';
 import { useAdapters } from '../../runtime/contexts';
-import { Avatar, Banner, CardList, DisplayText, Icon, ListRow, Row, Text, useWindowClass } from '../../ui';
+import {
+  Avatar,
+  Banner,
+  CardList,
+  DisplayText,
+  Icon,
+  ListRow,
+  Row,
+  Text,
+  useIsMotionReduced,
+  useWindowClass,
+} from '../../ui';
 import { RatingChangeBadge } from '../players/RatingChangeBadge';
 import { getPlayerName } from './matchPlayers';
 
@@ -23,7 +33,7 @@ export function RatingChanges({
 }): ReactNode {
   const { t, i18n } = useLingui();
   const { isNarrow } = useWindowClass();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
 
   function getUnratedMessage(): string {
     if (match.status === 'abandoned') return t`An abandoned match doesn’t change any rating.`;
