@@ -1,4 +1,4 @@
-import type { Club, ClubFields } from '@table-tennis/contract';
+import { getSearchWords, type Club, type ClubFields } from '@table-tennis/contract';
 import type { ServerContext } from '../../context';
 import { runTransaction } from '../../database/transactions';
 import type { RateLimit } from '../../rateLimiter';
@@ -7,7 +7,6 @@ import { runAsClubAdmin } from './access';
 import { selectClub } from './clubQueries';
 import { addMember, insertAdmin } from './membership';
 import { publishClubUpdate } from './publishClubUpdate';
-import { getSearchWords } from './search';
 
 const CLUB_CREATION_LIMIT: RateLimit = { name: 'clubCreations', maxCount: 5, windowSeconds: 24 * 60 * 60 };
 

@@ -1,15 +1,10 @@
-import { LIMITS, normalizeSearchText, type ClubSearch, type ClubSummary } from '@table-tennis/contract';
+import { getSearchWords, LIMITS, type ClubSearch, type ClubSummary } from '@table-tennis/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
 import { isWithinRadius } from '../venues/earthDistance';
 import { countVisibleMembers } from './clubQueries';
 
 const CITY_RADIUS_METERS = 15_000;
-
-/** The words hold only letters and digits, so none of their characters has a meaning in a tsquery. */
-export function getSearchWords(text: string): string[] {
-  return normalizeSearchText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
-}
 
 /** True if the query's `clubs` row is near the city centre. A club's position is indexed on its venue. */
 function isInSearchedCity({ latitude, longitude }: ClubSearch): RawBuilder<boolean> {
@@ -33,6 +28,7 @@ export async function searchClubs(db: Database, viewerId: string, search: ClubSe
     .limit(LIMITS.pageSize);
   if (search.query === undefined) return clubsQuery.where(isInOwnRegion).orderBy('name').execute();
 
+  // The words hold only letters and digits, so none of their characters has a meaning in a tsquery.
   const prefixes = getSearchWords(search.query).map((word) => `'${word}':*`);
   if (prefixes.length === 0) return [];
   const hasAllPrefixes = sql<boolean>`array_to_tsvector(search_terms) @@ ${prefixes.join(' & ')}::tsquery`;
