@@ -8,6 +8,8 @@ function enforceScriptSizeLimit(): Plugin {
   return {
     name: 'script-size-limit',
     writeBundle(_options, bundle) {
+      // NODE_ENV=development bundles React's development build, which is never served to a club.
+      if (!this.environment.config.isProduction) return;
       let gzippedBytes = 0;
       for (const file of Object.values(bundle)) {
         if (file.type === 'chunk') gzippedBytes += gzipSync(file.code).length;
