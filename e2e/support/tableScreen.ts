@@ -3,7 +3,9 @@ import type { ApiClient } from '@table-tennis/client';
 import { createEvent } from '@table-tennis/scoring/test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
-import { getBackendUrl } from '../../apps/server/test/backend/backendClient';
+import { createPlayer, getBackendUrl } from '../../apps/server/test/backend/backendClient';
+import { createTestClub } from '../../apps/server/test/clubs';
+import { startMatch } from '../../apps/server/test/matches';
 
 /** Loads the table screen in `page`, types `pairingCode`, and waits for the club's content. */
 export async function pairTableScreen(page: Page, pairingCode: string) {
@@ -13,6 +15,26 @@ export async function pairTableScreen(page: Page, pairingCode: string) {
   await page.getByLabel('Pairing code').waitFor({ state: 'detached' });
   await page.getByRole('main').waitFor();
   return page;
+}
+
+export async function openIdleScreen(page: Page) {
+  const club = await createTestClub(await createPlayer({ displayName: 'Mara Keller' }));
+  return { ...club, tableScreen: await pairTableScreen(page, await club.createPairingCode()) };
+}
+
+/** Shows a best of 3 between Mara, who is side A and the admin, and Jonas. */
+export async function openLiveScreen(page: Page, points: string) {
+  const setup = await openIdleScreen(page);
+  const jonas = await createPlayer({ displayName: 'Jonas Weber' });
+  return { ...setup, ...(await startMatch(setup.admin, jonas, { tableCode: setup.tableCode, points })) };
+}
+
+/** Like `openLiveScreen`, with the screen as the scoring device. */
+export async function openScoringScreen(page: Page, points: string) {
+  const setup = await openLiveScreen(page, points);
+  await setup.admin.api.tables.update({ tableId: setup.tableId, isTouchScoringEnabled: true });
+  await page.getByRole('button', { name: 'Score here' }).click();
+  return setup;
 }
 
 /** Decodes the QR code from the pixels that the screen shows. */
