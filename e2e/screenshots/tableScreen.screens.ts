@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { ScoringInput } from '@table-tennis/scoring';
 import { createEvent, createPointEvents, getPointsForScore } from '@table-tennis/scoring/test';
@@ -6,7 +7,7 @@ import { createTestClub } from '../../apps/server/test/clubs';
 import { startMatch } from '../../apps/server/test/matches';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/phoneActions';
-import { pairTableScreen, replaceScreenScore } from '../support/tableScreen';
+import { getScreenHalf, pairTableScreen, replaceScreenScore } from '../support/tableScreen';
 import { checkAccessibility, OUTPUT_DIRECTORY } from './captureScreen';
 
 const DISPLAYS = {
@@ -137,6 +138,39 @@ test('a result, and a hall of 16 tables', async ({ openPage }) => {
     });
   }
   await captureDisplays(await pairTableScreen(await openPage(), await club.createPairingCode(null)), 'hall-large');
+});
+
+test('a score that cannot be saved', async ({ openPage }) => {
+  const admin = await createPlayer({ displayName: 'Ida Petersen' });
+  const { tableId, tableCode, createPairingCode } = await createTestClub(admin, { ...DISTANT_CLUB, name: 'TTC Förde' });
+  await admin.api.tables.update({ tableId, isTouchScoringEnabled: true });
+  await startMatch(admin, admin, { ...getLiveOptions('AABAB'), tableCode, sideB: [{ guestName: LONGEST_NAMES[0] }] });
+  const tableScreen = await pairTableScreen(await openPage(), await createPairingCode());
+  await getButton(tableScreen, 'Score here').click();
+  await getButton(tableScreen, 'Undo').waitFor();
+  await tableScreen.context().setOffline(true);
+  await tableScreen.getByText('Waiting for connection').waitFor();
+  await getScreenHalf(tableScreen, 'Ida Petersen').click();
+  await admin.api.tables.update({ tableId, isTouchScoringEnabled: false });
+  await tableScreen.context().setOffline(false);
+  await getButton(tableScreen, 'Discard').click({ trial: true });
+  await captureDisplays(tableScreen, 'unsaved-live');
+
+  await admin.api.tables.release({ tableId });
+  await tableScreen.getByText('Scan to start a match').waitFor();
+  await captureDisplays(tableScreen, 'unsaved-idle');
+  await getButton(tableScreen, 'Discard').click();
+  await tableScreen.getByText('Not saved').waitFor({ state: 'detached' });
+});
+
+test('the landing pages in German, dark and 320 wide', async ({ openPage }) => {
+  const page = await openPage({ viewport: { width: 320, height: 640 }, locale: 'de-DE', colorScheme: 'dark' });
+
+  for (const [name, path] of Object.entries({ 'landing-club': `/clubs/${randomUUID()}`, 'landing-invalid': '/t/K7' })) {
+    await page.goto(getBackendUrl() + path);
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/table-screen/${name}.phone.png` });
+    await checkAccessibility(page, name);
+  }
 });
 
 test('the printable codes and the landing page', async ({ openPage }) => {

@@ -11,6 +11,7 @@ import { LiveView } from './views/LiveView';
 import { PairingView } from './views/PairingView';
 import { ResultView } from './views/ResultView';
 import { getWinningSide, RuntimeContext, useIsConnected, useMatchView } from './views/runtimeHooks';
+import { UnsavedScoreNotice } from './views/UnsavedScoreNotice';
 
 export function App({ session, browserLanguage }: { session: ScreenSession; browserLanguage: Language }): ReactNode {
   const { runtime, revocation } = useStore(session.state);
@@ -29,12 +30,16 @@ export function App({ session, browserLanguage }: { session: ScreenSession; brow
 }
 
 function PairedScreen({ runtime, browserLanguage }: { runtime: ScreenRuntime; browserLanguage: Language }): ReactNode {
-  const { content } = useStore(runtime.contentState);
+  const { content, unsavedMatchIds } = useStore(runtime.contentState);
+  const [unsavedMatchId] = unsavedMatchIds;
   const isConnected = useIsConnected();
   return (
     <TextsProvider language={content?.language ?? browserLanguage}>
       {(!isConnected || content === null) && <ConnectionBanner />}
       {content !== null && <Boards content={content} />}
+      {isConnected && unsavedMatchId !== undefined && (
+        <UnsavedScoreNotice key={unsavedMatchId} matchId={unsavedMatchId} />
+      )}
     </TextsProvider>
   );
 }

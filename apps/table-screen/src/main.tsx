@@ -25,7 +25,7 @@ const reloadOptions: ReloadOptions = {
 };
 
 for (const eventName of ['online', 'offline']) {
-  window.addEventListener(eventName, () => session.state.getState().runtime?.reconnect());
+  window.addEventListener(eventName, () => session.state.getState().runtime?.reconnectSocket());
 }
 keepDisplayAwake();
 startUpdateChecks({ ...reloadOptions, isIdle: () => session.state.getState().runtime?.isIdle() ?? false });

@@ -1,7 +1,6 @@
 import {
   coalesceCalls,
   createStoredValue,
-  getErrorCode,
   getRetryDelayMs,
   type ApiClient,
   type CancelTimer,
@@ -14,6 +13,7 @@ import { ScreenContentSchema, type ScreenContent } from '@table-tennis/contract'
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import type { ServerClock } from './serverClock';
+import { reconcileStoredMatches } from './storedMatches';
 import { createSubscriptionSet } from './subscriptionSet';
 
 /** Catches a missed message, a result whose display time is over, and changes to the club's top three. */
@@ -23,6 +23,8 @@ export type ContentState = {
   /** The last content that the server sent, also from before a reload. */
   content: ScreenContent | null;
   failedRefreshCount: number;
+  /** The matches whose score on this screen could not be saved at the latest refresh. */
+  unsavedMatchIds: string[];
 };
 
 type ContentSyncOptions = {
@@ -33,12 +35,16 @@ type ContentSyncOptions = {
   clock: ServerClock;
 };
 
-type ContentSync = { state: ReadonlyStore<ContentState>; stop: () => void };
+type ContentSync = { state: ReadonlyStore<ContentState>; requestRefresh: () => void; stop: () => void };
 
 /** Keeps the screen's content current, and makes `matchStore` follow the matches on its boards. */
 export function startContentSync({ api, realtime, matchStore, storage, clock }: ContentSyncOptions): ContentSync {
   const storedContent = createStoredValue(storage, 'content', { schema: ScreenContentSchema, migrations: [] });
-  const state = createStore<ContentState>(() => ({ content: storedContent.read(), failedRefreshCount: 0 }));
+  const state = createStore<ContentState>(() => ({
+    content: storedContent.read(),
+    failedRefreshCount: 0,
+    unsavedMatchIds: [],
+  }));
   const runRefresh = coalesceCalls(refreshAndReschedule);
   const requestRefresh = (): void => void runRefresh();
   let cancelNextRefresh: CancelTimer | undefined;
@@ -69,21 +75,7 @@ export function startContentSync({ api, realtime, matchStore, storage, clock }: 
     storedContent.write(content);
     state.setState({ content, failedRefreshCount: 0 });
     setFollowedTables(content.boards.map((board) => board.tableId));
-    for (const [matchId, view] of matchStore.views.getState()) {
-      if (matchIds.includes(matchId)) continue;
-      if (view.isUploaded) matchStore.removeUploadedMatch(matchId);
-      else await resumeReleasedMatch(matchId);
-    }
-  }
-
-  /** The table was released while this screen held unsent points. They stay stored if the server refuses. */
-  async function resumeReleasedMatch(matchId: string): Promise<void> {
-    try {
-      await api.screens.resumeMatch({ matchId });
-      await matchStore.uploadPending();
-    } catch (error) {
-      if (!['TABLE_IN_USE', 'NOT_FOUND'].includes(getErrorCode(error))) throw error;
-    }
+    state.setState({ unsavedMatchIds: await reconcileStoredMatches(api, matchStore, matchIds) });
   }
 
   async function refreshAndReschedule(): Promise<void> {
@@ -106,6 +98,7 @@ export function startContentSync({ api, realtime, matchStore, storage, clock }: 
 
   return {
     state,
+    requestRefresh,
     stop() {
       isStopped = true;
       cancelNextRefresh?.();

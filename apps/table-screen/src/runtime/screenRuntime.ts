@@ -37,7 +37,13 @@ export type ScreenRuntime = {
    * release whose responses this script cannot parse would otherwise never be loaded.
    */
   isIdle: () => boolean;
-  reconnect: () => void;
+  /**
+   * Makes this screen the scoring device, or withdraws the takeover if its upload fails. The players go on
+   * scoring on the phone meanwhile, and a takeover that arrived after an outage would drop those points.
+   */
+  requestTakeover: (matchId: string) => Promise<void>;
+  discardUnsavedScore: (matchId: string) => void;
+  reconnectSocket: () => void;
   stop: () => void;
 };
 
@@ -75,7 +81,17 @@ export function startScreenRuntime(
       if (content === null || failedRefreshCount >= MAX_FAILED_REFRESH_COUNT) return true;
       return content.boards.every((board) => board.matchId === null);
     },
-    reconnect() {
+    async requestTakeover(matchId) {
+      matchStore.takeOverScoring(matchId);
+      await matchStore.uploadPending();
+      if (matchStore.getMatch(matchId)?.hasPendingTakeover) matchStore.discardPendingOperations(matchId);
+    },
+    discardUnsavedScore(matchId) {
+      matchStore.discardPendingOperations(matchId);
+      matchStore.discardOwnVersion(matchId);
+      contentSync.requestRefresh();
+    },
+    reconnectSocket() {
       realtime.disconnect();
       realtime.connect();
     },

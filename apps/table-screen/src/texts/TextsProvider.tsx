@@ -13,6 +13,7 @@ const TextsContext = createContext(en);
 export function TextsProvider({ language, children }: PropsWithChildren<{ language: Language }>): ReactNode {
   useEffect(() => {
     document.documentElement.lang = language;
+    document.title = TEXTS[language].tableScreen;
   }, [language]);
   return <TextsContext value={TEXTS[language]}>{children}</TextsContext>;
 }

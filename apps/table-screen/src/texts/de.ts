@@ -34,6 +34,7 @@ export const de: Texts = {
   undo: 'Rückgängig',
   ownScore: (score) => `Diese Anzeige hatte ${score}`,
   useOwnScore: 'Stand übernehmen',
+  unsavedScore: (sideNames, score) => `Nicht gespeichert: ${sideNames} ${score}`,
   discard: 'Verwerfen',
   confirmResult: 'Ergebnis bestätigen',
   winner: 'Sieg',

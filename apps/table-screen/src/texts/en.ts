@@ -32,6 +32,7 @@ export const en = {
   undo: 'Undo',
   ownScore: (score: string) => `This screen had ${score}`,
   useOwnScore: 'Use that score',
+  unsavedScore: (sideNames: string, score: string) => `Not saved: ${sideNames} ${score}`,
   discard: 'Discard',
   confirmResult: 'Confirm result',
   winner: 'Winner',

@@ -34,6 +34,7 @@ export const es: Texts = {
   undo: 'Deshacer',
   ownScore: (score) => `Esta pantalla marcaba ${score}`,
   useOwnScore: 'Usar ese marcador',
+  unsavedScore: (sideNames, score) => `Sin guardar: ${sideNames} ${score}`,
   discard: 'Descartar',
   confirmResult: 'Confirmar resultado',
   winner: 'Gana',

@@ -34,6 +34,7 @@ export const fr: Texts = {
   undo: 'Annuler',
   ownScore: (score) => `Cet écran indiquait ${score}`,
   useOwnScore: 'Utiliser ce score',
+  unsavedScore: (sideNames, score) => `Non enregistré\u00a0: ${sideNames} ${score}`,
   discard: 'Supprimer',
   confirmResult: 'Confirmer le résultat',
   winner: 'Victoire',

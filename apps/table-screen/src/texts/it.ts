@@ -34,6 +34,7 @@ export const it: Texts = {
   undo: 'Annulla',
   ownScore: (score) => `Questo schermo segnava ${score}`,
   useOwnScore: 'Usa questo punteggio',
+  unsavedScore: (sideNames, score) => `Non salvato: ${sideNames} ${score}`,
   discard: 'Scarta',
   confirmResult: 'Conferma il risultato',
   winner: 'Vince',

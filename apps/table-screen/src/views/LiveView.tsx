@@ -64,7 +64,7 @@ function ElapsedTime({ startedAt }: { startedAt: string }): ReactNode {
 
 function ScoringButton({ view: { match, isScoringDevice, hasPendingTakeover } }: { view: MatchView }): ReactNode {
   const texts = useTexts();
-  const { matchStore } = useRuntime();
+  const { matchStore, requestTakeover } = useRuntime();
   const isConnected = useIsConnected();
   if (isScoringDevice && !hasPendingTakeover) {
     return (
@@ -79,7 +79,7 @@ function ScoringButton({ view: { match, isScoringDevice, hasPendingTakeover } }:
       type="button"
       className="button"
       disabled={!isConnected || hasPendingTakeover}
-      onClick={() => matchStore.takeOverScoring(match.id)}
+      onClick={() => void requestTakeover(match.id)}
     >
       {texts.scoreHere}
     </button>

@@ -1,13 +1,11 @@
 import type { MatchView } from '@table-tennis/client';
-import { formatCountdown, formatScore, getRemainingBreakMs, type MatchHint, type Side } from '@table-tennis/scoring';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { formatCountdown, getRemainingBreakMs, type MatchHint, type Side } from '@table-tennis/scoring';
+import type { ReactNode } from 'react';
 import { useTexts } from '../texts/TextsProvider';
 import { DelayedButton } from './DelayedButton';
-import { getFittedStyle } from './fitText';
-import { getSideName } from './matchLabels';
-import { useNowMs, useRuntime } from './runtimeHooks';
-
-const FITTING_LABEL_LENGTH = 24;
+import { formatMatchScore, getSideName } from './matchLabels';
+import { Notice } from './Notice';
+import { useIsConnected, useNowMs, useRuntime } from './runtimeHooks';
 
 type MatchNoticeProps = { view: MatchView; leftSide: Side; isTouchScoringEnabled: boolean };
 
@@ -15,14 +13,18 @@ type MatchNoticeProps = { view: MatchView; leftSide: Side; isTouchScoringEnabled
 export function MatchNotice({ view, leftSide, isTouchScoringEnabled }: MatchNoticeProps): ReactNode {
   const texts = useTexts();
   const { matchStore } = useRuntime();
+  const isConnected = useIsConnected();
   const { match, state, ownVersionState } = view;
   const { hint } = state;
 
   if (ownVersionState !== null && isTouchScoringEnabled) {
-    const score = `${formatScore(ownVersionState.currentGame, leftSide)} (${formatScore(ownVersionState.gamesWon, leftSide)})`;
     return (
-      <Notice label={texts.ownScore(score)}>
-        <DelayedButton className="button" onClick={() => matchStore.restoreOwnVersion(match.id)}>
+      <Notice label={texts.ownScore(formatMatchScore(ownVersionState, leftSide))}>
+        <DelayedButton
+          className="button"
+          disabled={!isConnected}
+          onClick={() => matchStore.restoreOwnVersion(match.id)}
+        >
           {texts.useOwnScore}
         </DelayedButton>
         <DelayedButton className="button" onClick={() => matchStore.discardOwnVersion(match.id)}>
@@ -45,16 +47,5 @@ function CountdownNotice({ label, hint }: { label: string; hint: MatchHint }): R
     <Notice label={label}>
       <p role="timer">{formatCountdown(remainingMs)}</p>
     </Notice>
-  );
-}
-
-function Notice({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
-  return (
-    <div className="notice">
-      <p role="status" style={getFittedStyle(label, FITTING_LABEL_LENGTH)}>
-        {label}
-      </p>
-      {children}
-    </div>
   );
 }

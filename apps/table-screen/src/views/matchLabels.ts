@@ -1,5 +1,5 @@
 import { getShortName, getSidePlayers, type Lineup, type MatchPlayer } from '@table-tennis/contract';
-import type { MatchState, PlayerPosition, Side } from '@table-tennis/scoring';
+import { formatScore, type MatchState, type PlayerPosition, type Side } from '@table-tennis/scoring';
 import type { Texts } from '../texts/en';
 
 function getShortPlayerName(texts: Texts, lineup: Lineup, player: MatchPlayer): string {
@@ -22,6 +22,11 @@ export function getServeLabel(texts: Texts, lineup: Lineup, state: MatchState): 
 
   if (lineup.sideA.length === 1) return texts.serve;
   return texts.serveTo(getNameAt(state.servingPlayer), getNameAt(state.receivingPlayer));
+}
+
+/** '7–5 (2–1)': the current game, and the games won */
+export function formatMatchScore({ currentGame, gamesWon }: MatchState, firstSide: Side): string {
+  return `${formatScore(currentGame, firstSide)} (${formatScore(gamesWon, firstSide)})`;
 }
 
 export function getGamePointLabel(texts: Texts, state: MatchState): string | null {
