@@ -13,7 +13,6 @@ export type FakeBilling = Billing & {
   setFailure: (failure: StoreFailure | null) => void;
   /** Completes a purchase outside the app, as the approval of a pending payment does. */
   completeExternalPurchase: (plan: Plan) => void;
-  managedPlans: Plan[];
 };
 
 /** A store that sells every plan at once and for free. Only the dev server's fake verifier accepts its tokens. */
@@ -22,7 +21,6 @@ export function createFakeBilling(): FakeBilling {
   let failure: StoreFailure | null = null;
   let activePurchases: StorePurchase[] = [];
   const unfinishedPurchases = new Set<StorePurchase>();
-  const managedPlans: Plan[] = [];
 
   function activatePlan(plan: Plan): void {
     const purchase: StorePurchase = {
@@ -56,9 +54,8 @@ export function createFakeBilling(): FakeBilling {
     },
     restore: getResult,
     getUnfinishedPurchases: () => Promise.resolve([...unfinishedPurchases]),
-    openSubscriptionManagement: (plan) => Promise.resolve(void managedPlans.push(plan)),
+    openSubscriptionManagement: () => Promise.resolve(),
     setFailure: (value) => void (failure = value),
     completeExternalPurchase: activatePlan,
-    managedPlans,
   };
 }

@@ -10,7 +10,8 @@ export type StorePurchase = {
   finishTransaction: () => Promise<void>;
 };
 
-export type StoreFailure = 'cancelled' | 'pending' | 'alreadyOwned' | 'storeUnreachable' | 'failed';
+/** 'suspended' means that the store account has a subscription that is paused or unpaid. */
+export type StoreFailure = 'cancelled' | 'pending' | 'alreadyOwned' | 'suspended' | 'storeUnreachable' | 'failed';
 
 export type StoreResult = { status: 'completed'; purchases: StorePurchase[] } | { status: StoreFailure };
 

@@ -43,11 +43,11 @@ export function createNativeBilling(): Billing {
       runStoreFlow(async () => {
         await Iap.initConnection();
         await Iap.restorePurchases();
-        return Iap.getAvailablePurchases();
+        return convertToResult(await getOwnedPurchases());
       }),
     async getUnfinishedPurchases() {
       await Iap.initConnection();
-      if (Platform.OS === 'ios') return convertPaidPurchases(await Iap.getPendingTransactionsIOS());
+      if (Platform.OS === 'ios') return convertPaidPurchases(await getUnfinishedAppStorePurchases());
       return convertPaidPurchases((await Iap.getAvailablePurchases()).filter((purchase) => !isAcknowledged(purchase)));
     },
     async openSubscriptionManagement(plan) {
@@ -58,6 +58,22 @@ export function createNativeBilling(): Billing {
       });
     },
   };
+}
+
+/** By default, Google Play leaves out a subscription that is paused or unpaid. */
+function getOwnedPurchases(): Promise<Iap.Purchase[]> {
+  return Iap.getAvailablePurchases({ includeSuspendedAndroid: true });
+}
+
+/** Some releases of the native library list these with their id as `purchaseToken`, which the server cannot verify. */
+async function getUnfinishedAppStorePurchases(): Promise<Iap.Purchase[]> {
+  const purchases = await Iap.getPendingTransactionsIOS();
+  return Promise.all(
+    purchases.map(async (purchase) => ({
+      ...purchase,
+      purchaseToken: await Iap.getTransactionJwsIOS(purchase.productId),
+    })),
+  );
 }
 
 async function fetchSubscriptionProducts(): Promise<Iap.ProductSubscription[]> {
@@ -79,26 +95,33 @@ function convertToOfferings(product: Iap.ProductSubscription): Offering[] {
   return [{ ...plan, price: pricing.price, currencyCode: pricing.currency ?? product.currency }];
 }
 
-async function requestSubscription(sku: string, accountId: string | null): Promise<Iap.Purchase[]> {
+async function requestSubscription(sku: string, accountId: string | null): Promise<StoreResult> {
   await Iap.initConnection();
   // The App Store replaces the current plan by itself, because all plans are in one subscription group.
-  const request =
-    Platform.OS === 'ios'
-      ? { apple: { sku, appAccountToken: accountId } }
-      : { google: await buildGooglePlayRequest(sku, accountId) };
-  return [(await Iap.requestPurchase({ type: 'subs', request })) ?? []].flat();
+  if (Platform.OS === 'ios') return requestPurchase({ apple: { sku, appAccountToken: accountId } });
+
+  const ownedPurchases = await getOwnedPurchases();
+  const currentPurchase = ownedPurchases.find(isPaidSubscription);
+  // Once it resumed, a suspended subscription would be billed in addition to the new one.
+  if (currentPurchase === undefined && ownedPurchases.some(isSuspended)) return { status: 'suspended' };
+  return requestPurchase({ google: await buildGooglePlayRequest(sku, accountId, currentPurchase) });
+}
+
+/** The library guarantees a purchase only to its listener. One that is missing from the result stays unfinished. */
+async function requestPurchase(request: Iap.RequestSubscriptionPropsByPlatforms): Promise<StoreResult> {
+  return convertToResult([(await Iap.requestPurchase({ type: 'subs', request })) ?? []].flat());
 }
 
 async function buildGooglePlayRequest(
   sku: string,
   accountId: string | null,
+  currentPurchase: Iap.Purchase | undefined,
 ): Promise<Iap.RequestSubscriptionAndroidProps> {
   const products = await fetchSubscriptionProducts();
   const offerToken = findBasePlanOffer(products.find(({ id }) => id === sku))?.offerTokenAndroid;
   if (!offerToken) throw new Error(`Google Play has no base plan for productId ${sku}`);
 
   const request = { skus: [sku], subscriptionOffers: [{ sku, offerToken }], obfuscatedAccountId: accountId };
-  const currentPurchase = (await Iap.getAvailablePurchases()).find(isPaidSubscription);
   if (currentPurchase === undefined || currentPurchase.productId === sku) return request;
   // Without these fields, Google Play would bill both plans.
   return {
@@ -111,12 +134,9 @@ async function buildGooglePlayRequest(
   };
 }
 
-async function runStoreFlow(getPurchases: () => Promise<Iap.Purchase[]>): Promise<StoreResult> {
+async function runStoreFlow(startFlow: () => Promise<StoreResult>): Promise<StoreResult> {
   try {
-    const purchases = await getPurchases();
-    const paidPurchases = convertPaidPurchases(purchases);
-    const isPending = paidPurchases.length === 0 && purchases.some(({ purchaseState }) => purchaseState === 'pending');
-    return isPending ? { status: 'pending' } : { status: 'completed', purchases: paidPurchases };
+    return await startFlow();
   } catch (error) {
     const failure = v.is(StoreErrorSchema, error) ? FAILURES[error.code] : undefined;
     if (failure === undefined) console.warn(error);
@@ -124,8 +144,21 @@ async function runStoreFlow(getPurchases: () => Promise<Iap.Purchase[]>): Promis
   }
 }
 
+function convertToResult(purchases: Iap.Purchase[]): StoreResult {
+  const paidPurchases = convertPaidPurchases(purchases);
+  if (paidPurchases.length === 0) {
+    if (purchases.some(({ purchaseState }) => purchaseState === 'pending')) return { status: 'pending' };
+    if (purchases.some(isSuspended)) return { status: 'suspended' };
+  }
+  return { status: 'completed', purchases: paidPurchases };
+}
+
 function isPaidSubscription(purchase: Iap.Purchase): boolean {
-  return purchase.purchaseState === 'purchased' && findPlan(purchase.productId) !== null;
+  return purchase.purchaseState === 'purchased' && !isSuspended(purchase) && findPlan(purchase.productId) !== null;
+}
+
+function isSuspended(purchase: Iap.Purchase): boolean {
+  return 'isSuspendedAndroid' in purchase && purchase.isSuspendedAndroid === true;
 }
 
 function isAcknowledged(purchase: Iap.Purchase): boolean {

@@ -1,15 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Store, Subscription } from '@table-tennis/contract';
+import type { Subscription } from '@table-tennis/contract';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useAdapters } from '../../runtime/contexts';
 import { Button, showToast } from '../../ui';
-
-const MANAGEMENT_URLS: Record<Store, string> = {
-  appStore: 'https://apps.apple.com/account/subscriptions',
-  googlePlay: 'https://play.google.com/store/account/subscriptions',
-};
+import { MANAGEMENT_URLS } from './managementUrls';
 
 /** Opens this phone's store, or the web page of the other store if the subscription was bought there. */
 export function ManageSubscriptionButton({ subscription }: { subscription: Subscription }): ReactNode {

@@ -2,8 +2,10 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
+import { useAdapters } from '../../runtime/contexts';
 import { Banner, type Tone } from '../../ui';
 import { useOpenPage } from '../account/useOpenPage';
+import { MANAGEMENT_URLS } from './managementUrls';
 import type { PurchaseOutcome } from './purchaseSync';
 
 const NOTICES: Record<Exclude<PurchaseOutcome, 'recorded'>, { tone: Tone; message: MessageDescriptor }> = {
@@ -24,6 +26,7 @@ const NOTICES: Record<Exclude<PurchaseOutcome, 'recorded'>, { tone: Tone; messag
     tone: 'primary',
     message: msg`You’re already subscribed. Restore your purchases to use your plan here.`,
   },
+  suspended: { tone: 'warning', message: msg`Your subscription is paused or unpaid.` },
   storeUnreachable: {
     tone: 'negative',
     message: msg`The store isn’t responding. Check your connection and try again.`,
@@ -41,10 +44,14 @@ const NOTICES: Record<Exclude<PurchaseOutcome, 'recorded'>, { tone: Tone; messag
 
 export function OutcomeBanner({ outcome }: { outcome: PurchaseOutcome | undefined }): ReactNode {
   const { t } = useLingui();
+  const { billing, externalLinks } = useAdapters();
   const openPage = useOpenPage();
   if (outcome === undefined || outcome === 'recorded') return null;
 
   const { tone, message } = NOTICES[outcome];
-  const action = outcome === 'invalid' ? { label: t`Contact us`, onPress: () => openPage('/contact') } : undefined;
-  return <Banner tone={tone} message={t(message)} action={action} />;
+  const actions: Partial<Record<PurchaseOutcome, { label: string; onPress: () => void }>> = {
+    invalid: { label: t`Contact us`, onPress: () => openPage('/contact') },
+    suspended: { label: t`Open store`, onPress: () => externalLinks.openUrl(MANAGEMENT_URLS[billing.store]) },
+  };
+  return <Banner tone={tone} message={t(message)} action={actions[outcome]} />;
 }

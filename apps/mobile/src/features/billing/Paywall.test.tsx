@@ -8,7 +8,7 @@ import { createTestAdapters } from '../../../test/testAdapters';
 const PLUS_ANNUAL = { tier: 'plus', period: 'annual' } as const;
 const BUY_PLUS_LABEL = /^Get Plus for \D*24.99\D* a year$/;
 
-function renderStatus(status = {}, failure = null) {
+function renderSubscriptionScreen(status = {}, failure = null) {
   const adapters = createInMemoryAdapters({
     billing: { getStatus: () => ({ enabledStores: ['appStore'], subscription: null, ...status }) },
   });
@@ -99,15 +99,24 @@ test.each([
   ['failed', /didn’t go through/],
   ['alreadyOwned', /already subscribed/],
 ])('a purchase that ends as %s is explained', async (failure, expectedMessage) => {
-  renderStatus({}, failure);
+  renderSubscriptionScreen({}, failure);
 
   await pressButton(BUY_PLUS_LABEL);
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
+test('a purchase beside a paused or unpaid subscription leads to that subscription in the store', async () => {
+  const { adapters } = renderSubscriptionScreen({}, 'suspended');
+  await pressButton(BUY_PLUS_LABEL);
+
+  await pressButton('Open store');
+
+  expect(adapters.externalLinks.openedUrls).toEqual(['https://apps.apple.com/account/subscriptions']);
+});
+
 test('Restore purchases says if there is nothing to restore', async () => {
-  renderStatus();
+  renderSubscriptionScreen();
 
   await pressButton('Restore purchases');
 
@@ -115,7 +124,7 @@ test('Restore purchases says if there is nothing to restore', async () => {
 });
 
 test('the plans load on a retry after the store was unreachable', async () => {
-  const { adapters } = renderStatus({}, 'storeUnreachable');
+  const { adapters } = renderSubscriptionScreen({}, 'storeUnreachable');
   await screen.findByText('Couldn’t reach the store');
   adapters.billing.setFailure(null);
 
@@ -125,7 +134,7 @@ test('the plans load on a retry after the store was unreachable', async () => {
 });
 
 test('nothing is for sale if the server cannot verify this store', async () => {
-  renderStatus({ enabledStores: ['googlePlay'] });
+  renderSubscriptionScreen({ enabledStores: ['googlePlay'] });
 
   await screen.findByText('Subscriptions aren’t available yet');
 
@@ -134,7 +143,7 @@ test('nothing is for sale if the server cannot verify this store', async () => {
 
 test('a subscription from the other store is managed on its web page, and no second one is for sale', async () => {
   const subscription = { store: 'googlePlay', plan: PLUS_ANNUAL, renewalPlan: null, expiresAt: '2099-01-01T00:00:00Z' };
-  const { adapters } = renderStatus({ subscription });
+  const { adapters } = renderSubscriptionScreen({ subscription });
 
   await pressButton('Manage subscription');
 

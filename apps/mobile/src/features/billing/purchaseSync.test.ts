@@ -51,6 +51,25 @@ test('a payment that is approved during a cancelled purchase reaches the server'
   expect(server.purchaseTokens).toEqual(['fake:plus_annual:mara']);
 });
 
+test('a purchase that the store reports only to its listener reaches the server', async () => {
+  const { billing, server, purchaseSync } = setUpPurchaseSync();
+  vi.spyOn(billing, 'purchase').mockResolvedValue({ status: 'completed', purchases: [] });
+
+  const purchase = purchaseSync.purchasePlan(PLUS_ANNUAL);
+  billing.completeExternalPurchase(PLUS_ANNUAL);
+  await purchase;
+  await waitForRequests();
+
+  expect(server.purchaseTokens).toEqual(['fake:plus_annual:mara']);
+});
+
+test('a failed restore is not reported as a failed payment', async () => {
+  const { billing, purchaseSync } = setUpPurchaseSync();
+  billing.setFailure('failed');
+
+  expect(await purchaseSync.restorePurchases()).toBe('storeUnreachable');
+});
+
 test('the retries of an unconfirmed purchase continue after the store has failed one', async () => {
   const { billing, clock, server, purchaseSync } = setUpPurchaseSync();
   server.isReachable = false;

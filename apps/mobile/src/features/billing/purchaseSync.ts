@@ -48,12 +48,9 @@ export function startPurchaseSync(context: UserContext): PurchaseSync {
     isStoreFlowRunning = true;
     try {
       const result = await startFlow();
-      if (result.status !== 'completed') {
-        // The store may have reported another purchase during the flow.
-        deliverUnfinishedPurchases().catch(console.warn);
-        return result.status;
-      }
-      const status = await deliverWithRetry(result.purchases);
+      const status = result.status === 'completed' ? await deliverWithRetry(result.purchases) : result.status;
+      // The store may have reported a purchase that `result` does not hold. An unconfirmed flow has its own retry.
+      if (status !== 'unconfirmed') deliverUnfinishedPurchases().catch(console.warn);
       return status === 'expired' ? null : status;
     } finally {
       isStoreFlowRunning = false;
@@ -71,7 +68,11 @@ export function startPurchaseSync(context: UserContext): PurchaseSync {
 
   return {
     purchasePlan: async ({ tier, period }) => (await runStoreFlow(() => billing.purchase(tier, period))) ?? 'failed',
-    restorePurchases: async () => (await runStoreFlow(billing.restore)) ?? 'nothingToRestore',
+    async restorePurchases() {
+      const outcome = (await runStoreFlow(billing.restore)) ?? 'nothingToRestore';
+      // 'failed' is explained as a failed payment, and a restore makes none.
+      return outcome === 'failed' ? 'storeUnreachable' : outcome;
+    },
     stop() {
       isStopped = true;
       cancelRetry?.();
