@@ -34,6 +34,7 @@ test('paywall at 0 matches left', async ({ openPhone }) => {
     cancelled: 'haven’t been charged',
     failed: 'didn’t go through',
     alreadyOwned: 'already subscribed',
+    suspended: 'paused or unpaid',
   };
   for (const [failure, message] of Object.entries(messageByFailure)) {
     await phone.evaluate((value) => window.preview.adapters.billing.setFailure(value), failure);
@@ -98,10 +99,23 @@ test('sign-in providers', async ({ openPhone }) => {
   await phone.evaluate(() => window.preview.adapters.signInProviders.setResponse('failed'));
   await getButton(phone, 'Sign in with Apple').click();
   await captureWithText(phone, 'That sign-in didn’t work', 'account/providers-failed');
+
+  const { id, email } = await createPlayer();
+  await runSql('UPDATE players SET suspended_at = now() WHERE id = $1', [id]);
+  await phone.evaluate((response) => window.preview.adapters.signInProviders.setResponse(response), { email });
+  await getButton(phone, 'Sign in with Apple').click();
+  await captureWithText(phone, 'has been suspended', 'account/providers-suspended');
+
+  await phone.evaluate(() => window.preview.adapters.signInProviders.setResponse({ email: 'mara@example.org' }));
+  await getButton(phone, 'Sign in with Google').click();
+  await captureWithText(phone, 'Confirm your address', 'account/providers-code');
 });
 
 test('help and deletion', async ({ openPhone }) => {
   const phone = await openPhone({ player: await createSessionFor('mara@example.com'), path: '/settings' });
+  await getButton(phone, 'Delete account').scrollIntoViewIfNeeded();
+  await captureWithText(phone, 'mara@example.com', 'account/settings');
+
   await getButton(phone, 'Help and legal').click();
   await captureWithText(phone, 'Credits', 'account/help');
 

@@ -1,4 +1,4 @@
-import { createSessionFor, getLatestMail } from '../../apps/server/test/backend/backendClient';
+import { createPlayer, createSessionFor, getLatestMail, runSql } from '../../apps/server/test/backend/backendClient';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/phoneActions';
 import { captureScreen, failRequests } from './captureScreen';
@@ -21,6 +21,20 @@ test('sign-in', async ({ openPhone }) => {
   await phone.getByLabel('Code', { exact: true }).fill(code === '123456' ? '654321' : '123456');
   await phone.getByText('That code is wrong').waitFor();
   await captureScreen(phone, 'sign-in/code-wrong');
+});
+
+test('sign-in with a backup code', async ({ openPhone }) => {
+  const { email, api } = await createPlayer({ email: 'nina.berger@example.com' });
+  for (let codeIndex = 0; codeIndex < 8; codeIndex += 1) {
+    await api.auth.sendEmailCode({ email });
+    await runSql('DELETE FROM email_codes WHERE email = $1', [email]);
+  }
+  const phone = await openPhone();
+  await phone.getByLabel('Email address').fill(email);
+  await getButton(phone, 'Send me a code').click();
+  await phone.getByLabel('Code', { exact: true }).fill('48203 90684 20358');
+  await phone.getByText('That code is wrong').waitFor();
+  await captureScreen(phone, 'sign-in/backup-code-wrong');
 });
 
 test('sign-in without a server', async ({ openPhone }) => {

@@ -3,6 +3,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createPlayer, getLatestMail, runSql } from '../../../../server/test/backend/backendClient';
 import { createInMemoryAdapters } from '../../../test/inMemoryBackend';
 import { enterText, pressButton, renderApp } from '../../../test/renderApp';
+import { createTestAdapters } from '../../../test/testAdapters';
+
+function createAdaptersInTimeZone(timeZone: string) {
+  return createTestAdapters({ getDeviceLocale: () => ({ languageCodes: ['en'], countryCode: 'DE', timeZone }) });
+}
 
 describe('sign-in with a provider', () => {
   test('Apple opens the account that has the same address', async () => {
@@ -65,6 +70,34 @@ test('a player whose address has reached its limit of codes signs in with the ba
   await enterText('Code', /\d{5} \d{5} \d{5}/.exec((await getLatestMail(email)).text)[0]);
 
   expect(await screen.findByText('Hi, Mara')).toBeOnTheScreen();
+});
+
+test("the account takes the phone's time zone", async () => {
+  const player = await createPlayer();
+
+  renderApp({ player, adapters: createAdaptersInTimeZone('America/Mexico_City') });
+
+  await waitFor(async () => expect((await player.api.me.get()).timeZone).toBe('America/Mexico_City'));
+});
+
+describe('a phone in a time zone that the server does not know', () => {
+  test('saves a profile', async () => {
+    const player = await createPlayer();
+    renderApp({ player, adapters: createAdaptersInTimeZone('Europe/Atlantis'), url: '/settings/profile' });
+    await enterText('Your name', 'Mara Keller');
+
+    await pressButton('Save');
+
+    await waitFor(async () => expect((await player.api.me.get()).displayName).toBe('Mara Keller'));
+  });
+
+  test('saves its language', async () => {
+    const player = await createPlayer({ language: 'de' });
+
+    renderApp({ player, adapters: createAdaptersInTimeZone('Europe/Atlantis') });
+
+    await waitFor(async () => expect((await player.api.me.get()).language).toBe('en'));
+  });
 });
 
 test("Export my data shares the user's data as a JSON file", async () => {

@@ -31,7 +31,9 @@ export function useAccountSync(): void {
     const { timeZone } = adapters.getDeviceLocale();
 
     if (user.displayName !== null && user.displayName !== displayName) updateSession({ displayName: user.displayName });
-    if (user.language !== language || user.timeZone !== timeZone) saveLocale({ language, timeZone });
+    // The language is saved first and alone, because the server refuses a time zone that it does not know.
+    if (user.language !== language) saveLocale({ language, timeZone: user.timeZone });
+    else if (user.timeZone !== timeZone) saveLocale({ language, timeZone });
     if (isFetchedAfterMount && Math.abs(adapters.clock.getNowMs() - renewedAtMs) > SESSION_RENEWAL_INTERVAL_MS)
       renewSession(undefined);
   }, [user, dataUpdatedAt, isFetchedAfterMount, language, adapters, session, updateSession, saveLocale, renewSession]);

@@ -6,13 +6,14 @@ import { useUserRuntime } from '../../runtime/contexts';
 export type ProfileFormValues = v.InferOutput<typeof ProfileFieldsSchema>;
 
 export function useSaveProfileMutation(): UseMutationResult<CurrentUser, Error, ProfileFormValues> {
-  const { api, adapters, locale, queries, queryClient, updateSession } = useUserRuntime();
+  const { api, locale, queries, queryClient, updateSession } = useUserRuntime();
   return useMutation({
     mutationFn: (profile: ProfileFormValues) =>
       api.me.saveProfile({
         ...profile,
         language: locale.getState().language,
-        timeZone: adapters.getDeviceLocale().timeZone,
+        // useAccountSync sends the phone's time zone, so that one which the server does not know blocks no profile.
+        timeZone: queryClient.getQueryData(queries.me.get.queryKey())?.timeZone ?? 'UTC',
       }),
     onSuccess(user) {
       // The name and the region appear in most other responses.

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useUserRuntime } from '../../runtime/contexts';
@@ -29,6 +30,7 @@ export function SettingsScreen(): ReactNode {
   const { locale, userId } = useUserRuntime();
   const { language } = useStore(locale);
   const { data: user, refetch } = useCurrentUserQuery();
+  const email = user?.email ?? null;
   const displayName = useOwnDisplayName();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
 
@@ -64,6 +66,7 @@ export function SettingsScreen(): ReactNode {
       </LabeledGroup>
       <LabeledGroup label={t`Account`}>
         <CardList>
+          {email !== null && <ListRow icon={Mail} title={t`Email address`} subtitle={email} />}
           <SubscriptionRow />
           <BlockedPlayersRow />
           <ExportDataRow />
