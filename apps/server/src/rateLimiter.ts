@@ -11,10 +11,12 @@ import { SECOND_MS } from './time';
 
 export type RateLimit = { name: string; maxCount: number; windowSeconds: number };
 
-/** Both functions throw TOO_MANY_REQUESTS, with `data.retryAfterSeconds`. */
+/** Each function throws TOO_MANY_REQUESTS, with `data.retryAfterSeconds`. */
 export type RateLimiter = {
   /** Counts one use of `limit` by `subject`, across all server instances. Call it outside a transaction. */
   consume: (limit: RateLimit, subject: string) => Promise<void>;
+  /** Like `consume`, but a `value` that was accepted for `subject` within the window is not counted again. */
+  consumeDistinct: (limit: RateLimit, subject: string, value: string) => Promise<void>;
   /** Counts one request or socket message by `subject`, in this instance's memory. */
   consumeRequest: (subject: string) => Promise<void>;
 };
@@ -23,20 +25,32 @@ export function createRateLimiter(pool: pg.Pool, keys: Keys, requestsPerMinute: 
   const requestLimit: RateLimit = { name: 'requests', maxCount: requestsPerMinute, windowSeconds: 60 };
   const requestLimiter = new RateLimiterMemory({ points: requestLimit.maxCount, duration: requestLimit.windowSeconds });
 
+  function createSharedLimiter(limit: RateLimit): RateLimiterPostgres {
+    return new RateLimiterPostgres({
+      storeClient: pool,
+      storeType: 'pool',
+      tableName: 'rate_limits',
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      keyPrefix: limit.name,
+      points: limit.maxCount,
+      duration: limit.windowSeconds,
+    });
+  }
+
+  /** A key is hashed because it can hold an email address, an IP address or a geohash. */
+  function hashKey(key: string): string {
+    return keys.computeKeyedHash(key).toString('base64url');
+  }
+
   return {
-    consume(limit, subject) {
-      const limiter = new RateLimiterPostgres({
-        storeClient: pool,
-        storeType: 'pool',
-        tableName: 'rate_limits',
-        tableCreated: true,
-        clearExpiredByTimeout: false,
-        keyPrefix: limit.name,
-        points: limit.maxCount,
-        duration: limit.windowSeconds,
-      });
-      // The subject is hashed because it can be an email or IP address.
-      return consumeOrThrow(limiter, limit, keys.computeKeyedHash(subject).toString('base64url'));
+    consume: (limit, subject) => consumeOrThrow(createSharedLimiter(limit), limit, hashKey(subject)),
+    async consumeDistinct(limit, subject, value) {
+      const limiter = createSharedLimiter(limit);
+      const valueKey = hashKey(`${subject}:${value}`);
+      if ((await limiter.get(valueKey)) !== null) return;
+      await consumeOrThrow(limiter, limit, hashKey(subject));
+      await limiter.set(valueKey, 1, limit.windowSeconds);
     },
     consumeRequest: (subject) => consumeOrThrow(requestLimiter, requestLimit, subject),
   };
