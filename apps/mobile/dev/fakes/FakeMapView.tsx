@@ -8,14 +8,8 @@ const MARKER_BOX_SIZE = 120;
 const MAX_TAP_DISTANCE = 4;
 
 /** Draws an invented town and pans by dragging. */
-export function FakeMapView({
-  targetRegion,
-  markers,
-  isInteractive,
-  insets = { top: 0, bottom: 0 },
-  onRegionChange,
-  onPress,
-}: MapViewProps): ReactNode {
+export function FakeMapView(props: MapViewProps): ReactNode {
+  const { targetRegion, markers, isInteractive, insets, onRegionChange, onPress } = props;
   const [size, setSize] = useState({ width: 390, height: 400 });
   const [lastPan, setLastPan] = useState({ targetRegion, region: targetRegion });
   const [drag, setDrag] = useState<{ start: Pixel; offset: Pixel } | null>(null);

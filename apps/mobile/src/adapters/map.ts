@@ -23,7 +23,7 @@ export type MapViewProps = {
   targetRegion: MapRegion;
   markers: readonly MapMarker[];
   isInteractive: boolean;
-  insets?: MapInsets;
+  insets: MapInsets;
   /** Called when the map comes to rest. */
   onRegionChange?: (region: MapRegion) => void;
   onPress?: (position: Position) => void;

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import NativeMap, { Marker, type MapPressEvent } from 'react-native-maps';
 import type { MapAdapter, MapMarker, MapRegion, MapViewProps } from '../map';
 
@@ -26,15 +26,19 @@ function normalizeRegion(region: MapRegion): MapRegion {
   return region.longitudeDelta < 0 ? { ...region, longitudeDelta: region.longitudeDelta + 360 } : region;
 }
 
-function NativeMapView({
-  targetRegion,
-  markers,
-  isInteractive,
-  insets = { top: 0, bottom: 0 },
-  onRegionChange,
-  onPress,
-}: MapViewProps): ReactNode {
-  const colorScheme = useColorScheme();
+function useIsScreenReaderEnabled(): boolean {
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isScreenReaderEnabled().then(setIsEnabled);
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsEnabled);
+    return () => subscription.remove();
+  }, []);
+  return isEnabled;
+}
+
+function NativeMapView(props: MapViewProps): ReactNode {
+  const { targetRegion, markers, isInteractive, insets, onRegionChange, onPress } = props;
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const map = useRef<NativeMap>(null);
   const markerPressedAtMs = useRef(-Infinity);
   const [isReady, setIsReady] = useState(false);
@@ -59,7 +63,7 @@ function NativeMapView({
       ref={map}
       style={StyleSheet.absoluteFill}
       initialRegion={targetRegion}
-      userInterfaceStyle={colorScheme === 'dark' ? 'dark' : 'light'}
+
       // Google's map accepts padding only once it is ready.
       mapPadding={isReady ? { ...insets, left: 0, right: 0 } : undefined}
       scrollEnabled={isInteractive}
@@ -69,20 +73,27 @@ function NativeMapView({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       showsPointsOfInterests={false}
+      // Otherwise Google's map does not report a press on the label of a park or a shop to `onPress`.
+      poiClickEnabled={false}
       onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={(region) => onRegionChange?.(normalizeRegion(region))}
       onPress={handleMapPress}
     >
       {markers.map((marker) => (
-        <NativeMarker key={marker.key} marker={marker} onPress={handleMarkerPress} />
+        <NativeMarker key={marker.key} marker={marker} hasTitle={isScreenReaderEnabled} onPress={handleMarkerPress} />
       ))}
     </NativeMap>
   );
 }
 
-type NativeMarkerProps = { marker: MapMarker; onPress: (marker: MapMarker, pressedAtMs: number) => void };
+type NativeMarkerProps = {
+  marker: MapMarker;
+  /** Screen readers get a marker's `title`, never its `accessibilityLabel`. A title also opens a callout on a press. */
+  hasTitle: boolean;
+  onPress: (marker: MapMarker, pressedAtMs: number) => void;
+};
 
-function NativeMarker({ marker, onPress }: NativeMarkerProps): ReactNode {
+function NativeMarker({ marker, hasTitle, onPress }: NativeMarkerProps): ReactNode {
   // Android copies a tracked marker to a bitmap on every frame, so tracking stops once the content is drawn.
   const [isDrawn, setIsDrawn] = useState(false);
   useEffect(() => {
@@ -94,7 +105,7 @@ function NativeMarker({ marker, onPress }: NativeMarkerProps): ReactNode {
     <Marker
       coordinate={{ latitude: marker.position.latitude, longitude: marker.position.longitude }}
       anchor={CENTER_ANCHOR}
-      accessibilityLabel={marker.label}
+      title={hasTitle ? marker.label : undefined}
       tracksViewChanges={!isDrawn}
       stopPropagation
       onPress={({ timeStamp }) => onPress(marker, timeStamp)}

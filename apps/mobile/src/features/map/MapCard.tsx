@@ -9,6 +9,7 @@ import { MapErrorBoundary } from './MapErrorBoundary';
 import { createRegionAround } from './mapRegions';
 
 const MAP_WIDTH_METERS = 1_500;
+const NO_INSETS = { top: 0, bottom: 0 };
 
 type MapCardProps = {
   center: Position;
@@ -33,6 +34,7 @@ export function MapCard({ center: { latitude, longitude }, marker, height, onPre
           targetRegion={region}
           markers={marker === undefined ? [] : [marker]}
           isInteractive={isInteractive}
+          insets={NO_INSETS}
           onPress={onPress}
         />
       </View>
