@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import { GEOHASH_LENGTH, MAX_SEARCH_ORIGINS_PER_DAY } from '@table-tennis/contract';
 import { createPlayer, createSessionFor, runSql } from '../../apps/server/test/backend/backendClient';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/phoneActions';
@@ -51,12 +52,28 @@ test('players and coaches', async ({ openPhone }) => {
   await selectTab(phone, 'Coaches');
   await captureWhenShown(phone, '€45 an hour', 'discover/coaches');
 
+  await phone.getByRole('checkbox', { name: 'Doubles' }).click();
+  await captureWhenShown(phone, 'No matching coach', 'discover/coaches-no-match');
+
   await selectTab(phone, 'Players');
-  await phone.getByRole('checkbox', { name: 'Club player' }).click();
+  await phone.getByRole('checkbox', { name: 'Club', exact: true }).click();
   const handle = await getButton(phone, 'Expand the list').boundingBox();
   await dragPointer(phone, [200, handle.y + 10], [200, 150]);
   await getButton(phone, 'Show the map').waitFor();
   await captureWhenShown(phone, /Within 5 km/, 'discover/players-expanded');
+});
+
+test('the daily limit of player searches', async ({ openPhone }) => {
+  const player = await createPlayer();
+  for (let index = 0; index < MAX_SEARCH_ORIGINS_PER_DAY; index += 1)
+    await player.api.discover.listPlayers({ geohash: String(index).padStart(GEOHASH_LENGTH, '0') });
+  const phone = await openPhone({ player, path: '/discover' });
+  await getButton(phone, 'Use my location').click();
+  await captureWhenShown(phone, 'Try this area tomorrow', 'discover/players-limit');
+
+  await denyLocation(phone);
+  await getButton(phone, 'Use my location').click();
+  await captureWhenShown(phone, 'Where do you play?', 'discover/city-picker');
 });
 
 test('venues on the map', async ({ openPhone }) => {
@@ -104,7 +121,7 @@ test('venue page and new venue', async ({ openPhone }) => {
   await captureWhenShown(phone, 'Mark where the tables are.', 'venues/new-invalid');
 
   await phone.getByLabel('Name', { exact: true }).fill('Nordpark');
-  await phone.mouse.click(260, 340);
+  await phone.mouse.click(260, 420);
   await phone.getByLabel('Chosen position').waitFor();
   await captureScreen(phone, 'venues/new');
 

@@ -10,6 +10,8 @@ export const DISTANCE_BANDS_KM = [5, 10, 25] as const;
 export const SIMILAR_RATING_RANGE = 100;
 /** The map omits a cell with fewer players, because a count of one would mark where one person lives. */
 export const MIN_CELL_PLAYER_COUNT = 2;
+/** The number of different cells from which one user can search for players in 24 hours. */
+export const MAX_SEARCH_ORIGINS_PER_DAY = 20;
 
 const GeohashSchema = v.pipe(
   v.string(),

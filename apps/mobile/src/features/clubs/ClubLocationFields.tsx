@@ -32,10 +32,10 @@ export function ClubLocationFields({ control }: { control: ClubFormControl }): R
     setIsCityPickerOpen(false);
   }
 
-  async function movePin(position: Position): Promise<void> {
+  function movePin(position: Position): void {
     const isInSameCity = location !== null && getDistance(location, position) < SAME_CITY_DISTANCE_METERS;
     if (isInSameCity) locationField.onChange({ ...location, ...position });
-    else setCity({ ...(await findNearestCity(position)), ...position });
+    else setCity({ ...findNearestCity(position), ...position });
   }
 
   return (
@@ -50,7 +50,7 @@ export function ClubLocationFields({ control }: { control: ClubFormControl }): R
           />
         </CardList>
         <FieldError message={fieldState.invalid ? t`Choose a city or use your location.` : undefined} />
-        <PositionPicker position={location} onChange={(position) => void movePin(position)} />
+        <PositionPicker position={location} onChange={movePin} />
       </LabeledGroup>
       {location !== null && (
         <FormTextField

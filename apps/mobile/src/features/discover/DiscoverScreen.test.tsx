@@ -1,5 +1,5 @@
 import { decodeVenueBundle } from '@table-tennis/contract';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createInMemoryAdapters,
   OPPONENT_ID,
@@ -35,6 +35,56 @@ function renderLocated(url: string, { handlers = {}, mapCondition = 'working', i
   adapters.network.setState({ isOnline });
   return renderWithFixtures(url, {}, adapters);
 }
+
+async function reopenAppWithLocation(adapters, locationResult) {
+  act(() => adapters.appState.setState({ isInForeground: false }));
+  adapters.location.setResult(locationResult);
+  await act(async () => adapters.appState.setState({ isInForeground: true }));
+}
+
+test('the map follows the phone to another city', async () => {
+  const graz = { latitude: 47.07, longitude: 15.44 };
+  const discover = { ...HANDLERS.discover, countPlayers: () => ({ cells: [{ ...graz, playerCount: 7 }] }) };
+  const { adapters } = renderLocated('/discover', { handlers: { discover } });
+  await screen.findByText('Jonas Weber');
+
+  await reopenAppWithLocation(adapters, { status: 'found', position: graz });
+
+  expect(await screen.findByLabelText('7 players in this area')).toBeOnTheScreen();
+});
+
+test('the search keeps its origin when a later position fix fails', async () => {
+  const { adapters } = renderLocated('/discover');
+  await screen.findByText('Jonas Weber');
+
+  await reopenAppWithLocation(adapters, { status: 'unavailable' });
+  await selectOption('Clubs & venues');
+
+  expect(await screen.findByText('East Hall')).toBeOnTheScreen();
+});
+
+test('a denied position request is repeated once the permission is granted in the settings', async () => {
+  const { adapters } = renderLocated('/venues/new');
+  adapters.location.setResult({ status: 'denied' });
+  await pressButton('Use my location');
+  await pressButton('Allow');
+
+  await reopenAppWithLocation(adapters, { status: 'found', position: POSITION });
+
+  expect(await screen.findByLabelText('Chosen position')).toBeOnTheScreen();
+});
+
+test('the count of free tables is hidden offline', async () => {
+  const club = { ...HALL, clubId: HALL.id, freeTableCount: 2 };
+  const venues = { listNearby: () => ({ venues: [club], removedVenueIds: [] }) };
+  const { adapters } = renderLocated('/discover', { handlers: { venues } });
+  await selectOption('Clubs & venues');
+  await screen.findByText('2 free now');
+
+  act(() => adapters.network.setState({ isOnline: false }));
+
+  await waitFor(() => expect(screen.queryByText('2 free now')).toBeNull());
+});
 
 test.each(['unavailable', 'failing'])('the list remains when the map is %s', async (mapCondition) => {
   renderLocated('/discover', { mapCondition });

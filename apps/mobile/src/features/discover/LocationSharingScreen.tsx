@@ -5,7 +5,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Search from 'lucide-react-native/icons/search';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import type { Position } from '../../adapters/location';
 import { useUserRuntime } from '../../runtime/contexts';
 import {
@@ -21,11 +21,11 @@ import {
 } from '../../ui';
 import { useErrorMessage } from '../common/errorMessages';
 import { QueryPlaceholder } from '../common/QueryPlaceholder';
+import { findNearestCity } from '../geography/cities';
 import { CityPicker } from '../geography/CityPicker';
 import { LocateFailureBanner } from '../map/LocateFailureBanner';
 import { encodeGeohash } from '../map/positions';
 import { useLocateMutation } from '../map/useLocateMutation';
-import { useNearestCityName } from '../map/useNearestCityName';
 
 export function LocationSharingScreen(): ReactNode {
   const { t } = useLingui();
@@ -49,7 +49,7 @@ export function LocationSharingScreen(): ReactNode {
           <ListRow
             icon={Ruler}
             title={t`Others see a rough distance`}
-            subtitle={t`For example “Within 5 km”, and on the map only how many players an area has.`}
+            subtitle={t`For example “Within 5 km”. They may work out your area, but never where in it you are.`}
           />
           <ListRow
             icon={EyeOff}
@@ -66,7 +66,7 @@ function SharingControls({ cellCenter }: { cellCenter: Position | null }): React
   const { t } = useLingui();
   const { api, queries, queryClient } = useUserRuntime();
   const getErrorMessage = useErrorMessage();
-  const cityName = useNearestCityName(cellCenter);
+  const cityName = useMemo(() => (cellCenter === null ? null : findNearestCity(cellCenter).name), [cellCenter]);
   const [isCityPickerOpen, setIsCityPickerOpen] = useState(false);
   const saveArea = useMutation({
     mutationFn: (position: Position | null) =>
@@ -82,14 +82,13 @@ function SharingControls({ cellCenter }: { cellCenter: Position | null }): React
   const locate = useLocateMutation(saveArea.mutate);
   const isSharing = cellCenter !== null;
   const hasLocateFailed = locate.isError || (locate.isSuccess && locate.data !== 'found');
-  const areaText = cityName === undefined ? undefined : t`Your area: near ${cityName}`;
 
   return (
     <>
       <CardList>
         <SwitchRow
           title={t`Show me to nearby players`}
-          subtitle={isSharing ? areaText : t`Players nearby can’t find you.`}
+          subtitle={cityName === null ? t`Players nearby can’t find you.` : t`Your area: near ${cityName}`}
           isOn={isSharing}
           isDisabled={locate.isPending || saveArea.isPending}
           onChange={(isOn) => (isOn ? locate.mutate() : saveArea.mutate(null))}

@@ -26,7 +26,7 @@ export function NearbyScreen({ origin, onOriginChange }: NearbyScreenProps): Rea
   // Null until the player moves the list.
   const [isListExpanded, setIsListExpanded] = useState<boolean | null>(null);
   const { isShort } = useWindowClass();
-  const viewport = useMapViewport(origin.position);
+  const viewport = useMapViewport(origin);
   const results = useNearbyResults(tab, origin.position, filters);
   const points = useNearbyPoints(tab, results);
   // A pin stops being selected when it leaves the results.
@@ -43,8 +43,8 @@ export function NearbyScreen({ origin, onOriginChange }: NearbyScreenProps): Rea
     setPressedIds([]);
   }
 
-  async function searchAround(position: Position): Promise<void> {
-    onOriginChange({ position, cityName: (await findNearestCity(position)).name });
+  function searchAround(position: Position): void {
+    onOriginChange({ position, cityName: findNearestCity(position).name });
     setPressedIds([]);
   }
 
@@ -65,7 +65,7 @@ export function NearbyScreen({ origin, onOriginChange }: NearbyScreenProps): Rea
           origin={origin}
           viewport={viewport}
           selection={selection}
-          onSearchAround={(position) => void searchAround(position)}
+          onSearchAround={searchAround}
         />
       }
       tabs={

@@ -4,8 +4,8 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column, Icon, IconButton, PickerModal, SearchField, Text, Touchable, useColors } from '../../ui';
-import { CityResults } from '../geography/CityPicker';
+import { Icon, IconButton, Text, Touchable, useColors } from '../../ui';
+import { CityPicker } from '../geography/CityPicker';
 import { LocateFailureBanner } from '../map/LocateFailureBanner';
 import { useLocateMutation } from '../map/useLocateMutation';
 import { convertCityToOrigin, type SearchOrigin } from '../map/useSearchOrigin';
@@ -19,13 +19,15 @@ export function OriginBar({ origin, onOriginChange }: OriginBarProps): ReactNode
   const { t } = useLingui();
   const colors = useColors();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const [searchText, setSearchText] = useState('');
-  const locate = useLocateMutation((position) => onOriginChange({ position, cityName: null }));
+  const locate = useLocateMutation((position) => {
+    setIsSearchOpen(false);
+    onOriginChange({ position, cityName: null });
+  });
   const originName = origin.cityName ?? t`Near you`;
 
   function closeSearch(): void {
     setIsSearchOpen(false);
-    setSearchText('');
+
     locate.reset();
   }
 
@@ -50,24 +52,14 @@ export function OriginBar({ origin, onOriginChange }: OriginBarProps): ReactNode
         style={styles.locateButton}
       />
       {isSearchOpen && (
-        <PickerModal
-          title={t`Choose a city`}
+        <CityPicker
+          banner={<LocateFailureBanner locate={locate} />}
           onClose={closeSearch}
-          searchField={
-            <Column gap={8}>
-              <LocateFailureBanner locate={locate} />
-              <SearchField autoFocus label={t`Search for a city`} value={searchText} onChangeText={setSearchText} />
-            </Column>
-          }
-        >
-          <CityResults
-            searchText={searchText}
-            onSelect={(city) => {
-              closeSearch();
-              onOriginChange(convertCityToOrigin(city));
-            }}
-          />
-        </PickerModal>
+          onSelect={(city) => {
+            closeSearch();
+            onOriginChange(convertCityToOrigin(city));
+          }}
+        />
       )}
     </View>
   );

@@ -1,8 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { LEVELS, type NearbyPlayer } from '@table-tennis/contract';
+import { getErrorCode } from '@table-tennis/client';
+import { LEVELS, MAX_SEARCH_ORIGINS_PER_DAY, type NearbyPlayer } from '@table-tennis/contract';
 import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useUserRuntime } from '../../runtime/contexts';
@@ -10,7 +12,7 @@ import { Banner, Button, Chip, MessageCard, PagedList } from '../../ui';
 import { QueryPlaceholder } from '../common/QueryPlaceholder';
 import { joinDetails } from '../common/useFormat';
 import { useCurrentUserQuery } from '../me/useCurrentUserQuery';
-import { LEVEL_NAMES } from '../players/levels';
+import { SHORT_LEVEL_NAMES } from '../players/levels';
 import { PlayerRow } from '../players/PlayerRow';
 import { useShareProfileLink } from '../profiles/useShareProfileLink';
 import { ChipRow } from './ChipRow';
@@ -30,13 +32,23 @@ export function PlayerList({ query, filters, onFiltersChange }: PlayerListProps)
     return (
       <PlayerRow
         player={player}
-        subtitle={joinDetails([t`Within ${distanceBandKm} km`, t(LEVEL_NAMES[player.level])])}
+        subtitle={joinDetails([t`Within ${distanceBandKm} km`, t(SHORT_LEVEL_NAMES[player.level])])}
         onPress={() => router.push(`/players/${player.userId}`)}
       />
     );
   }
 
   function renderEmptyState(): ReactNode {
+    if (getErrorCode(query.error) === 'TOO_MANY_REQUESTS') {
+      const areaCount = MAX_SEARCH_ORIGINS_PER_DAY;
+      return (
+        <MessageCard
+          icon={ShieldCheck}
+          title={t`Try this area tomorrow`}
+          message={t`To protect players’ privacy, you can search ${areaCount} different areas a day.`}
+        />
+      );
+    }
     if (query.data === undefined) return <QueryPlaceholder query={query} errorTitle={t`Couldn’t load the players`} />;
     if (isRatingFiltered || filters.level !== undefined) {
       return (
@@ -68,7 +80,7 @@ export function PlayerList({ query, filters, onFiltersChange }: PlayerListProps)
         {LEVELS.map((level) => (
           <Chip
             key={level}
-            label={t(LEVEL_NAMES[level])}
+            label={t(SHORT_LEVEL_NAMES[level])}
             isSelected={filters.level === level}
             onPress={() => onFiltersChange({ level: filters.level === level ? undefined : level })}
           />
@@ -78,7 +90,7 @@ export function PlayerList({ query, filters, onFiltersChange }: PlayerListProps)
         <Banner
           tone="primary"
           icon={EyeOff}
-          message={t`You are hidden here.`}
+          message={t`Others can’t see you.`}
           action={{ label: t`Change`, onPress: () => router.push('/settings/location') }}
         />
       )}

@@ -1,9 +1,13 @@
+import { getDistance } from 'geolib';
 import { useState } from 'react';
 import type { Position } from '../../adapters/location';
 import type { MapRegion } from '../../adapters/map';
 import { createRegionAround } from '../map/mapRegions';
+import type { SearchOrigin } from '../map/useSearchOrigin';
 
 const CITY_WIDTH_METERS = 16_000;
+/** A smaller movement of the phone leaves the map where the player put it. */
+const MIN_RECENTER_DISTANCE_METERS = 2_000;
 
 export type MapViewport = {
   /** Where the app last sent the map. */
@@ -15,8 +19,9 @@ export type MapViewport = {
   showPosition: (position: Position) => void;
 };
 
-export function useMapViewport(initialPosition: Position): MapViewport {
-  const [targetRegion, setTargetRegion] = useState(() => createRegionAround(initialPosition, CITY_WIDTH_METERS));
+export function useMapViewport(origin: SearchOrigin): MapViewport {
+  const [centeredPosition, setCenteredPosition] = useState(origin.position);
+  const [targetRegion, setTargetRegion] = useState(() => createRegionAround(origin.position, CITY_WIDTH_METERS));
   const [visibleRegion, setVisibleRegion] = useState(targetRegion);
 
   function showRegion(region: MapRegion): void {
@@ -24,11 +29,14 @@ export function useMapViewport(initialPosition: Position): MapViewport {
     setVisibleRegion(region);
   }
 
-  return {
-    targetRegion,
-    visibleRegion,
-    setVisibleRegion,
-    showRegion,
-    showPosition: (position) => showRegion(createRegionAround(position, CITY_WIDTH_METERS)),
-  };
+  function showPosition(position: Position): void {
+    setCenteredPosition(position);
+    showRegion(createRegionAround(position, CITY_WIDTH_METERS));
+  }
+
+  const hasPhoneMoved =
+    origin.cityName === null && getDistance(centeredPosition, origin.position) > MIN_RECENTER_DISTANCE_METERS;
+  if (hasPhoneMoved) showPosition(origin.position);
+
+  return { targetRegion, visibleRegion, setVisibleRegion, showRegion, showPosition };
 }

@@ -4,12 +4,13 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAppRuntime } from '../../runtime/contexts';
-import { ListRow, MessageCard, PagedList, PickerModal, SearchField } from '../../ui';
-import { MIN_CITY_SEARCH_LENGTH, type City } from './cities';
+import { Column, ListRow, MessageCard, PagedList, PickerModal, SearchField } from '../../ui';
+import { MIN_CITY_SEARCH_LENGTH, searchCities, type City } from './cities';
 import { getRegionName } from './regions';
-import { useCitySearchQuery } from './useCitySearchQuery';
 
-export function CityPicker({ onSelect, onClose }: { onSelect: (city: City) => void; onClose: () => void }): ReactNode {
+type CityPickerProps = { banner?: ReactNode; onSelect: (city: City) => void; onClose: () => void };
+
+export function CityPicker({ banner, onSelect, onClose }: CityPickerProps): ReactNode {
   const { t } = useLingui();
   const [searchText, setSearchText] = useState('');
   return (
@@ -17,7 +18,10 @@ export function CityPicker({ onSelect, onClose }: { onSelect: (city: City) => vo
       title={t`Choose a city`}
       onClose={onClose}
       searchField={
-        <SearchField autoFocus label={t`Search for a city`} value={searchText} onChangeText={setSearchText} />
+        <Column gap={8}>
+          {banner}
+          <SearchField autoFocus label={t`Search for a city`} value={searchText} onChangeText={setSearchText} />
+        </Column>
       }
     >
       <CityResults searchText={searchText} onSelect={onSelect} />
@@ -25,16 +29,12 @@ export function CityPicker({ onSelect, onClose }: { onSelect: (city: City) => vo
   );
 }
 
-export function CityResults({
-  searchText,
-  onSelect,
-}: {
-  searchText: string;
-  onSelect: (city: City) => void;
-}): ReactNode {
+type CityResultsProps = { searchText: string; onSelect: (city: City) => void };
+
+export function CityResults({ searchText, onSelect }: CityResultsProps): ReactNode {
   const { t } = useLingui();
   const { language } = useStore(useAppRuntime().locale);
-  const { data: cities = [], isFetching } = useCitySearchQuery(searchText);
+  const cities = searchCities(searchText);
   const describeArea = ({ regionCode, countryCode }: City): string =>
     [...new Set([regionCode, countryCode])].map((code) => getRegionName(code, language)).join(', ');
 
@@ -52,7 +52,7 @@ export function CityResults({
         />
       )}
       emptyState={
-        searchText.trim().length < MIN_CITY_SEARCH_LENGTH || isFetching ? (
+        searchText.trim().length < MIN_CITY_SEARCH_LENGTH ? (
           <MessageCard
             icon={MapPin}
             title={t`Where do you play?`}

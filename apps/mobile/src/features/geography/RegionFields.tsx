@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useMutation } from '@tanstack/react-query';
+
 import Globe from 'lucide-react-native/icons/globe';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAppRuntime } from '../../runtime/contexts';
 import { Banner, Button, CardList, ListRow, Text } from '../../ui';
+import { useLocateMutation } from '../map/useLocateMutation';
 import { AreaPicker } from './AreaPicker';
 import { findNearestCity } from './cities';
 import { getDefaultRegion, getRegionName, listCountries, listRegions, type RegionSelection } from './regions';
@@ -83,16 +84,9 @@ export function RegionFields({ value: { countryCode, regionCode }, onChange }: R
 
 function LocateRegionButton({ onChange }: Pick<RegionFieldsProps, 'onChange'>): ReactNode {
   const { t } = useLingui();
-  const { location } = useAppRuntime().adapters;
-  const locateRegion = useMutation({
-    async mutationFn() {
-      const result = await location.requestPosition();
-      if (result.status === 'found') {
-        const city = await findNearestCity(result.position);
-        onChange(city.regionCode === city.countryCode ? getDefaultRegion(city.countryCode) : city);
-      }
-      return result.status;
-    },
+  const locateRegion = useLocateMutation((position) => {
+    const { countryCode, regionCode } = findNearestCity(position);
+    onChange(regionCode === countryCode ? getDefaultRegion(countryCode) : { countryCode, regionCode });
   });
 
   return (
@@ -108,7 +102,7 @@ function LocateRegionButton({ onChange }: Pick<RegionFieldsProps, 'onChange'>): 
       {locateRegion.data === 'denied' && (
         <Banner tone="warning" message={t`Location access is off. Choose your region from the list instead.`} />
       )}
-      {locateRegion.data === 'unavailable' && (
+      {(locateRegion.data === 'unavailable' || locateRegion.isError) && (
         <Banner tone="warning" message={t`Couldn’t find your location. Choose your region from the list instead.`} />
       )}
       <Text

@@ -19,21 +19,21 @@ describe('city search', () => {
     ['Londres', 'Londres', 'GB-ENG'],
     ['Murcia', 'Murcia', 'ES-MC'],
     ['Москва', 'Москва', 'RU-MOW'],
-  ])('%j finds %s in %s first', async (searchText, name, regionCode) => {
-    expect((await searchCities(searchText))[0]).toMatchObject({ name, regionCode });
+  ])('%j finds %s in %s first', (searchText, name, regionCode) => {
+    expect(searchCities(searchText)[0]).toMatchObject({ name, regionCode });
   });
 
-  test('an exact match comes before a larger city that only starts the same', async () => {
-    expect((await searchCities('Hamm'))[0]).toMatchObject({ name: 'Hamm' });
+  test('an exact match comes before a larger city that only starts the same', () => {
+    expect(searchCities('Hamm')[0]).toMatchObject({ name: 'Hamm' });
   });
 
-  test.each(['', ' ', '|', '48.14'])('%j finds nothing', async (searchText) => {
-    expect(await searchCities(searchText)).toEqual([]);
+  test.each(['', ' ', '|', '48.14'])('%j finds nothing', (searchText) => {
+    expect(searchCities(searchText)).toEqual([]);
   });
 });
 
-test('a position is assigned to the nearest city', async () => {
-  expect(await findNearestCity({ latitude: 45.76, longitude: 4.84 })).toMatchObject({
+test('a position is assigned to the nearest city', () => {
+  expect(findNearestCity({ latitude: 45.76, longitude: 4.84 })).toMatchObject({
     name: 'Lyon',
     regionCode: 'FR-ARA',
   });

@@ -35,7 +35,9 @@ export function useSearchOrigin(): SearchOriginState {
     const storedOrigin = chosenOrigin.read();
     if (storedOrigin !== null || !(await adapters.location.hasPermission())) return storedOrigin;
     const result = await adapters.location.requestPosition();
-    return result.status === 'found' ? { position: result.position, cityName: null } : null;
+    if (result.status === 'found') return { position: result.position, cityName: null };
+    // Indoors a new fix often fails, and the previous one is still the best guess.
+    return queryClient.getQueryData<SearchOrigin | null>(QUERY_KEY) ?? null;
   }
 
   const query = useQuery({ queryKey: QUERY_KEY, queryFn: findOrigin, staleTime: 0, meta: { persistence: 'never' } });

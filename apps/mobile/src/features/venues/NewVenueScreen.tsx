@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { NewVenueSchema, VENUE_LIMITS } from '@table-tennis/contract';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import * as v from 'valibot';
@@ -56,6 +57,11 @@ export function NewVenueScreen(): ReactNode {
   );
   return (
     <ScrollScreen header={<ScreenHeader title={t`New venue`} />} footer={footer}>
+      <Banner
+        tone="neutral"
+        icon={Globe}
+        message={t`Every player will see this venue. Add only tables that are open to the public.`}
+      />
       <FormTextField
         control={control}
         name="name"
@@ -69,7 +75,10 @@ export function NewVenueScreen(): ReactNode {
         <PositionPicker
           position={position.field.value}
           initialCenter={origin?.position}
-          onChange={position.field.onChange}
+          onChange={(newPosition) => {
+            position.field.onChange(newPosition);
+            if (createVenue.isError) createVenue.reset();
+          }}
         />
       </LabeledGroup>
       <FormTextField
@@ -99,10 +108,7 @@ export function NewVenueScreen(): ReactNode {
         autoComplete="off"
         returnKeyType="done"
       />
-      <Banner
-        tone="neutral"
-        message={t`Every player will see this venue. Add only tables that are open to the public.`}
-      />
+
       <UnsavedChangesGuard
         hasChanges={isDirty}
         isSaved={createVenue.isSuccess}

@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, IconTile, Text, Touchable } from '../../ui';
+import { useIsOffline } from '../common/useIsOffline';
 import { DistanceText } from '../map/DistanceText';
 import { getVenueIcon } from './venueIcon';
 import type { NearbyVenue } from './venueSearch';
@@ -12,8 +13,10 @@ export function VenueRow({ venue, onPress }: { venue: NearbyVenue; onPress: () =
   const { t } = useLingui();
   const getVenueName = useVenueName();
   const getVenueDetails = useVenueDetails();
+  const isOffline = useIsOffline();
   const details = getVenueDetails(venue) || venue.address;
-  const freeTableCount = venue.freeTableCount ?? 0;
+  // A cached count can be days old.
+  const freeTableCount = isOffline ? 0 : (venue.freeTableCount ?? 0);
 
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
@@ -25,7 +28,7 @@ export function VenueRow({ venue, onPress }: { venue: NearbyVenue; onPress: () =
         {details !== null && (
           <Text variant="caption" color="textMuted">
             {details}
-            {freeTableCount > 0 && ' · '}
+            {freeTableCount > 0 && '\u00A0· '}
             {freeTableCount > 0 && (
               <Text variant="captionStrong" color="positive">
                 {t`${plural(freeTableCount, { one: '# free now', other: '# free now' })}`}
