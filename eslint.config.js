@@ -118,5 +118,17 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['apps/table-screen/src/**/*.tsx', 'apps/server/src/features/{links,tables}/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXText[value=/[a-z]/i], JSXAttribute[name.name=/^(alt|aria-label|placeholder|title)$/] > Literal',
+          message: 'Take this text from the translated texts.',
+        },
+      ],
+    },
+  },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
 );
