@@ -3,10 +3,12 @@ const { availableParallelism } = require('node:os');
 // Without this, jest-expo replaces fetch by a stub that never sends anything.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-// These packages are published as ES modules or with Flow or JSX syntax.
-const TRANSFORMED_PACKAGES = [
-  '(jest-)?react-native',
-  '@react-native',
+// These packages need Babel's Flow, codegen or worklet plugins.
+const BABEL_PACKAGES = ['react-native/', '@react-native', 'react-native-wagmi-charts'];
+
+// These are published as ES modules, TypeScript or JSX, which SWC compiles in a fraction of Babel's time.
+const SWC_PACKAGES = [
+  'react-native-(?!wagmi-charts)',
   'expo',
   '@expo',
   'standard-navigation',
@@ -22,17 +24,36 @@ const TRANSFORMED_PACKAGES = [
   'geolib',
 ];
 
+function createSwcOptions(platform) {
+  return {
+    sourceMaps: true,
+    jsc: {
+      target: 'es2022',
+      parser: { syntax: 'typescript', tsx: true },
+      transform: {
+        react: { runtime: 'automatic' },
+        useDefineForClassFields: false,
+        optimizer: { simplify: false, globals: { vars: { 'process.env.EXPO_OS': JSON.stringify(platform) } } },
+      },
+    },
+  };
+}
+
 function createProject(platform, testMatch) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      [`/node_modules/(${SWC_PACKAGES.join('|')}).*\\.m?[jt]sx?$`]: ['@swc/jest', createSwcOptions(platform)],
+      // The preset's caller lacks `engine`, and so compiles to ES5, unlike the phone's bundle.
+      '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } }],
+    },
     transformIgnorePatterns: [
-      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      `/node_modules/(?!${[...BABEL_PACKAGES, ...SWC_PACKAGES].join('|')})`,
       '/node_modules/react-native-(reanimated|worklets)/plugin/',
+      '/node_modules/react-native/Libraries/Renderer/implementations/',
     ],
     setupFiles: ['<rootDir>/test/libraryMocks.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/setUpTestingLibrary.ts'],
