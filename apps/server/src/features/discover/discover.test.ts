@@ -1,4 +1,4 @@
-import { LIMITS } from '@table-tennis/contract';
+import { LIMITS, MAX_SEARCH_ORIGINS_PER_DAY } from '@table-tennis/contract';
 import ngeohash from 'ngeohash';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { setUpTestServer } from '../../../test/setUpTestServer';
@@ -143,6 +143,15 @@ describe('player counts', () => {
     expect(await listCounts()).toEqual([2]);
   });
 
+  test('a count has the centre of its cell, and nothing else', async () => {
+    await createSharingPlayers(HOME_CELL, 2);
+    const { latitude, longitude } = ngeohash.decode(HOME_CELL);
+
+    expect(await viewer.api.discover.countPlayers({ geohash: HOME_CELL })).toEqual({
+      cells: [{ latitude, longitude, playerCount: 2 }],
+    });
+  });
+
   test('a player who moves is counted in the new cell only', async () => {
     const [player] = await createSharingPlayers(HOME_CELL, 3);
     await createSharingPlayer(getCellToNorth(1));
@@ -150,6 +159,38 @@ describe('player counts', () => {
     await player.api.discover.shareLocation({ geohash: getCellToNorth(1) });
 
     expect(await listCounts()).toEqual([2, 2]);
+  });
+});
+
+describe.each(['listPlayers', 'countPlayers'])('a scan with %s', (routeName) => {
+  /** Searches from `originCount` cells at once, and returns the number of searches that were answered. */
+  async function scanCells({ api }, originCount: number) {
+    const results = await Promise.allSettled(
+      Array.from({ length: originCount }, (_value, index) =>
+        api.discover[routeName]({ geohash: getCellToNorth(index) }),
+      ),
+    );
+    return results.filter(({ status }) => status === 'fulfilled').length;
+  }
+
+  test('is answered for only 20 origins, also in parallel', async () => {
+    expect(await scanCells(await server.createPlayer(), 25)).toBe(20);
+  });
+
+  test('gains nothing by repeating a refused origin', async () => {
+    const player = await server.createPlayer();
+    await scanCells(player, MAX_SEARCH_ORIGINS_PER_DAY);
+    const searchNewCell = () => player.api.discover[routeName]({ geohash: 'zzzzz' });
+    await Promise.allSettled([searchNewCell()]);
+
+    await expect(searchNewCell()).rejects.toMatchObject({ code: 'TOO_MANY_REQUESTS' });
+  });
+
+  test('leaves the earlier origins available', async () => {
+    const player = await server.createPlayer();
+    await scanCells(player, MAX_SEARCH_ORIGINS_PER_DAY);
+
+    expect(await scanCells(player, 1)).toBe(1);
   });
 });
 
