@@ -72,10 +72,16 @@ export function RadioRow({
   onSelect,
   ...content
 }: RowContentProps & { isSelected: boolean; onSelect: () => void }): ReactNode {
+  const colors = useColors();
+  const markStyle = isSelected
+    ? { backgroundColor: colors.sideA, borderColor: colors.sideA }
+    : { borderColor: colors.textMuted };
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={() => onSelect()} style={styles.row}>
       <RowContent {...content} />
-      <View style={styles.checkMark}>{isSelected && <Icon source={Check} color="primary" />}</View>
+      <View style={[styles.radioMark, markStyle]}>
+        {isSelected && <Icon source={Check} color="onSide" size={16} />}
+      </View>
     </Touchable>
   );
 }
@@ -114,7 +120,14 @@ const styles = StyleSheet.create({
   row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 11 },
   texts: { flex: 1 },
   value: { maxWidth: '40%' },
-  checkMark: { width: 22 },
+  radioMark: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderRadius: radii.pill,
+  },
   track: { width: 52, height: 32, justifyContent: 'center', borderWidth: 2, borderRadius: radii.pill },
   onThumb: { width: 26, height: 26, alignSelf: 'flex-end', marginRight: 1, borderRadius: radii.pill },
   offThumb: { width: 18, height: 18, marginLeft: 5, borderRadius: radii.pill },
