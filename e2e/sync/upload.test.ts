@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { DAY_MS } from '../../apps/server/src/time';
 import { MATCH_TO_A, MATCH_TO_B } from '../../apps/server/test/matches';
 import { setUpTestServer } from '../../apps/server/test/setUpTestServer';
 import { buildDraft } from './device';
@@ -154,4 +155,15 @@ describe('a match that its scorer was removed from while offline', () => {
 
     expect(jonasPhone.store.getMatch(matchId)).toBeUndefined();
   });
+});
+
+test("a phone whose clock is a month behind uses this month's quota", async () => {
+  const { id, api } = maraPhone.player;
+  await server.db.updateTable('users').set({ createdAt: '2026-01-01' }).where('id', '=', id).execute();
+  maraPhone.clock.advanceBy(-30 * DAY_MS);
+
+  maraPhone.startMatch('A');
+  await maraPhone.store.uploadPending();
+
+  expect((await api.me.get()).remainingMatchCount).toBe(9);
 });

@@ -43,8 +43,8 @@ export function createPointEvents(
 
 /** Returns point notation that reaches `score` within one game. */
 export function getPointsForScore({ a, b }: Score): string {
-  const levelCount = Math.min(a, b);
-  return 'AB'.repeat(levelCount) + 'A'.repeat(a - levelCount) + 'B'.repeat(b - levelCount);
+  const tiedPointCount = Math.min(a, b);
+  return 'AB'.repeat(tiedPointCount) + 'A'.repeat(a - tiedPointCount) + 'B'.repeat(b - tiedPointCount);
 }
 
 /** Formats the next service as 'A1 to B2'. */

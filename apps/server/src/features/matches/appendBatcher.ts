@@ -42,7 +42,7 @@ export function createAppendBatcher(pool: pg.Pool): AppendBatcher {
       const batch = queue
         .splice(0, MAX_BATCH_SIZE)
         .sort((first, second) => first.request.matchId.localeCompare(second.request.matchId));
-      await waitAtMost(storeBatch(pool, batch), SLOW_BATCH_MS);
+      await waitWithTimeout(storeBatch(pool, batch), SLOW_BATCH_MS);
     }
     isSending = false;
   }
@@ -78,7 +78,7 @@ async function storeBatch(pool: pg.Pool, batch: QueuedAppend[]): Promise<void> {
   }
 }
 
-async function waitAtMost(task: Promise<void>, timeoutMs: number): Promise<void> {
+async function waitWithTimeout(task: Promise<void>, timeoutMs: number): Promise<void> {
   let timer: NodeJS.Timeout | undefined;
   await Promise.race([task, new Promise((resolve) => (timer = setTimeout(resolve, timeoutMs)))]);
   clearTimeout(timer);

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, expect, test } from 'vitest';
-import { buildMatchInput } from '../../../test/matches';
-import { setUpTestServer } from '../../../test/setUpTestServer';
+import { LIMITS } from '@table-tennis/contract';
+import { sql } from 'kysely';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { buildMatchInput, startMatch } from '../../../test/matches';
+import { setUpTestServer, TEST_START_TIME } from '../../../test/setUpTestServer';
 import type { TestPlayer } from '../../../test/testServer';
+import { DAY_MS } from '../../time';
 
 const server = await setUpTestServer();
 let mara: TestPlayer;
@@ -74,4 +77,39 @@ test('a creation time in the future becomes the arrival time', async () => {
   const match = await mara.api.matches.create(buildMatchInput(mara, jonas, { createdAt: '2099-01-01T00:00:00Z' }));
 
   expect(match.createdAt).toBe(server.clock.getNow().toISOString());
+});
+
+function insertMatchesUpToDailyLimit() {
+  return sql`
+    INSERT INTO matches (
+      id, creator_id, scorer_id, type, best_of, first_serving_side, rated, scoring_device_id, created_at, received_at
+    )
+    SELECT gen_random_uuid(), ${mara.id}, ${mara.id}, 'singles', 3, 'A', false, 'phone-1', now(), ${TEST_START_TIME}
+    FROM generate_series(1, ${LIMITS.newMatchesPerDay})`.execute(server.db);
+}
+
+describe('the daily limit of new matches', () => {
+  test('refuses one more', async () => {
+    await insertMatchesUpToDailyLimit();
+
+    await expect(startMatch(mara, jonas)).rejects.toMatchObject({
+      code: 'TOO_MANY_REQUESTS',
+      data: { retryAfterSeconds: 86_400 },
+    });
+  });
+
+  test('accepts another match a day later', async () => {
+    await insertMatchesUpToDailyLimit();
+
+    server.clock.advanceBy(DAY_MS);
+
+    await expect(startMatch(mara, jonas)).resolves.toBeDefined();
+  });
+
+  test('accepts a repeat of a stored match', async () => {
+    const { matchId } = await startMatch(mara, jonas);
+    await insertMatchesUpToDailyLimit();
+
+    expect(await startMatch(mara, jonas, { matchId })).toMatchObject({ matchId });
+  });
 });

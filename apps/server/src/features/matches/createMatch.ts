@@ -11,6 +11,7 @@ import { selectVisiblePlayers } from '../players/summaries';
 import { assignTable } from '../tables/occupancy';
 import { requireMatchAccess } from './access';
 import { assertWithinCreationLimit } from './creationLimit';
+import { getEarliestStartTime } from './earliestStart';
 import { selectMatch } from './matchQueries';
 import { publishMatchUpdate } from './publishMatchUpdate';
 
@@ -62,6 +63,7 @@ async function insertMatch(
       scorerId: creatorId,
       createdAt,
       receivedAt: now,
+      earliestStartAt: await getEarliestStartTime(transaction, creatorId, input, now),
     })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')

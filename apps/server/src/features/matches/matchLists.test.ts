@@ -2,6 +2,7 @@ import { LIMITS } from '@table-tennis/contract';
 import { expect, test } from 'vitest';
 import { playMatch, startMatch } from '../../../test/matches';
 import { setUpTestServer } from '../../../test/setUpTestServer';
+import { suspendUser } from '../moderation/suspension';
 
 const server = await setUpTestServer();
 const opponent = await server.createPlayer({ tier: 'plus' });
@@ -27,4 +28,16 @@ test('history pages hold every match once, newest first', async () => {
 
   expect([...firstPage.matches, ...secondPage.matches].map((match) => match.id)).toEqual(expectedIds);
   expect(secondPage.nextCursor).toBeNull();
+});
+
+test.each([
+  { state: 'suspended', removeCreator: (creator) => suspendUser(server.context, creator.id) },
+  { state: 'deleted', removeCreator: (creator) => creator.api.account.delete() },
+])("a $state creator's match leaves the other player's open list", async ({ removeCreator }) => {
+  const [creator, player] = await Promise.all([server.createPlayer(), server.createPlayer()]);
+  await startMatch(creator, player);
+
+  await removeCreator(creator);
+
+  expect((await player.api.matches.listOpen()).matches).toEqual([]);
 });

@@ -1,15 +1,20 @@
 import { createEvent } from '@table-tennis/scoring/test';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { playMatch, startMatch } from '../../../test/matches';
-import { setUpTestServer } from '../../../test/setUpTestServer';
+import { setUpTestServer, TEST_START_TIME } from '../../../test/setUpTestServer';
 import type { TestPlayer } from '../../../test/testServer';
+import { HOUR_MS } from '../../time';
+
+const DECEMBER_TIME = '2026-12-20T12:00:00Z';
 
 const server = await setUpTestServer();
 let creator: TestPlayer;
 let opponent: TestPlayer;
 
 beforeEach(async () => {
+  server.clock.setTime('2026-12-01T12:00:00Z');
   [creator, opponent] = await Promise.all([server.createPlayer(), server.createPlayer()]);
+  server.clock.setTime(TEST_START_TIME);
 });
 
 async function getRemainingMatchCount(player = creator) {
@@ -85,6 +90,50 @@ describe('charge', () => {
   });
 });
 
+describe('a match that is dated December and arrives in January', () => {
+  function startDecemberMatch(sentAt = server.clock.getNow().toISOString()) {
+    const options = { points: 'A', createdAt: DECEMBER_TIME, startMs: Date.parse(DECEMBER_TIME), sentAt };
+    return startMatch(creator, opponent, options);
+  }
+
+  test("is charged to December if the phone's clock is correct", async () => {
+    await startDecemberMatch();
+
+    expect(await getRemainingMatchCount()).toBe(10);
+  });
+
+  test("is charged to January if the phone's clock still shows December", async () => {
+    await startDecemberMatch(DECEMBER_TIME);
+
+    expect(await getRemainingMatchCount()).toBe(9);
+  });
+
+  test('is charged to January if the account was created in January', async () => {
+    creator = await server.createPlayer();
+
+    await startDecemberMatch();
+
+    expect(await getRemainingMatchCount()).toBe(9);
+  });
+
+  test.each([
+    { scoringDeviceId: 'phone-1', hourCount: 24, expectedCount: 9 },
+    { scoringDeviceId: 'phone-1', hourCount: 23, expectedCount: 10 },
+    { scoringDeviceId: 'phone-2', hourCount: 24, expectedCount: 10 },
+  ])(
+    'from phone-1 leaves $expectedCount if $scoringDeviceId created a match $hourCount hours earlier',
+    async ({ scoringDeviceId, hourCount, expectedCount }) => {
+      const createdAt = TEST_START_TIME.toISOString();
+      await startMatch(creator, opponent, { scoringDeviceId, createdAt, sentAt: createdAt });
+      server.clock.advanceBy(hourCount * HOUR_MS);
+
+      await startDecemberMatch();
+
+      expect(await getRemainingMatchCount()).toBe(expectedCount);
+    },
+  );
+});
+
 describe('refund', () => {
   test.each([
     { points: 'ABAB', expectedCount: 10 },
@@ -109,7 +158,7 @@ describe('refund', () => {
 
   test("last month's match is not refunded to this month", async () => {
     await startMatches(1);
-    const position = await startMatch(creator, opponent, { points: 'A', startMs: Date.parse('2026-12-20T12:00:00Z') });
+    const position = await startMatch(creator, opponent, { points: 'A', startMs: Date.parse(DECEMBER_TIME) });
 
     await creator.api.matches.finish({ ...position, outcome: 'abandoned' });
 
