@@ -9,7 +9,7 @@ import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Badge, Button, IconButton, navigateBack, Row, Text, useWindowClass } from '../../ui';
 import { DeviceIcons } from './DeviceIcons';
-import { useScorerDescription } from './Takeover';
+import { useScorerDescription } from './useScorerDescription';
 
 const MIN_WIDTH_FOR_SCORER_AND_CHILDREN = 840;
 

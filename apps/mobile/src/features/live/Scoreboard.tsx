@@ -13,14 +13,21 @@ import { LiveHeader } from './LiveHeader';
 import { MatchCompletePanel } from './MatchCompletePanel';
 import { MatchMenuSheet } from './MatchMenuSheet';
 import { MatchStrip } from './MatchStrip';
+import { ScoreConflictPanel } from './ScoreConflictPanel';
 import { ScoreHalf } from './ScoreHalf';
-import { ScoreConflictPanel, TakeoverButton } from './Takeover';
+import { TakeoverButton } from './TakeoverButton';
 import { useScoringActions } from './useScoringActions';
-import { useTapThroughGuard } from './useTapThroughGuard';
+import type { TapThroughGuard } from './useTapThroughGuard';
 
 const EDGE_MARGIN = 10;
 
-export function Scoreboard({ view }: { view: MatchView }): ReactNode {
+export function Scoreboard({
+  view,
+  tapThroughGuard,
+}: {
+  view: MatchView;
+  tapThroughGuard: TapThroughGuard;
+}): ReactNode {
   const { match, state, isScoringDevice } = view;
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -28,7 +35,9 @@ export function Scoreboard({ view }: { view: MatchView }): ReactNode {
   const { adapters, matchStore, userId } = useUserRuntime();
   const actions = useScoringActions(match.id);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { startGuard, isGuardActive } = useTapThroughGuard();
+  const { startGuard, isGuardActive } = tapThroughGuard;
+  // The control that opened this screen, such as a card on Home, was at the position of a score half.
+  useEffect(startGuard, [startGuard]);
 
   const isFocused = useIsFocused();
   useEffect(() => {

@@ -1,9 +1,10 @@
-import { useRef } from 'react';
+import type { Clock } from '@table-tennis/client';
+import { useState } from 'react';
 import { useAdapters } from '../../runtime/contexts';
 
 const GUARD_DURATION_MS = 500;
 
-type TapThroughGuard = { startGuard: () => void; isGuardActive: () => boolean };
+export type TapThroughGuard = { startGuard: () => void; isGuardActive: () => boolean };
 
 /**
  * Buttons such as 'Undo last point' disappear when pressed and uncover another control, such as a score half.
@@ -11,11 +12,16 @@ type TapThroughGuard = { startGuard: () => void; isGuardActive: () => boolean };
  */
 export function useTapThroughGuard(): TapThroughGuard {
   const { clock } = useAdapters();
-  const startedAtMs = useRef(-Infinity);
+  const [guard] = useState(() => createTapThroughGuard(clock));
+  return guard;
+}
+
+function createTapThroughGuard(clock: Clock): TapThroughGuard {
+  let startedAtMs = -Infinity;
   return {
-    startGuard: () => {
-      startedAtMs.current = clock.getNowMs();
+    startGuard() {
+      startedAtMs = clock.getNowMs();
     },
-    isGuardActive: () => Math.abs(clock.getNowMs() - startedAtMs.current) < GUARD_DURATION_MS,
+    isGuardActive: () => Math.abs(clock.getNowMs() - startedAtMs) < GUARD_DURATION_MS,
   };
 }
