@@ -130,3 +130,23 @@ test('two phones', async ({ openPhone }) => {
   await phone.getByText('This phone has a different score').waitFor();
   await captureScreen(phone, 'live/ended-elsewhere');
 });
+
+test('rejected upload', async ({ openPhone }) => {
+  const [mira, jan] = await createOpponents();
+  const phone = await openPhone({ player: mira });
+  await openNewMatch(phone, [mira], [jan], { bestOf: 3, conversationId: 'not-a-uuid' });
+  await recordPoints(phone, getPointsForGames([11, 7], [11, 9]));
+  await getButton(phone, 'Confirm result').click();
+  await phone.getByText('This match couldn’t be synced').waitFor();
+  await captureScreen(phone, 'live/result-rejected');
+
+  await getButton(phone, 'Done').click();
+  await getButton(phone, /Sync failed/).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'live/home-rejected');
+
+  await getButton(phone, /Sync failed/).click();
+  await getButton(phone, 'Discard this phone’s score').click();
+  await captureScreen(phone, 'live/discard-rejected');
+  await getButton(phone, 'Discard').click();
+  await phone.getByText('No matches yet').waitFor();
+});

@@ -1,5 +1,5 @@
 import { createEvent, GAME_TO_A } from '@table-tennis/scoring/test';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getScoreHalf, openLiveMatch, pressPanelButton } from './liveMatch';
 import { pressButton, renderApp, selectOption } from './renderApp';
 
@@ -25,7 +25,7 @@ test('a point gives a haptic tap', async () => {
 
 test('an ignored double press gives no haptic tap', async () => {
   const { adapters } = await openLiveMatch();
-  const tappedAtMs = adapters.clock.getNowMs();
+  const tappedAtMs = adapters.clock.getNowMs() + 5_000;
   adapters.clock.getNowMs = () => tappedAtMs;
 
   fireEvent.press(getScoreHalf('A'));
@@ -112,6 +112,31 @@ test('Rematch starts the next match in one tap, with the other side serving', as
   await pressButton('Rematch');
 
   expect(getScoreHalf('B')).toHaveAccessibleName(/0 points.*1st serve/);
+});
+
+test('the second tap of a double tap on the card on Home does not score', async () => {
+  const { adapters } = await openLiveMatch();
+  await pressButton('Minimise the match');
+  const tappedAtMs = adapters.clock.getNowMs() + 5_000;
+  adapters.clock.getNowMs = () => tappedAtMs;
+
+  await pressButton(/^Continue the match/);
+  fireEvent.press(getScoreHalf('B'));
+
+  expect(getScoreHalf('B')).toHaveAccessibleName(/0 points/);
+});
+
+test('a match that the server rejects can be saved as a separate match', async () => {
+  const { jonas } = await openLiveMatch({ conversationId: 'not-a-uuid' });
+  await pressButton('Match options');
+  await pressButton('Retire');
+  await pressButton('Retirement by Jonas');
+
+  await pressButton('Save as a separate unrated match');
+
+  await waitFor(async () =>
+    expect((await jonas.api.matches.listHistory({})).matches).toMatchObject([{ rated: false }]),
+  );
 });
 
 test('after the app is killed offline, Home leads back to the match at its score', async () => {

@@ -1,7 +1,7 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 
-/** Each function opens the system share sheet and resolves when it closes. */
+/** Each function opens the system share sheet. It also resolves if the user cancels. */
 export type SharingAdapter = {
   shareText: (text: string) => Promise<void>;
   shareFile: (file: { name: string; mimeType: string; content: string }) => Promise<void>;

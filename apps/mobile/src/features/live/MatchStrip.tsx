@@ -5,12 +5,11 @@ import { sizes } from '@table-tennis/theme';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
-import { useUserRuntime } from '../../runtime/contexts';
-import { Badge, DisplayText, Row, useWindowClass } from '../../ui';
+import { Badge, DisplayText, Row, useAnnouncement, useWindowClass } from '../../ui';
 import { useNowMs } from '../common/time';
 import { joinDetails } from '../common/useFormat';
 import { useIsOffline } from '../common/useIsOffline';
+import { useUploadErrorCode } from '../matches/useUploadErrorCode';
 
 const GAMES_PER_LINE = 3;
 
@@ -26,20 +25,22 @@ export function MatchStrip({
   const { t } = useLingui();
   const { isNarrow } = useWindowClass();
   const isOffline = useIsOffline();
-  const uploadErrorCode = useStore(useUserRuntime().matchStore.uploadErrors, (errors) => errors.get(match.id));
+  const uploadErrorCode = useUploadErrorCode(match.id);
   const gameNumber = state.games.length;
 
   function getSyncProblem(): string | null {
     if (isOffline || uploadErrorCode === 'UNREACHABLE') return t`Offline – will sync`;
     if (uploadErrorCode === 'UNAUTHORIZED') return t`Sign in again to sync`;
-    return uploadErrorCode === undefined ? null : t`Not synced yet`;
+    if (uploadErrorCode === 'REJECTED') return t`Sync failed`;
+    return uploadErrorCode === null ? null : t`Not synced yet`;
   }
 
   const syncProblem = getSyncProblem();
+  useAnnouncement(syncProblem ?? undefined);
   return (
     <Row gap={8} style={isInHeader ? styles.inHeader : styles.betweenHalves}>
       <DisplayText size={24}>{t`Game ${gameNumber}`}</DisplayText>
-      <Row flex={1} justify="center" aria-live="polite">
+      <Row flex={1} justify="center">
         {syncProblem === null ? (
           <EarlierGames state={state} firstSide={firstSide} />
         ) : (

@@ -28,7 +28,7 @@ export function ScoreNumeral({ value }: { value: number }): ReactNode {
 
   // The line box is taller than the digits, so it extends beyond the free space on both sides.
   return (
-    <View onLayout={fitFontSize} style={styles.space}>
+    <View onLayout={fitFontSize} style={styles.container}>
       <Animated.View style={[styles.numeral, { top: -fontSize * 0.25, bottom: -fontSize * 0.15 }, animatedStyle]}>
         <DisplayText size={fontSize} color="onSide" allowFontScaling={false}>
           {value}
@@ -39,6 +39,6 @@ export function ScoreNumeral({ value }: { value: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  space: { flex: 1 },
+  container: { flex: 1 },
   numeral: { position: 'absolute', left: 0, right: 0, alignItems: 'center', justifyContent: 'center' },
 });

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { MatchView } from '@table-tennis/client';
 import { SIDES, type ServeOrderInput } from '@table-tennis/scoring';
 import type { ReactNode } from 'react';
-import { SegmentedControl, Text } from '../../ui';
+import { SegmentedControl, Text, useAnnouncement } from '../../ui';
 import { getShortPlayerName, getShortSideName } from '../matches/matchPlayers';
 import { PartnerChoice } from '../matches/PartnerChoice';
 import type { ScoringActions } from './useScoringActions';
@@ -20,6 +20,8 @@ export function ServeCorrection({
   const { servingPlayer, receivingPlayer } = state.rallies.find((rally) => rally.gameIndex === gameIndex) ?? state;
   const serverName = getShortPlayerName(i18n, match, state.servingPlayer);
   const receiverName = getShortPlayerName(i18n, match, state.receivingPlayer);
+  const nextServiceText = t`Now ${serverName} serves to ${receiverName}.`;
+  useAnnouncement(nextServiceText);
 
   function recordServeOrder(order: Pick<ServeOrderInput, 'servingPlayer' | 'receivingPlayer'>): void {
     actions.recordInput({ type: 'serveOrder', gameIndex, ...order });
@@ -50,7 +52,7 @@ export function ServeCorrection({
           />
         </>
       )}
-      <Text variant="bodyStrong" aria-live="polite">{t`Now ${serverName} serves to ${receiverName}.`}</Text>
+      <Text variant="bodyStrong">{nextServiceText}</Text>
     </>
   );
 }

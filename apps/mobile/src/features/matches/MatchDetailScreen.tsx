@@ -10,10 +10,10 @@ import { ReportAbandonedMatchButton } from '../safety/ReportAbandonedMatchButton
 import { ShareResultButton } from '../sharing/ShareResultButton';
 import { PointAnalysis } from '../statistics/PointAnalysis';
 import { MatchLoader } from './MatchLoader';
-import { OwnVersionCard } from './OwnVersionCard';
 import { RatingChanges } from './RatingChanges';
 import { RematchButton } from './RematchButton';
 import { ScoreTable } from './ScoreTable';
+import { UnsyncedScoreCard } from './UnsyncedScoreCard';
 import { useMatchSummary } from './useMatchTexts';
 
 export function MatchDetailScreen(): ReactNode {
@@ -43,7 +43,7 @@ function MatchDetail({ view }: { view: MatchView }): ReactNode {
       }
       onRefresh={() => matchStore.refreshMatch(match.id)}
     >
-      <OwnVersionCard view={view} />
+      <UnsyncedScoreCard view={view} />
       <ScoreTable match={match} />
       <Text variant="caption" color="textMuted" align="center">
         {joinDetails([match.type === 'singles' ? t`Singles` : t`Doubles`, t`Best of ${bestOf}`, summary])}

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { getSidePlayers, type Match } from '@table-tennis/contract';
 import { countGamesWon, formatScore, getOpposingSide } from '@table-tennis/scoring';
 import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,6 +12,7 @@ import { Avatar, Column, DisplayText, Icon, ListRow, useWindowClass } from '../.
 import { joinDetails, useFormat } from '../common/useFormat';
 import { RatingChangeBadge } from '../players/RatingChangeBadge';
 import { findOwnSide, getShortSideName, getSideName } from './matchPlayers';
+import { useUploadErrorCode } from './useUploadErrorCode';
 
 /** An ended match, from the user's point of view. */
 export function MatchRow({ match }: { match: Match }): ReactNode {
@@ -19,6 +21,10 @@ export function MatchRow({ match }: { match: Match }): ReactNode {
   const { isNarrow } = useWindowClass();
   const { userId, matchStore } = useUserRuntime();
   const isUnsent = useStore(matchStore.views, (views) => views.get(match.id)?.isUploaded === false);
+  const isRejected = useUploadErrorCode(match.id) === 'REJECTED';
+  const syncStatus = isRejected
+    ? ({ label: t`Sync failed`, icon: CircleAlert, color: 'negative' } as const)
+    : ({ label: t`Not synced yet`, icon: CloudUpload, color: 'warning' } as const);
 
   const ownSide = findOwnSide(match, userId);
   const opposingSide = getOpposingSide(ownSide ?? 'A');
@@ -45,7 +51,7 @@ export function MatchRow({ match }: { match: Match }): ReactNode {
       subtitle={joinDetails([
         getResultLabel(),
         formatDay(match.startedAt ?? match.createdAt),
-        isUnsent ? t`Not synced yet` : duration,
+        isUnsent ? syncStatus.label : duration,
       ])}
       hasChevron={false}
       onPress={() => router.push(`/matches/${match.id}`)}
@@ -55,7 +61,7 @@ export function MatchRow({ match }: { match: Match }): ReactNode {
             {formatScore(countGamesWon(match.games), ownSide ?? 'A')}
           </DisplayText>
           <Column align="center" style={{ minWidth: 46 }}>
-            {isUnsent && <Icon source={CloudUpload} color="warning" size={20} />}
+            {isUnsent && <Icon source={syncStatus.icon} color={syncStatus.color} size={20} />}
             {ratingChange && !match.isReversed && (
               <RatingChangeBadge change={ratingChange.after - ratingChange.before} />
             )}

@@ -20,6 +20,7 @@ import {
 } from '../../ui';
 import { RatingChangeBadge } from '../players/RatingChangeBadge';
 import { getPlayerName } from './matchPlayers';
+import { useUploadErrorCode } from './useUploadErrorCode';
 
 const COUNT_STEP_MS = 35;
 
@@ -34,6 +35,7 @@ export function RatingChanges({
   const { t, i18n } = useLingui();
   const { isNarrow } = useWindowClass();
   const isMotionReduced = useIsMotionReduced();
+  const isRejected = useUploadErrorCode(match.id) === 'REJECTED';
 
   function getUnratedMessage(): string {
     if (match.status === 'abandoned') return t`An abandoned match doesn’t change any rating.`;
@@ -45,8 +47,8 @@ export function RatingChanges({
 
   if (match.status === 'abandoned' || !match.rated)
     return <Banner tone="neutral" icon={Info} message={getUnratedMessage()} />;
-  // DisputeSection explains that the changes no longer apply.
-  if (match.isReversed) return null;
+  // DisputeSection and UnsyncedScoreCard explain these two states.
+  if (match.isReversed || isRejected) return null;
   if (!isUploaded)
     return (
       <Banner tone="primary" icon={Clock} message={t`Rating pending. It updates as soon as the match has synced.`} />

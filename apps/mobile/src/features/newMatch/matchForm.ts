@@ -64,7 +64,7 @@ export function isSamePlayer(first: DraftPlayer | null, second: DraftPlayer): bo
   return first !== null && first.userId === second.userId && (first.userId !== null || first.name === second.name);
 }
 
-/** Puts `player` at `position`. A player who is already in the line-up changes places with that position's player. */
+/** Puts `player` at `position`. A player who is already in the line-up is swapped with that position's player. */
 export function assignPlayer(form: MatchForm, position: PlayerPosition, player: DraftPlayer): MatchForm {
   const replacedPlayer = getSlotPlayer(form, position);
   const updateSide = (side: Side): (DraftPlayer | null)[] =>

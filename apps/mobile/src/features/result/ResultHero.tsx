@@ -7,7 +7,6 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { useUserRuntime } from '../../runtime/contexts';
 import { ColorSchemeScope, DisplayText, Icon, ScreenStatusBar, Text, useColors, useWindowClass } from '../../ui';
 import { findOwnSide, getShortSideName } from '../matches/matchPlayers';
@@ -27,7 +26,6 @@ const CONFETTI: { left: `${number}%`; top: `${number}%`; size: number; color: Co
 export function ResultHero({ match }: { match: Match }): ReactNode {
   const { t, i18n } = useLingui();
   const colors = useColors();
-
   const { isShort: isShortWindow } = useWindowClass();
   const summary = useMatchSummary(match);
   const ownSide = findOwnSide(match, useUserRuntime().userId);

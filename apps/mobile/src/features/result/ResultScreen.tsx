@@ -8,10 +8,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUserRuntime } from '../../runtime/contexts';
 import { Button, Column, Row, useColors } from '../../ui';
 import { DisputeSection } from '../disputes/DisputeSection';
-import { OwnVersionCard } from '../matches/OwnVersionCard';
 import { RatingChanges } from '../matches/RatingChanges';
 import { RematchButton } from '../matches/RematchButton';
 import { ScoreTable } from '../matches/ScoreTable';
+import { UnsyncedScoreCard } from '../matches/UnsyncedScoreCard';
 import { ShareResultButton } from '../sharing/ShareResultButton';
 import { ConnectionBanner } from '../shell/ConnectionBanner';
 import { ResultHighlights } from '../statistics/ResultHighlights';
@@ -34,7 +34,7 @@ export function ResultScreen({ view }: { view: MatchView }): ReactNode {
         <ResultHero match={match} />
         <ConnectionBanner />
         <Column gap={sizes.cardGap} style={{ paddingHorizontal: sizes.screenMargin, paddingBottom: 8 }}>
-          <OwnVersionCard view={view} />
+          <UnsyncedScoreCard view={view} />
           <ScoreTable match={match} />
           <RatingChanges view={view} isAnimated />
           {view.isUploaded && <ResultHighlights match={match} />}

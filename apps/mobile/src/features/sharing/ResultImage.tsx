@@ -56,7 +56,7 @@ export function ResultImage({ match, size }: { match: Match; size: number }): Re
               color="onHeroMuted"
               numberOfLines={1}
               allowFontScaling={false}
-              style={styles.filling}
+              style={styles.flexibleText}
             >
               {summary}
             </Text>
@@ -82,7 +82,7 @@ function SideScores({ match, side }: { match: Match; side: Side }): ReactNode {
         color="onHero"
         numberOfLines={2}
         allowFontScaling={false}
-        style={styles.filling}
+        style={styles.flexibleText}
       >
         {getSideName(i18n, match, side)}
       </Text>
@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
   },
   side: { height: 40 },
   winnerMark: { width: 8, height: 8, marginRight: 8, borderRadius: radii.pill },
-  filling: { flex: 1 },
+  flexibleText: { flex: 1 },
   points: { width: 25 },
 });
