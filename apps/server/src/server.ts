@@ -3,7 +3,7 @@ import type { ServerAdapters } from './adapters/serverAdapters';
 import type { ServerConfig } from './config';
 import { closeServerContext, createServerContext, type ServerContext } from './context';
 import { migrateDatabase } from './database/migrate';
-import { createHttpServer } from './http/httpServer';
+import { closeHttpServer, createHttpServer } from './http/httpServer';
 import { startJobRunner } from './jobs/jobRunner';
 import { startMetricsServer } from './metrics';
 import { startPeerListener } from './realtime/peerListener';
@@ -32,9 +32,7 @@ export async function startServer(
 
   async function stopServer(): Promise<void> {
     await socketServer.stop();
-    // Otherwise the connection of a request in flight would delay the close by the whole keep-alive timeout.
-    app.server.keepAliveTimeout = 1;
-    await app.close();
+    await closeHttpServer(app);
     await Promise.all([metricsServer?.close(), jobRunner.stop(), peerListener.stop()]);
     await closeServerContext(context);
   }

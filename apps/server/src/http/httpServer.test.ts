@@ -1,7 +1,10 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { LIMITS } from '@table-tennis/contract';
 import getPort from 'get-port';
 import { expect, test } from 'vitest';
 import { setUpTestServer } from '../../test/setUpTestServer';
+import { closeHttpServer, createHttpServer } from './httpServer';
 
 const REQUESTS_PER_MINUTE = 20;
 const metricsPort = await getPort({ host: '127.0.0.1' });
@@ -60,6 +63,22 @@ test('requests past REQUESTS_PER_MINUTE are refused, and do not count against an
     data: { retryAfterSeconds: expect.any(Number) },
   });
   await expect(otherPlayer.api.me.get()).resolves.toMatchObject({ id: otherPlayer.id });
+});
+
+test('closing the server drops a request whose body never arrives', async () => {
+  const app = createHttpServer(server.context);
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  const stalledRequest = request(`${url}/v1/auth/email-codes`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+  });
+  const requestError = once(stalledRequest, 'error');
+  stalledRequest.flushHeaders();
+  await once(app.server, 'request');
+
+  await closeHttpServer(app, 0);
+
+  expect(await requestError).toMatchObject([{ code: 'ECONNRESET' }]);
 });
 
 test('metrics are served on their own port only', async () => {

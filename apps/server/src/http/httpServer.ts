@@ -9,6 +9,7 @@ import { generateOpenApiDocument } from './openapi';
 import { registerPages } from './pages';
 
 const REQUEST_TIMEOUT_MS = 30_000;
+const CLOSE_TIMEOUT_MS = 10_000;
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -51,6 +52,15 @@ export function createHttpServer(
     done();
   });
   return app;
+}
+
+/** Lets the requests in flight finish, and drops the connections that are still open after `timeoutMs`. */
+export async function closeHttpServer(app: FastifyInstance, timeoutMs = CLOSE_TIMEOUT_MS): Promise<void> {
+  // Otherwise the connection of a request in flight would stay open for the whole keep-alive timeout.
+  app.server.keepAliveTimeout = 1;
+  const timer = setTimeout(() => app.server.closeAllConnections(), timeoutMs);
+  await app.close();
+  clearTimeout(timer);
 }
 
 function acceptOnlyJsonBodies(app: FastifyInstance): void {
