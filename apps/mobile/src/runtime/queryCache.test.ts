@@ -1,4 +1,5 @@
 import { createMemoryStorage } from '@table-tennis/client/test';
+import { dehydrate, QueryClient } from '@tanstack/react-query';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createQueryCache } from './queryCache';
 
@@ -26,3 +27,19 @@ test.each([
     expect(restartedCache.queryClient.getQueryData(['oldest'])).toBe(expectedData);
   },
 );
+
+test.each([
+  { routePath: ['me', 'get'], expectedData: 'cached' },
+  { routePath: ['clubs', 'get'], expectedData: undefined },
+])('$routePath from a cache of version 1 is $expectedData', async ({ routePath, expectedData }) => {
+  const queryKey = [routePath, { type: 'query' }];
+  const previousClient = new QueryClient();
+  previousClient.setQueryData(queryKey, 'cached');
+  const storage = createMemoryStorage();
+  storage.setItem('queryCache', JSON.stringify({ buster: '1', timestamp: 1, clientState: dehydrate(previousClient) }));
+
+  const { queryClient } = createQueryCache(storage);
+  await vi.advanceTimersByTimeAsync(1);
+
+  expect(queryClient.getQueryData(queryKey)).toBe(expectedData);
+});

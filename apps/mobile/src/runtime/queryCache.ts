@@ -1,12 +1,10 @@
 import { getErrorCode, type KeyValueStorage } from '@table-tennis/client';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type Query } from '@tanstack/react-query';
-import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { CACHE_VERSION, parseCompatibleQueries, serializeNewestQueries } from './queryCacheFormat';
 
 const CACHE_KEY = 'queryCache';
-/** Change it when a cached response's shape changes. The cache holds only copies of server data. */
-const CACHE_VERSION = '1';
-const MAX_PERSISTED_QUERY_COUNT = 60;
 const STALE_TIME_MS = 30_000;
 const UNUSED_QUERY_LIFETIME_MS = 7 * 24 * 60 * 60 * 1_000;
 
@@ -21,20 +19,6 @@ type QueryCache = { queryClient: QueryClient; stopPersisting: () => void; clear:
 
 function shouldPersistQuery(query: Query): boolean {
   return query.state.data !== undefined && query.meta?.persistence !== 'never';
-}
-
-/** The limit is applied here because the persister throttles this call, while it dehydrates on every cache event. */
-function serializeNewestQueries(client: PersistedClient): string {
-  const { queries } = client.clientState;
-  const requiredQueries = queries.filter((query) => query.meta?.persistence === 'always');
-  const newestQueries = queries
-    .filter((query) => query.meta?.persistence !== 'always')
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .slice(0, MAX_PERSISTED_QUERY_COUNT);
-  return JSON.stringify({
-    ...client,
-    clientState: { ...client.clientState, queries: [...requiredQueries, ...newestQueries] },
-  });
 }
 
 export function createQueryCache(storage: KeyValueStorage): QueryCache {
@@ -57,6 +41,7 @@ export function createQueryCache(storage: KeyValueStorage): QueryCache {
     persister: createAsyncStoragePersister({
       key: CACHE_KEY,
       serialize: serializeNewestQueries,
+      deserialize: parseCompatibleQueries,
       // A throttled write can still be due after sign-out has cleared the cache.
       storage: { ...storage, setItem: (key, value) => (isPersisting ? storage.setItem(key, value) : undefined) },
     }),
