@@ -17,6 +17,8 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['{apps/server,e2e}/**/*.test.ts'],
+          // Each file has its own server and database, and loading the modules again would double the run time.
+          isolate: false,
           globalSetup: 'apps/server/test/templateDatabase.ts',
           testTimeout: 60_000,
           hookTimeout: 60_000,

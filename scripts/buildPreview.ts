@@ -1,3 +1,3 @@
-import { runExpo } from './expo';
+import { EXPORT_ARGS, runExpo } from './expo';
 
-runExpo('apps/mobile/dev/browser', ['export', '--platform', 'web', '--no-minify']);
+runExpo('apps/mobile/dev/browser', [...EXPORT_ARGS, '--platform', 'web', '--no-minify']);

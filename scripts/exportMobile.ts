@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
-import { runExpo } from './expo';
+import { EXPORT_ARGS, runExpo } from './expo';
 
 const PROJECT_DIRECTORY = 'apps/mobile';
 const MAX_BUNDLE_BYTES = 10_000_000;
@@ -27,8 +27,12 @@ function checkBundle(platform: string): void {
 
 // The Hermes compiler has no build for Linux on Arm.
 const bytecodeArgs = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-runExpo(PROJECT_DIRECTORY, ['export', '--platform', 'ios', '--platform', 'android', '--source-maps', ...bytecodeArgs], {
-  EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? 'https://tt.example.com',
-});
+runExpo(
+  PROJECT_DIRECTORY,
+  [...EXPORT_ARGS, '--platform', 'ios', '--platform', 'android', '--source-maps', ...bytecodeArgs],
+  {
+    EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? 'https://tt.example.com',
+  },
+);
 checkBundle('ios');
 checkBundle('android');
