@@ -1,12 +1,10 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
 import type { ServerContext } from '../context';
 import { selectValidCredentialIds } from '../features/auth/callers';
 import { selectMatchProgress } from '../features/matches/eventQueries';
 import { markScreensConnected } from '../features/screens/presence';
 import type { Connection } from './connection';
 
-// Small batches keep a heartbeat to thousands of sockets from delaying live points.
-const BATCH_SIZE = 100;
 const MATCH_CHANNEL_PREFIX = 'match:';
 
 /**
@@ -14,13 +12,6 @@ const MATCH_CHANNEL_PREFIX = 'match:';
  * credential is gone, and tells the others each subscribed match's last seq.
  */
 export async function sendHeartbeats(context: ServerContext, connections: readonly Connection[]): Promise<void> {
-  for (let startIndex = 0; startIndex < connections.length; startIndex += BATCH_SIZE) {
-    await sendHeartbeatBatch(context, connections.slice(startIndex, startIndex + BATCH_SIZE));
-    await yieldToEventLoop();
-  }
-}
-
-async function sendHeartbeatBatch(context: ServerContext, connections: Connection[]): Promise<void> {
   for (const connection of connections) pingOrTerminate(connection);
 
   const authenticatedConnections = connections.filter((connection) => connection.isOpen && connection.caller !== null);

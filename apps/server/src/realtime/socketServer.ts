@@ -1,11 +1,12 @@
 import type { Server } from 'node:http';
-import { HEARTBEAT_INTERVAL_MS, LIMITS, REALTIME_PATH } from '@table-tennis/contract';
+import { LIMITS, REALTIME_PATH } from '@table-tennis/contract';
 import { WebSocketServer, type WebSocket } from 'ws';
 import type { ServerContext } from '../context';
 import { markScreenDisconnected } from '../features/screens/presence';
 import { handleClientFrame, unsubscribeConnection } from './clientMessages';
 import { Connection } from './connection';
 import { sendHeartbeats } from './heartbeat';
+import { startHeartbeatScheduler } from './heartbeatScheduler';
 
 type SocketServer = {
   /** Closes every socket. The clients reconnect and refetch. */
@@ -14,8 +15,8 @@ type SocketServer = {
 };
 
 export function attachSocketServer(httpServer: Server, context: ServerContext): SocketServer {
-  const connections = new Set<Connection>();
   const runningTasks = new Set<Promise<void>>();
+  const heartbeatScheduler = startHeartbeatScheduler((connections) => trackTask(sendHeartbeats(context, connections)));
   const webSocketServer = new WebSocketServer({
     noServer: true,
     path: REALTIME_PATH,
@@ -32,7 +33,7 @@ export function attachSocketServer(httpServer: Server, context: ServerContext): 
 
   function addConnection(socket: WebSocket): void {
     const connection = new Connection(socket, context.metrics);
-    connections.add(connection);
+    heartbeatScheduler.addConnection(connection);
     context.metrics.openSockets.inc();
     socket.on('message', (data: Buffer) => {
       if (connection.isOpen) trackTask(handleClientFrame(context, connection, data.toString()));
@@ -49,7 +50,7 @@ export function attachSocketServer(httpServer: Server, context: ServerContext): 
   }
 
   function removeConnection(connection: Connection): void {
-    connections.delete(connection);
+    heartbeatScheduler.removeConnection(connection);
     context.metrics.openSockets.dec();
     for (const channel of connection.channels) unsubscribeConnection(context, connection, channel);
 
@@ -62,19 +63,17 @@ export function attachSocketServer(httpServer: Server, context: ServerContext): 
   }
 
   function disconnectAll(): void {
-    for (const connection of connections) connection.socket.terminate();
+    for (const socket of webSocketServer.clients) socket.terminate();
   }
 
   httpServer.on('upgrade', (request, socket, head) =>
     webSocketServer.handleUpgrade(request, socket, head, addConnection),
   );
 
-  const heartbeatTimer = setInterval(() => trackTask(sendHeartbeats(context, [...connections])), HEARTBEAT_INTERVAL_MS);
-
   return {
     disconnectAll,
     async stop() {
-      clearInterval(heartbeatTimer);
+      heartbeatScheduler.stop();
       const closed = new Promise((resolve) => webSocketServer.close(resolve));
       disconnectAll();
       await closed;
