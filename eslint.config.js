@@ -46,6 +46,12 @@ const IMPORT_ZONES = [
 
 const MISSING_IN_HERMES = 'Hermes does not implement this.';
 
+const UNTRANSLATED_TEXT = {
+  selector:
+    'JSXText[value=/[a-z]/i], JSXAttribute[name.name=/^alt$|label|message|placeholder$|title/i] > Literal[value=/[a-z]/]',
+  message: 'Take this text from the translations.',
+};
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -106,7 +112,11 @@ export default defineConfig(
         })),
         ...['toSorted', 'formatRange', 'groupBy'].map((property) => ({ property, message: MISSING_IN_HERMES })),
       ],
-      'no-restricted-syntax': ['error', { selector: 'Property[key.name="signDisplay"]', message: MISSING_IN_HERMES }],
+      'no-restricted-syntax': [
+        'error',
+        UNTRANSLATED_TEXT,
+        { selector: 'Property[key.name="signDisplay"]', message: MISSING_IN_HERMES },
+      ],
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {
@@ -120,15 +130,7 @@ export default defineConfig(
   },
   {
     files: ['apps/table-screen/src/**/*.tsx', 'apps/server/src/features/{links,tables}/*.tsx'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'JSXText[value=/[a-z]/i], JSXAttribute[name.name=/^(alt|aria-label|placeholder|title)$/] > Literal',
-          message: 'Take this text from the translated texts.',
-        },
-      ],
-    },
+    rules: { 'no-restricted-syntax': ['error', UNTRANSLATED_TEXT] },
   },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
 );
