@@ -46,9 +46,11 @@ const IMPORT_ZONES = [
 
 const MISSING_IN_HERMES = 'Hermes does not implement this.';
 
+const VISIBLE_TEXT = 'JSXText, JSXAttribute[name.name=/^alt$|label|message|placeholder$|title/i] > Literal';
+const TRANSLATED_TEXT = 'JSXElement[openingElement.name.name="Trans"] *';
+const PRODUCT_NAME = '[value=/^\\s*(Pro|Table Tennis)\\s*$/]';
 const UNTRANSLATED_TEXT = {
-  selector:
-    'JSXText[value=/[a-z]/i], JSXAttribute[name.name=/^alt$|label|message|placeholder$|title/i] > Literal[value=/[a-z]/]',
+  selector: `:matches(${VISIBLE_TEXT})[value=/[a-z]/]:not(${TRANSLATED_TEXT}, ${PRODUCT_NAME})`,
   message: 'Take this text from the translations.',
 };
 
