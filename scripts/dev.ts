@@ -55,7 +55,7 @@ ${await renderQrCode(developmentBuildUrl, { type: 'terminal', small: true })}`);
         command: 'tsx watch --clear-screen=false apps/server/dev/main.ts',
         env: { HOST: host, PORT: serverPort, PUBLIC_URL: publicUrl },
       },
-      { name: 'screen', command: 'npm run --silent --if-present dev -w apps/table-screen' },
+      { name: 'screen', command: 'npm run --silent dev -w apps/table-screen' },
       {
         name: 'phone',
         cwd: 'apps/mobile/dev/device',
