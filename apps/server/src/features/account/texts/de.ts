@@ -43,7 +43,7 @@ export const de: PageTexts = {
     sections: [
       {
         heading: 'Was wir speichern',
-        text: 'Um den Dienst zu erbringen, für den du dich angemeldet hast, speichern wir deine E-Mail-Adresse, bei Anmeldung mit Apple oder Google deine dortige Nutzerkennung, Name, Niveau, Region, Sprache und Zeitzone, deine Spiele mit Punkten und Gastnamen, Rating, Verein, Trainerprofil, Nachrichten, angelegte Spielorte, gekoppelte Geräte, Mitteilungseinstellungen und den Stand deines Abos. Deine Zahlungsdaten erhalten wir nie. Blockierungen und Meldungen speichern wir aus berechtigtem Interesse an der Sicherheit der Spieler.',
+        text: 'Um den Dienst zu erbringen, für den du dich angemeldet hast, speichern wir deine E-Mail-Adresse, bei Anmeldung mit Apple oder Google deine dortige Nutzerkennung, Name, Niveau, Region, Sprache und Zeitzone, deine Spiele mit Punkten und Gastnamen, Rating, Verein, Trainerprofil, Nachrichten, angelegte Spielorte, gekoppelte Geräte, Mitteilungseinstellungen und den Stand deines Abos. Per E-Mail senden wir dir nur Codes und, solange du Mitteilungen zu Ergebnissen nicht ausschaltest, Erinnerungen, ein Ergebnis zu prüfen. Deine Zahlungsdaten erhalten wir nie. Blockierungen und Meldungen speichern wir aus berechtigtem Interesse an der Sicherheit der Spieler.',
       },
       {
         heading: 'Was andere sehen',
@@ -63,7 +63,7 @@ export const de: PageTexts = {
       },
       {
         heading: 'Wie lange wir speichern',
-        text: 'Wir speichern deine Daten, bis du dein Konto löschst. Eine Sitzung endet nach 90 Tagen ohne Nutzung. Gegen Missbrauch zählen wir Anfragen etwa einen Tag lang unter einem nicht umkehrbaren Code deiner E-Mail- und IP-Adresse. Nach der Löschung bleiben deine Nachrichten und Spiele bei den beteiligten Spielern unter „Gelöschtes Konto“ erhalten; von dir angelegte Spielorte und Meldungen bleiben ohne Bezug zu dir bestehen. Löschst du ein gesperrtes Konto, speichern wir zwei Jahre lang einen nicht umkehrbaren Code seiner E-Mail-Adresse und seiner Apple- oder Google-Kennung, nur um ein neues Konto damit zu verhindern.',
+        text: 'Wir speichern deine Daten, bis du dein Konto löschst. Eine Sitzung endet nach 90 Tagen ohne Nutzung. Gegen Missbrauch zählen wir Anfragen etwa einen Tag lang unter einem nicht umkehrbaren Code deiner E-Mail-Adresse, deiner IP-Adresse oder des gesuchten Gebiets. Nach der Löschung bleiben deine Nachrichten und Spiele bei den beteiligten Spielern unter „Gelöschtes Konto“ erhalten; von dir angelegte Spielorte und Meldungen bleiben ohne Bezug zu dir bestehen. Löschst du ein gesperrtes Konto, speichern wir zwei Jahre lang einen nicht umkehrbaren Code seiner E-Mail-Adresse und seiner Apple- oder Google-Kennung, nur um ein neues Konto damit zu verhindern.',
       },
       {
         heading: 'Deine Rechte',

@@ -43,7 +43,7 @@ export const en: PageTexts = {
     sections: [
       {
         heading: 'What we store',
-        text: 'To provide the service you signed up for, we store your email address, your Apple or Google user ID if you sign in that way, your name, level, region, language and time zone, your matches with their points and guest names, your rating, club, coach profile, messages, added venues, paired devices, notification settings and the state of your subscription. We never receive your payment details. Blocks and reports are stored because we have a legitimate interest in keeping players safe.',
+        text: 'To provide the service you signed up for, we store your email address, your Apple or Google user ID if you sign in that way, your name, level, region, language and time zone, your matches with their points and guest names, your rating, club, coach profile, messages, added venues, paired devices, notification settings and the state of your subscription. We email you only codes and, unless you switch off result notifications, reminders to check a result. We never receive your payment details. Blocks and reports are stored because we have a legitimate interest in keeping players safe.',
       },
       {
         heading: 'What others see',
@@ -63,7 +63,7 @@ export const en: PageTexts = {
       },
       {
         heading: 'How long we keep it',
-        text: 'We keep your data until you delete your account. A session ends after 90 days without use. To prevent abuse, we count requests under a one-way code of your email and IP address for about a day. After deletion, your messages and your matches stay with the other players involved, under “Deleted user”; venues you added and reports stay without a link to you. If you delete a suspended account, we keep a one-way code of its email address and its Apple or Google ID for two years, only to keep them from opening a new account.',
+        text: 'We keep your data until you delete your account. A session ends after 90 days without use. To prevent abuse, we count requests under a one-way code of your email address, IP address or searched area for about a day. After deletion, your messages and your matches stay with the other players involved, under “Deleted user”; venues you added and reports stay without a link to you. If you delete a suspended account, we keep a one-way code of its email address and its Apple or Google ID for two years, only to keep them from opening a new account.',
       },
       {
         heading: 'Your rights',

@@ -42,7 +42,7 @@ export const es: PageTexts = {
     sections: [
       {
         heading: 'Qué guardamos',
-        text: 'Para prestar el servicio que has solicitado guardamos tu correo electrónico, tu identificador de Apple o Google si inicias sesión así, tu nombre, nivel, región, idioma y zona horaria, tus partidos con sus puntos y los nombres de los invitados, tu rating, club, perfil de entrenador, mensajes, lugares añadidos, dispositivos vinculados, ajustes de notificaciones y el estado de tu suscripción. Nunca recibimos tus datos de pago. Los bloqueos y las denuncias se guardan por nuestro interés legítimo en proteger a los jugadores.',
+        text: 'Para prestar el servicio que has solicitado guardamos tu correo electrónico, tu identificador de Apple o Google si inicias sesión así, tu nombre, nivel, región, idioma y zona horaria, tus partidos con sus puntos y los nombres de los invitados, tu rating, club, perfil de entrenador, mensajes, lugares añadidos, dispositivos vinculados, ajustes de notificaciones y el estado de tu suscripción. Por correo solo te enviamos códigos y, salvo que desactives las notificaciones de resultados, recordatorios para revisar un resultado. Nunca recibimos tus datos de pago. Los bloqueos y las denuncias se guardan por nuestro interés legítimo en proteger a los jugadores.',
       },
       {
         heading: 'Qué ven los demás',
@@ -62,7 +62,7 @@ export const es: PageTexts = {
       },
       {
         heading: 'Durante cuánto tiempo',
-        text: 'Guardamos tus datos hasta que eliminas tu cuenta. Una sesión termina tras 90 días sin uso. Para evitar abusos, contamos las solicitudes durante un día aproximadamente con un código irreversible de tu correo y tu dirección IP. Tras la eliminación, tus mensajes y partidos quedan para los jugadores implicados con el nombre «Usuario eliminado»; los lugares añadidos y las denuncias quedan sin vínculo contigo. Si eliminas una cuenta suspendida, guardamos durante dos años un código irreversible de su correo y de su identificador de Apple o Google, solo para impedir que se usen en una cuenta nueva.',
+        text: 'Guardamos tus datos hasta que eliminas tu cuenta. Una sesión termina tras 90 días sin uso. Para evitar abusos, contamos las solicitudes durante un día aproximadamente con un código irreversible de tu correo, tu dirección IP o la zona buscada. Tras la eliminación, tus mensajes y partidos quedan para los jugadores implicados con el nombre «Usuario eliminado»; los lugares añadidos y las denuncias quedan sin vínculo contigo. Si eliminas una cuenta suspendida, guardamos durante dos años un código irreversible de su correo y de su identificador de Apple o Google, solo para impedir que se usen en una cuenta nueva.',
       },
       {
         heading: 'Tus derechos',

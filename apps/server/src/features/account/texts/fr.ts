@@ -43,7 +43,7 @@ export const fr: PageTexts = {
     sections: [
       {
         heading: 'Ce que nous conservons',
-        text: 'Pour fournir le service que tu as demandé, nous conservons ton adresse e-mail, ton identifiant Apple ou Google si tu te connectes ainsi, tes nom, niveau, région, langue et fuseau horaire, tes matchs avec leurs points et les noms des invités, ta cote, ton club, ton profil d’entraîneur, tes messages, les lieux ajoutés, les appareils associés, tes réglages de notification et l’état de ton abonnement. Nous ne recevons jamais tes données de paiement. Les blocages et les signalements sont conservés au titre de notre intérêt légitime à protéger les joueurs.',
+        text: 'Pour fournir le service que tu as demandé, nous conservons ton adresse e-mail, ton identifiant Apple ou Google si tu te connectes ainsi, tes nom, niveau, région, langue et fuseau horaire, tes matchs avec leurs points et les noms des invités, ta cote, ton club, ton profil d’entraîneur, tes messages, les lieux ajoutés, les appareils associés, tes réglages de notification et l’état de ton abonnement. Nous ne t’envoyons par e-mail que des codes et, sauf si tu désactives les notifications de résultats, des rappels pour vérifier un résultat. Nous ne recevons jamais tes données de paiement. Les blocages et les signalements sont conservés au titre de notre intérêt légitime à protéger les joueurs.',
       },
       {
         heading: 'Ce que voient les autres',
@@ -63,7 +63,7 @@ export const fr: PageTexts = {
       },
       {
         heading: 'Durée de conservation',
-        text: 'Nous conservons tes données jusqu’à la suppression de ton compte. Une session prend fin après 90 jours sans utilisation. Contre les abus, nous comptons les requêtes pendant environ un jour sous un code irréversible de tes adresses e-mail et IP. Après la suppression, tes messages et tes matchs restent chez les joueurs concernés sous le nom « Compte supprimé » ; les lieux ajoutés et les signalements restent sans lien avec toi. Si tu supprimes un compte suspendu, nous conservons pendant deux ans un code irréversible de son adresse e-mail et de son identifiant Apple ou Google, uniquement pour empêcher qu’ils servent à un nouveau compte.',
+        text: 'Nous conservons tes données jusqu’à la suppression de ton compte. Une session prend fin après 90 jours sans utilisation. Contre les abus, nous comptons les requêtes pendant environ un jour sous un code irréversible de ton adresse e-mail, de ton adresse IP ou de la zone recherchée. Après la suppression, tes messages et tes matchs restent chez les joueurs concernés sous le nom « Compte supprimé » ; les lieux ajoutés et les signalements restent sans lien avec toi. Si tu supprimes un compte suspendu, nous conservons pendant deux ans un code irréversible de son adresse e-mail et de son identifiant Apple ou Google, uniquement pour empêcher qu’ils servent à un nouveau compte.',
       },
       {
         heading: 'Tes droits',

@@ -43,7 +43,7 @@ export const it: PageTexts = {
     sections: [
       {
         heading: 'Cosa conserviamo',
-        text: 'Per fornire il servizio che hai richiesto conserviamo il tuo indirizzo email, il tuo identificativo Apple o Google se accedi così, nome, livello, regione, lingua e fuso orario, le partite con i punti e i nomi degli ospiti, rating, club, profilo da allenatore, messaggi, luoghi aggiunti, dispositivi abbinati, impostazioni delle notifiche e lo stato dell’abbonamento. Non riceviamo mai i tuoi dati di pagamento. Blocchi e segnalazioni sono conservati per il nostro legittimo interesse a proteggere i giocatori.',
+        text: 'Per fornire il servizio che hai richiesto conserviamo il tuo indirizzo email, il tuo identificativo Apple o Google se accedi così, nome, livello, regione, lingua e fuso orario, le partite con i punti e i nomi degli ospiti, rating, club, profilo da allenatore, messaggi, luoghi aggiunti, dispositivi abbinati, impostazioni delle notifiche e lo stato dell’abbonamento. Per email ti inviamo solo codici e, se non disattivi le notifiche dei risultati, promemoria per controllare un risultato. Non riceviamo mai i tuoi dati di pagamento. Blocchi e segnalazioni sono conservati per il nostro legittimo interesse a proteggere i giocatori.',
       },
       {
         heading: 'Cosa vedono gli altri',
@@ -63,7 +63,7 @@ export const it: PageTexts = {
       },
       {
         heading: 'Per quanto tempo',
-        text: 'Conserviamo i tuoi dati finché non elimini l’account. Una sessione termina dopo 90 giorni di inutilizzo. Contro gli abusi contiamo le richieste per circa un giorno con un codice irreversibile dei tuoi indirizzi email e IP. Dopo l’eliminazione, messaggi e partite restano ai giocatori coinvolti con il nome «Utente eliminato»; i luoghi aggiunti e le segnalazioni restano senza legami con te. Se elimini un account sospeso, conserviamo per due anni un codice irreversibile del suo indirizzo email e del suo identificativo Apple o Google, solo per impedire che vengano usati per un nuovo account.',
+        text: 'Conserviamo i tuoi dati finché non elimini l’account. Una sessione termina dopo 90 giorni di inutilizzo. Contro gli abusi contiamo le richieste per circa un giorno con un codice irreversibile del tuo indirizzo email, del tuo indirizzo IP o dell’area cercata. Dopo l’eliminazione, messaggi e partite restano ai giocatori coinvolti con il nome «Utente eliminato»; i luoghi aggiunti e le segnalazioni restano senza legami con te. Se elimini un account sospeso, conserviamo per due anni un codice irreversibile del suo indirizzo email e del suo identificativo Apple o Google, solo per impedire che vengano usati per un nuovo account.',
       },
       {
         heading: 'I tuoi diritti',
