@@ -70,7 +70,8 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
   },
   matchStatistics: {
     // An opponent's row holds the same figures from the other side.
-    userReferences: ['match_results.user_id', 'match_results.opponent_id'],
+    // A reminder's time follows from the unconfirmed results.
+    userReferences: ['match_results.user_id', 'match_results.opponent_id', 'review_reminders.user_id'],
     selectRecords: (db, userId) =>
       db
         .selectFrom('matchResults')

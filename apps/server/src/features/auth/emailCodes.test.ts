@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { setUpTestServer } from '../../../test/setUpTestServer';
+import { RecipientRejectedError } from '../../adapters/mailer';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../time';
+import { sendEmailCodeJob } from './emailCodes';
 import { deleteExpiredCredentialsJob } from './jobs';
 
 const server = await setUpTestServer();
@@ -95,6 +97,23 @@ describe('the mail', () => {
     await auth.sendEmailCode({ email });
 
     expect((await server.getLatestMail(email)).subject).toContain('Dein Anmeldecode');
+  });
+
+  test.each([
+    ['is retried after a temporary failure', new Error('450 Mailbox busy'), 'rejected'],
+    ['is not retried after a permanent rejection', new RecipientRejectedError('550 Unknown user'), 'fulfilled'],
+  ])('%s', async (_description, mailError, expectedJobStatus) => {
+    const { email } = await requestCode();
+    const payload = await server.db
+      .selectFrom('emailCodes')
+      .select('requestId')
+      .where('email', '=', email)
+      .executeTakeFirst();
+    const mailer = { sendMail: () => Promise.reject(mailError) };
+
+    const [result] = await Promise.allSettled([sendEmailCodeJob.run({ ...server.context, mailer }, payload)]);
+
+    expect(result.status).toBe(expectedJobStatus);
   });
 });
 
