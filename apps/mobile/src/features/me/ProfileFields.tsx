@@ -41,6 +41,7 @@ export function ProfileFields({ control }: { control: Control<ProfileFormValues>
         </CardList>
       </LabeledGroup>
       <LabeledGroup label={t`Where you play`}>
+        <FieldError message={regionCode.fieldState.invalid ? t`Choose your country and region.` : undefined} />
         <RegionFields
           value={{ countryCode: countryCode.field.value, regionCode: regionCode.field.value }}
           onChange={(value) => {
@@ -48,7 +49,6 @@ export function ProfileFields({ control }: { control: Control<ProfileFormValues>
             regionCode.field.onChange(value.regionCode);
           }}
         />
-        <FieldError message={regionCode.fieldState.invalid ? t`Choose your country and region.` : undefined} />
       </LabeledGroup>
     </>
   );
