@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Icon, useColors } from '../../ui';
 
 /** Two avatars of this fraction of `size` overlap on the diagonal without covering each other's initials. */
-const MEMBER_AVATAR_SCALE = 0.62;
+const MEMBER_AVATAR_SCALE = 0.58;
 const RING_WIDTH = 2;
 
 export function ConversationAvatar({ conversation, size }: { conversation: Conversation; size: number }): ReactNode {
