@@ -106,7 +106,17 @@ test('a refused message keeps its cause across a restart', async () => {
   ]);
 });
 
-test('a refused message does not hold up later ones, and is sent after them on request', async () => {
+test('a refused message does not block later ones', async () => {
+  const phone = setUpOutbox(['NOT_FOUND']);
+
+  phone.enqueueText('Refused');
+  phone.enqueueText('Later');
+  await waitForRequests();
+
+  expect(phone.listStoredTexts()).toEqual(['Later']);
+});
+
+test('retryMessage sends a refused message after the later ones', async () => {
   const phone = setUpOutbox(['NOT_FOUND']);
   phone.enqueueText('Refused');
   phone.enqueueText('Later');

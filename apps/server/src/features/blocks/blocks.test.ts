@@ -82,16 +82,26 @@ describe.each([
     await expect(openChat(viewer, other, await server.createPlayer())).rejects.toMatchObject({ code: 'NOT_FOUND' });
   });
 
-  test("sees neither the other's name nor messages in a shared group", async () => {
-    const { viewer, other, jonas, conversationId } = await arrangeBlock(createGroupChat);
-    await sendText(jonas, conversationId, 'From Jonas');
-    await sendText(other, conversationId, 'After the block');
+  async function arrangeGroupMessagesAfterBlock() {
+    const chat = await arrangeBlock(createGroupChat);
+    await sendText(chat.jonas, chat.conversationId, 'From Jonas');
+    await sendText(chat.other, chat.conversationId, 'After the block');
+    return chat;
+  }
+
+  test('has a shared group listed without the other', async () => {
+    const { viewer, jonas } = await arrangeGroupMessagesAfterBlock();
 
     const { conversations } = await viewer.api.chat.listConversations({});
 
     expect(conversations).toMatchObject([
       { otherMembers: [{ userId: jonas.id }], lastMessage: { senderId: jonas.id } },
     ]);
+  });
+
+  test("does not see the other's messages in a shared group", async () => {
+    const { viewer, conversationId } = await arrangeGroupMessagesAfterBlock();
+
     expect(await listTexts(viewer, conversationId)).toEqual(['From Jonas']);
   });
 
@@ -106,13 +116,20 @@ describe.each([
   });
 });
 
-test("only the blocker's list holds the block, once", async () => {
+test('a repeated block is listed once', async () => {
   const { mara, lena } = await createDirectChat(server);
 
   await mara.api.blocks.create({ userId: lena.id });
   await mara.api.blocks.create({ userId: lena.id });
 
   expect((await mara.api.blocks.list()).players).toMatchObject([{ displayName: 'Lena Roth' }]);
+});
+
+test("the blocked player's list does not reveal the block", async () => {
+  const { mara, lena } = await createDirectChat(server);
+
+  await mara.api.blocks.create({ userId: lena.id });
+
   expect((await lena.api.blocks.list()).players).toEqual([]);
 });
 
