@@ -11,6 +11,8 @@ const UART_MESSAGES = { ready: 'R', counted: 'C', notCounted: 'N' };
 export const ALERT_LEVEL: GattCharacteristic = { serviceUuid: '1802', uuid: '2a06' };
 const NO_ALERT = 0;
 const HIGH_ALERT = 2;
+const ALERT_DELAY_MS = 100;
+const MAX_ALERT_DELAY_MS = 2_000;
 const ALERT_DURATION_MS = 1_000;
 
 function sendUartMessage({ bluetooth, peripheralId }: ButtonLink, message: string): Promise<void> {
@@ -31,7 +33,14 @@ export function sendUartPressResult(link: ButtonLink, isCounted: boolean): Promi
 export async function sendITagPressResult(link: ButtonLink, isCounted: boolean): Promise<void> {
   if (isCounted) return;
   const { bluetooth, clock, peripheralId } = link;
+  const waitForTimer = (delayMs: number): Promise<void> => new Promise((resolve) => clock.setTimer(resolve, delayMs));
+
+  // Only a timer ends the alarm, so it must not start while timers are stopped, as on Android outside a match.
+  const requestedAtMs = clock.getNowMs();
+  await waitForTimer(ALERT_DELAY_MS);
+  if (clock.getNowMs() - requestedAtMs > MAX_ALERT_DELAY_MS) return;
+
   await bluetooth.writeValueWithoutResponse(peripheralId, ALERT_LEVEL, [HIGH_ALERT]);
-  await new Promise<void>((resolve) => clock.setTimer(resolve, ALERT_DURATION_MS));
+  await waitForTimer(ALERT_DURATION_MS);
   await bluetooth.writeValueWithoutResponse(peripheralId, ALERT_LEVEL, [NO_ALERT]);
 }

@@ -208,6 +208,21 @@ describe('an iTag at 1–0', () => {
 
     expect(iTag.receivedBytes).toEqual([2, 0]);
   });
+
+  test('the alarm starts neither while timers are stopped nor when they resume', async () => {
+    const stoppedCallbacks = [];
+    phone.clock.setTimer = (callback) => {
+      stoppedCallbacks.push(callback);
+      return () => undefined;
+    };
+    await sendClicksTogether(2);
+    phone.sendPresses(iTag, ['single']);
+
+    for (const callback of stoppedCallbacks.splice(0)) callback();
+    await flushPromises();
+
+    expect(iTag.receivedBytes).toEqual([]);
+  });
 });
 
 describe('two buttons', () => {
