@@ -13,6 +13,11 @@ declare global {
   }
 }
 
+// On a phone, text can shrink below its longest word, and a focused field has no outline.
+const styleElement = document.createElement('style');
+styleElement.textContent = ':where([dir="auto"], input, textarea) { min-width: 0; outline: none }';
+document.head.append(styleElement);
+
 const adapters = createBrowserAdapters(window.previewApiUrl ?? `http://127.0.0.1:${process.env.EXPO_PUBLIC_API_PORT}`);
 mountDevicePanel(adapters);
 window.preview = { adapters, runtime: registerApp(adapters) };

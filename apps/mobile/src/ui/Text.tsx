@@ -20,7 +20,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
     <NativeText
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       {...props}
-      style={[variantStyles[variant], { minWidth: 0, color: colors[color], textAlign: align }, style]}
+      style={[variantStyles[variant], { color: colors[color], textAlign: align }, style]}
     />
   );
 }
@@ -41,7 +41,6 @@ export function DisplayText({
       {...props}
       style={[
         {
-          minWidth: 0,
           fontFamily: isLight ? FONTS.condensed : FONTS.condensedBold,
           fontSize: size,
           lineHeight: Math.ceil(size * DISPLAY_LINE_HEIGHT_RATIO),

@@ -114,15 +114,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: radii.button,
   },
-  // The frame's border shows the focus.
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.buttonHeight - 3,
-    fontFamily: FONTS.regular,
-    fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { flex: 1, minHeight: sizes.buttonHeight - 3, fontFamily: FONTS.regular, fontSize: 16 },
   multiline: { minHeight: 112, paddingVertical: 14, textAlignVertical: 'top' },
 });

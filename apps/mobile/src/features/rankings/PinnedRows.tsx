@@ -9,7 +9,7 @@ import { useCurrentUserQuery } from '../me/useCurrentUserQuery';
 import { RankingRowContent } from './RankingRow';
 import { useEntryLabel } from './useEntryLabel';
 
-/** Floats over the list while the user's own row is off screen. */
+/** Stays below the list while the user's own row is off screen. */
 export function PinnedRankingRow({ entry }: { entry: CurrentUserRankingEntry }): ReactNode {
   const { t } = useLingui();
   const label = useEntryLabel(entry);
@@ -24,7 +24,7 @@ export function PinnedRankingRow({ entry }: { entry: CurrentUserRankingEntry }):
   }
 
   return (
-    <HeroCard accessible role="group" aria-label={`${label}. ${describeGap()}`} style={[styles.card, styles.floating]}>
+    <HeroCard accessible role="group" aria-label={`${label}. ${describeGap()}`} style={styles.card}>
       <RankingRowContent entry={entry} subtitle={describeGap()} />
     </HeroCard>
   );
@@ -70,7 +70,6 @@ export function ProvisionalRow(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: 10, marginBottom: 8, paddingHorizontal: 23, paddingVertical: 2, borderRadius: radii.card },
-  floating: { position: 'absolute', left: 0, right: 0, bottom: 0, boxShadow: '0 4px 16px rgba(4, 8, 20, 0.3)' },
   provisionalRow: { paddingVertical: 10 },
   step: { flex: 1, height: 6, borderRadius: radii.pill },
 });

@@ -3,7 +3,7 @@ import { radii } from '@table-tennis/theme';
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar, Column, DisplayText, HeroCard, Row, Text, Touchable, useColors } from '../../ui';
+import { Avatar, Column, DisplayText, HeroCard, Row, Text, Touchable } from '../../ui';
 import { Trend } from './Trend';
 import { useEntryLabel } from './useEntryLabel';
 
@@ -14,6 +14,10 @@ const STEPS_FROM_LEFT: Step[] = [
   { rank: 1, medalColor: '#FFC94A', height: 88, avatarSize: 54 },
   { rank: 3, medalColor: '#E5A36B', height: 62, avatarSize: 44 },
 ];
+
+// Darker than heroOverlay, on which a falling trend has a contrast below 4.5:1.
+const STEP_COLOR = 'rgba(255, 255, 255, 0.09)';
+const MAX_SINGLE_LINE_NAME_LENGTH = 11;
 
 export const PODIUM_RANK_COUNT = STEPS_FROM_LEFT.length;
 
@@ -35,10 +39,16 @@ export function Podium({ entries }: { entries: RankingEntry[] }): ReactNode {
   );
 }
 
+/** Automatic wrapping would break a long name inside a word. */
+function splitNameIntoLines(displayName: string): string[] {
+  if (displayName.length <= MAX_SINGLE_LINE_NAME_LENGTH) return [displayName];
+  const firstName = getFirstName(displayName);
+  return [firstName, displayName.slice(firstName.length).trim()].filter(Boolean);
+}
+
 function PodiumPlayer({ step, entry }: { step: Step; entry: RankingEntry }): ReactNode {
   const label = useEntryLabel(entry);
-  const firstName = getFirstName(entry.displayName);
-  const nameLines = [firstName, entry.displayName.slice(firstName.length).trim()].filter(Boolean);
+  const nameLines = splitNameIntoLines(entry.displayName);
   return (
     <Touchable aria-label={label} onPress={() => router.push(`/players/${entry.userId}`)} style={styles.player}>
       <Column align="center">
@@ -51,7 +61,7 @@ function PodiumPlayer({ step, entry }: { step: Step; entry: RankingEntry }): Rea
             variant="captionStrong"
             color="onHero"
             align="center"
-            numberOfLines={1}
+            numberOfLines={nameLines.length === 1 ? 2 : 1}
             maxFontSizeMultiplier={1.2}
           >
             {line}
@@ -66,13 +76,8 @@ function PodiumPlayer({ step, entry }: { step: Step; entry: RankingEntry }): Rea
 }
 
 function PodiumStep({ step, rating, children }: PropsWithChildren<{ step: Step; rating?: number }>): ReactNode {
-  const colors = useColors();
   return (
-    <Column
-      align="center"
-      justify="center"
-      style={[styles.step, { minHeight: step.height, backgroundColor: colors.heroOverlay }]}
-    >
+    <Column align="center" justify="center" style={[styles.step, { minHeight: step.height }]}>
       <Row gap={8}>
         <DisplayText size={24} style={{ color: step.medalColor }}>
           {step.rank}
@@ -91,5 +96,5 @@ function PodiumStep({ step, rating, children }: PropsWithChildren<{ step: Step; 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 12, paddingTop: 16, paddingBottom: 0 },
   player: { gap: 4 },
-  step: { borderTopLeftRadius: radii.button, borderTopRightRadius: radii.button },
+  step: { borderTopLeftRadius: radii.button, borderTopRightRadius: radii.button, backgroundColor: STEP_COLOR },
 });

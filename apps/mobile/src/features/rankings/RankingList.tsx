@@ -4,7 +4,6 @@ import { radii, sizes } from '@table-tennis/theme';
 import { router } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button, Column, MessageCard, PagedList, SkeletonBlock, SkeletonList } from '../../ui';
 import { QueryPlaceholder } from '../common/QueryPlaceholder';
 import { PinnedRankingRow, ProvisionalRow } from './PinnedRows';
@@ -13,8 +12,6 @@ import { RankingRow } from './RankingRow';
 import { useRankingQuery } from './useRankingQuery';
 
 const PODIUM_SKELETON_HEIGHT = 200;
-// Lets the last rows scroll out from under the pinned row.
-const FOOTER_HEIGHT = 72;
 
 export function RankingList({ scope }: { scope: RankingScope }): ReactNode {
   const { t } = useLingui();
@@ -53,7 +50,6 @@ export function RankingList({ scope }: { scope: RankingScope }): ReactNode {
         getKey={(entry) => entry.userId}
         renderRow={(entry) => <RankingRow entry={entry} />}
         header={entries.length > 0 && <Podium entries={uniqueEntries} />}
-        footer={ownEntry && <View style={styles.footer} />}
         emptyState={renderEmptyState()}
         paging={query}
         onRefresh={query.refetch}
@@ -80,5 +76,3 @@ function EmptyRankingMessage(): ReactNode {
     </MessageCard>
   );
 }
-
-const styles = StyleSheet.create({ footer: { height: FOOTER_HEIGHT } });

@@ -5,12 +5,13 @@ import { radii, sizes } from '@table-tennis/theme';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Column, DisplayText, Row, SkeletonBlock, Text, TONES, Touchable, useColors } from '../../ui';
+import { Card, DisplayText, Row, SkeletonBlock, Text, TONES, Touchable, useColors } from '../../ui';
 import { QueryPlaceholder } from '../common/QueryPlaceholder';
 import { joinDetails, useFormat } from '../common/useFormat';
 import { ComparisonRow } from './ComparisonRow';
+import { SideLabel } from './SideLabel';
 import { formatTally, getLostCount } from './tallies';
-import { useHeadToHeadQuery, useHeadToHeadSummary } from './useHeadToHead';
+import { useHeadToHeadQuery } from './useHeadToHead';
 
 const SKELETON_HEIGHT = 120;
 
@@ -18,7 +19,6 @@ const SKELETON_HEIGHT = 120;
 export function HeadToHeadCard({ opponentId }: { opponentId: string }): ReactNode {
   const { t } = useLingui();
   const query = useHeadToHeadQuery(opponentId);
-  const summary = useHeadToHeadSummary(query.data?.matches);
   if (query.data === undefined) {
     return (
       <QueryPlaceholder
@@ -31,15 +31,16 @@ export function HeadToHeadCard({ opponentId }: { opponentId: string }): ReactNod
 
   const { matches, games, points, recentResults } = query.data;
   return (
-    <Card>
-      <Column gap={2}>
-        <Text role="heading" variant="heading">{t`Head to head`}</Text>
-        <Text variant="caption" color="textMuted">
-          {summary ?? t`You haven’t played each other in singles yet.`}
-        </Text>
-      </Column>
-      {matches.totalCount > 0 && (
+    <Card gap={matches.totalCount === 0 ? 2 : undefined}>
+      <Text role="heading" variant="heading">{t`Head to head`}</Text>
+      {matches.totalCount === 0 ? (
+        <Text variant="caption" color="textMuted">{t`You haven’t played each other in singles yet.`}</Text>
+      ) : (
         <>
+          <Row gap={12} justify="space-between">
+            <SideLabel side="A" name={t`You`} />
+            <SideLabel side="B" name={t`Opponent`} />
+          </Row>
           <TallyComparison label={t`Matches won`} tally={matches} />
           <TallyComparison label={t`Games won`} tally={games} />
           <TallyComparison label={t`Points won`} tally={points} />

@@ -44,9 +44,9 @@ function SideComparisonCard({ view: { match, state } }: { view: MatchView }): Re
         <SideLabel side="A" name={nameOfSideA} />
         <SideLabel side="B" name={nameOfSideB} />
       </Row>
-      {comparisons.map(({ label, getValue }) => (
+      {comparisons.map(({ label, getValue }, index) => (
         <ComparisonRow
-          key={label}
+          key={index}
           label={label}
           left={{ name: nameOfSideA, ...getValue(statisticsOfSideA) }}
           right={{ name: nameOfSideB, ...getValue(statisticsOfSideB) }}

@@ -24,8 +24,8 @@ export function ProStatisticsCard(): ReactNode {
         <Text color="onHeroMuted">{t`Every point you have played is already saved. Pro shows you more than the last 30 days.`}</Text>
       </Column>
       <Column gap={14}>
-        {benefits.map(({ icon, text }) => (
-          <Row key={text} gap={12}>
+        {benefits.map(({ icon, text }, index) => (
+          <Row key={index} gap={12}>
             <Icon source={icon} color="primary" />
             <Text color="onHero" style={{ flex: 1 }}>
               {text}

@@ -23,6 +23,8 @@ import { ProStatisticsCard } from './ProStatisticsCard';
 import { RatingHistoryCard } from './RatingHistoryCard';
 import { ResultStatistics } from './ResultStatistics';
 
+const PRO_BADGE_STYLE = { minHeight: 0, paddingHorizontal: 5, paddingVertical: 0, borderRadius: 6 };
+
 export function StatisticsScreen(): ReactNode {
   const { t } = useLingui();
   const { queries, queryClient } = useUserRuntime();
@@ -34,7 +36,7 @@ export function StatisticsScreen(): ReactNode {
   const options = STATISTICS_PERIODS.map((value) => ({
     value,
     label: periodLabels[value],
-    accessory: needsUpgrade(value) && <Badge label="Pro" tone="warning" style={{ paddingHorizontal: 6 }} />,
+    accessory: needsUpgrade(value) && <Badge label="Pro" tone="warning" style={PRO_BADGE_STYLE} />,
   }));
 
   return (

@@ -15,8 +15,8 @@ export function WinRateCard({ title, rows, note }: { title: string; rows: WinRat
       <Text role="heading" variant="heading">
         {title}
       </Text>
-      {rows.map((row) => (
-        <WinRateRow key={row.label} {...row} />
+      {rows.map((row, index) => (
+        <WinRateRow key={index} {...row} />
       ))}
       {note !== undefined && (
         <Text variant="caption" color="textMuted">
