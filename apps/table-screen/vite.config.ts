@@ -22,6 +22,7 @@ function enforceScriptSizeLimit(): Plugin {
 
 export default defineConfig({
   base: '/screen/',
+  logLevel: 'warn',
   plugins: [react(), enforceScriptSizeLimit()],
   build: {
     // Clubs use old tablets, and a television's browser is never updated.
