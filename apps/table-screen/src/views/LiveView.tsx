@@ -5,11 +5,13 @@ import { formatElapsedTime, formatScore, getOpposingSide, type Side } from '@tab
 import type { ReactNode } from 'react';
 import { useTexts } from '../texts/TextsProvider';
 import { DelayedButton } from './DelayedButton';
+import { getFittedStyle } from './fitText';
 import { MatchNotice } from './MatchNotice';
 import { useIsConnected, useNowMs, useRuntime } from './runtimeHooks';
 import { ScoreHalf } from './ScoreHalf';
 
 const MAX_FULL_SIZE_GAME_COUNT = 4;
+const FITTING_LABEL_LENGTH = 11;
 
 export function LiveView({ table, label, view }: { table: ScreenTable; label: string; view: MatchView }): ReactNode {
   const texts = useTexts();
@@ -48,7 +50,7 @@ export function LiveView({ table, label, view }: { table: ScreenTable; label: st
           {table.isTouchScoringEnabled && view.ownVersionState === null && <ScoringButton view={view} />}
           <div className="match-clock">
             {state.firstPointAt !== null && <ElapsedTime startedAt={state.firstPointAt} />}
-            <h1>{label}</h1>
+            <h1 style={getFittedStyle(label, FITTING_LABEL_LENGTH)}>{label}</h1>
           </div>
         </div>
         {renderHalf(getOpposingSide(leftSide))}

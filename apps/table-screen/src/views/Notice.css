@@ -16,6 +16,10 @@ footer > .notice {
   border-radius: 0;
 }
 
+footer > .notice [role='status'] {
+  color: var(--warning);
+}
+
 .notice .button {
   flex: none;
 }

@@ -127,4 +127,9 @@
   .qr-card {
     height: 17.8rem;
   }
+
+  .qr-caption + svg {
+    width: 9.4rem;
+    height: 9.4rem;
+  }
 }
