@@ -12,7 +12,7 @@ import { useClubQuery } from './clubQueries';
 
 type ClubLoaderProps = { requiresAdmin?: boolean; children: (club: Club) => ReactNode };
 
-/** Shows the loading, error or refusal screen for the route's `clubId` until the club can be shown. */
+/** Shows the loading, error or admin-required screen for the route's `clubId` until the club can be shown. */
 export function ClubLoader({ requiresAdmin = false, children }: ClubLoaderProps): ReactNode {
   const { t } = useLingui();
   const { clubId } = useLocalSearchParams<{ clubId: string }>();

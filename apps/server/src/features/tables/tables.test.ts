@@ -66,7 +66,7 @@ test('a label that differs only in letter case is taken', async () => {
   });
 });
 
-test('a table past the club’s limit is refused', async () => {
+test('a table past the club’s limit is rejected', async () => {
   const { admin, clubId } = await createTestClub(await createPlayer());
   for (let index = 1; index < TABLE_LIMITS.tablesPerClub; index += 1)
     await admin.api.tables.create({ clubId, label: `Court ${index}` });
