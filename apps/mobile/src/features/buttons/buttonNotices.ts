@@ -45,7 +45,7 @@ export function getNoticeContent({ type, buttonName }: ButtonNotice): NoticeCont
     case 'matchComplete':
       return { ...failure, message: msg`The match is over. Confirm its result before you play on.` };
     case 'ambiguous':
-      return { ...failure, message: msg`Several presses arrived at once. Check the score and press again.` };
+      return { ...failure, message: msg`Check the score and press again` };
     case 'notScoringDevice':
       return { ...failure, message: msg`Another device is keeping score.` };
     case 'tooManyEvents':
