@@ -3,7 +3,11 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 import { createPeerNotifier, type PeerMessage } from './peerNotifier';
 
-export type Subscriber = { sendText: (text: string) => void; closeAsUnauthorized: () => void };
+export type Subscriber = {
+  caller: { id: string } | null;
+  sendText: (text: string) => void;
+  closeAsUnauthorized: () => void;
+};
 
 export type RealtimeHub = {
   instanceId: string;
@@ -11,6 +15,8 @@ export type RealtimeHub = {
   publish: (channels: Channel[], payload: ChannelPayload) => void;
   /** Closes the sockets of sessions or screens on every instance. Call it after deleting their rows. */
   revokeCredentials: (credentialIds: string[]) => void;
+  /** Ends a caller's subscriptions to `channel` on every instance. Call it after they have lost access to it. */
+  revokeSubscriptions: (channel: Channel, callerId: string) => void;
   addSubscriber: (channel: Channel, subscriber: Subscriber) => void;
   removeSubscriber: (channel: Channel, subscriber: Subscriber) => void;
   /** Both return how many sockets the session or screen then has on this instance. */
@@ -44,16 +50,26 @@ export function createRealtimeHub(pool: pg.Pool, logger: Logger): RealtimeHub {
   }
 
   function deliverLocally(message: PeerMessage): void {
-    if ('revokedCredentialId' in message) {
+    if ('payload' in message) {
+      for (const channel of message.channels) sendPublication(channel, message.payload);
+    } else if ('unsubscribedCallerId' in message) {
+      for (const channel of message.channels) unsubscribeCaller(channel, message.unsubscribedCallerId);
+    } else {
       for (const subscriber of subscribersByKey.get(message.revokedCredentialId) ?? [])
         subscriber.closeAsUnauthorized();
-      return;
     }
-    for (const channel of message.channels) {
-      const subscribers = subscribersByKey.get(channel);
-      if (subscribers === undefined) continue;
-      const text = JSON.stringify({ type: 'publication', channel, payload: message.payload } satisfies ServerMessage);
-      for (const subscriber of subscribers) subscriber.sendText(text);
+  }
+
+  function sendPublication(channel: Channel, payload: ChannelPayload): void {
+    const subscribers = subscribersByKey.get(channel);
+    if (subscribers === undefined) return;
+    const text = JSON.stringify({ type: 'publication', channel, payload } satisfies ServerMessage);
+    for (const subscriber of subscribers) subscriber.sendText(text);
+  }
+
+  function unsubscribeCaller(channel: Channel, callerId: string): void {
+    for (const subscriber of subscribersByKey.get(channel) ?? []) {
+      if (subscriber.caller?.id === callerId) removeSubscriber(channel, subscriber);
     }
   }
 
@@ -68,6 +84,8 @@ export function createRealtimeHub(pool: pg.Pool, logger: Logger): RealtimeHub {
     revokeCredentials(credentialIds) {
       for (const revokedCredentialId of credentialIds) broadcastMessage({ revokedCredentialId });
     },
+    revokeSubscriptions: (channel, callerId) =>
+      broadcastMessage({ channels: [channel], unsubscribedCallerId: callerId }),
     addSubscriber,
     removeSubscriber,
     addCredentialSocket: addSubscriber,

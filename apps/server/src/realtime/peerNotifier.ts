@@ -7,7 +7,10 @@ export const NOTIFY_CHANNEL = 'realtime';
 // PostgreSQL allows 8,000 bytes; the rest is for the envelope.
 const MAX_BATCH_BYTES = 7_800;
 
-export type PeerMessage = { channels: Channel[]; payload: ChannelPayload } | { revokedCredentialId: string };
+export type PeerMessage =
+  | { channels: Channel[]; payload: ChannelPayload }
+  | { channels: Channel[]; unsubscribedCallerId: string }
+  | { revokedCredentialId: string };
 export type PeerEnvelope = { instanceId: string; messages: PeerMessage[] };
 
 type PeerNotifier = { instanceId: string; enqueueMessage: (message: PeerMessage) => void; flush: () => Promise<void> };

@@ -45,6 +45,24 @@ test.each(ROLES.filter((role) => role !== 'participant'))('%s cannot append over
   );
 });
 
+test('a member who has left a conversation receives nothing more on its channel', async () => {
+  const [formerMember, sender] = [await server.createPlayer(), await server.createPlayer()];
+  const { id } = await sender.api.chat.openConversation({ userIds: [formerMember.id, opponent.id] });
+  const socket = await openTestSocket(server, formerMember.token);
+  await socket.subscribeTo(`conversation:${id}`);
+
+  await formerMember.api.chat.leaveConversation({ conversationId: id });
+  await sender.api.chat.sendMessage({
+    conversationId: id,
+    messageId: randomUUID(),
+    content: { kind: 'text', body: 'Hi' },
+  });
+
+  // The answer to this subscription arrives after every earlier publication.
+  await socket.subscribeTo(`user:${formerMember.id}`);
+  expect(socket.getPayloads()).toEqual([]);
+});
+
 test("no realtime message holds another user's email address or geohash", async () => {
   const socket = await openTestSocket(server, participant.token);
   for (const { kind, id } of CHANNEL_TABLE) await socket.subscribeTo(`${kind}:${id}`);

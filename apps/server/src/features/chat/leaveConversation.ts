@@ -34,6 +34,7 @@ export async function leaveConversation(context: ServerContext, membership: Memb
     return [...proposalIds, id];
   });
 
+  context.realtime.revokeSubscriptions(`conversation:${conversationId}`, userId);
   context.realtime.publish([`user:${userId}`], { type: 'conversationUpdated', conversationId });
   for (const messageId of changedMessageIds) await publishMessageUpdate(context, { conversationId, messageId });
 }
