@@ -1,7 +1,7 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useLingui } from '@lingui/react/macro';
-import { getErrorCode, getRetryAfterSeconds } from '@table-tennis/client';
-import { EmailSchema, SIGN_IN_CODE_RESEND_SECONDS } from '@table-tennis/contract';
+import { getErrorCode } from '@table-tennis/client';
+import { EmailSchema } from '@table-tennis/contract';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
