@@ -65,8 +65,10 @@ test('players and coaches', async ({ openPhone }) => {
 
 test('the daily limit of player searches', async ({ openPhone }) => {
   const player = await createPlayer();
-  for (let index = 0; index < MAX_SEARCH_ORIGINS_PER_DAY; index += 1)
-    await player.api.discover.listPlayers({ geohash: String(index).padStart(GEOHASH_LENGTH, '0') });
+  for (let index = 0; index < MAX_SEARCH_ORIGINS_PER_DAY; index += 1) {
+    const geohash = String(index).padStart(GEOHASH_LENGTH, '0');
+    await Promise.all([player.api.discover.listPlayers({ geohash }), player.api.discover.countPlayers({ geohash })]);
+  }
   const phone = await openPhone({ player, path: '/discover' });
   await getButton(phone, 'Use my location').click();
   await captureWhenShown(phone, 'Try this area tomorrow', 'discover/players-limit');

@@ -31,6 +31,18 @@ describe('search', () => {
     expect(await searchNames('kim')).toEqual(['Kim Zorn', 'Kim Abel']);
   });
 
+  test('a player is found behind more suspended namesakes than fit in a response', async () => {
+    await Promise.all(Array.from({ length: 20 }, () => server.createPlayer({ displayName: 'Ola Aho' })));
+    await server.db
+      .updateTable('players')
+      .set({ suspendedAt: new Date() })
+      .where('displayName', '=', 'Ola Aho')
+      .execute();
+    await server.createPlayer({ displayName: 'Ola Berg' });
+
+    expect(await searchNames('ola')).toEqual(['Ola Berg']);
+  });
+
   test('a renamed player is no longer found by the old name', async () => {
     const player = await server.createPlayer({ displayName: 'Old Name' });
 

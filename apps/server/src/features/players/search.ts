@@ -2,6 +2,7 @@ import { normalizeSearchText, type PlayerSummary } from '@table-tennis/contract'
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { selectVisiblePlayers } from './summaries';
+import { isPlayerVisibleTo } from './visibility';
 
 const MAX_RESULT_COUNT = 20;
 const HIGHEST_CODE_POINT = '\u{10FFFF}';
@@ -29,20 +30,22 @@ export async function searchPlayers(db: Database, viewerId: string, query: strin
   const prefix = normalizeSearchText(query);
   if (prefix === '') return [];
 
-  const hasPrefix = sql`term >= ${prefix} AND term < ${prefix + HIGHEST_CODE_POINT}`;
+  // Visibility is checked before each LIMIT, so that hidden players do not displace visible ones.
+  const isMatch = sql`term >= ${prefix} AND term < ${prefix + HIGHEST_CODE_POINT}
+    AND (SELECT ${isPlayerVisibleTo(viewerId)} FROM players WHERE players.id = player_id)`;
   const { rows } = await sql<{ playerId: string }>`
     WITH viewer AS (SELECT club_id, region_code FROM players WHERE id = ${viewerId})
     SELECT player_id FROM (
       (SELECT player_id, term, 1 AS priority FROM players
        CROSS JOIN LATERAL (
-         SELECT player_id, term FROM player_search_terms WHERE player_id = players.id AND ${hasPrefix} LIMIT 1
+         SELECT player_id, term FROM player_search_terms WHERE player_id = players.id AND ${isMatch} LIMIT 1
        ) AS member_term
        WHERE club_id = (SELECT club_id FROM viewer) ORDER BY term LIMIT ${MAX_RESULT_COUNT})
       UNION ALL
       (SELECT player_id, term, 2 FROM player_search_terms
-       WHERE region_code = (SELECT region_code FROM viewer) AND ${hasPrefix} ORDER BY term LIMIT ${MAX_RESULT_COUNT})
+       WHERE region_code = (SELECT region_code FROM viewer) AND ${isMatch} ORDER BY term LIMIT ${MAX_RESULT_COUNT})
       UNION ALL
-      (SELECT player_id, term, 3 FROM player_search_terms WHERE ${hasPrefix} ORDER BY term LIMIT ${MAX_RESULT_COUNT})
+      (SELECT player_id, term, 3 FROM player_search_terms WHERE ${isMatch} ORDER BY term LIMIT ${MAX_RESULT_COUNT})
     ) AS candidates
     WHERE player_id <> ${viewerId}
     ORDER BY priority, term`.execute(db);
