@@ -1,6 +1,6 @@
 import { WebSocket } from 'ws';
 
-export type Fault = 'none' | 'loseRequest' | 'loseResponse' | 'duplicateRequest';
+export type Fault = 'none' | 'loseRequest' | 'loseResponse' | 'duplicateRequest' | 'serviceUnavailable';
 
 /** One device's connection to the server. `chooseFault` is called for each request, append and publication. */
 export function createUnreliableNetwork() {
@@ -10,6 +10,7 @@ export function createUnreliableNetwork() {
   async function sendRequest(request: Request) {
     const fault = settings.isOnline ? settings.chooseFault() : 'loseRequest';
     if (fault === 'loseRequest') throw new TypeError('The request was lost');
+    if (fault === 'serviceUnavailable') return new Response(null, { status: 503 });
     if (fault === 'duplicateRequest') await (await fetch(request.clone())).arrayBuffer();
 
     const response = await fetch(request);

@@ -75,19 +75,22 @@ test('an append that the socket does not answer is sent again', async () => {
   expect(await jonasPhone.getServerGames(matchId)).toEqual([{ a: 0, b: 1 }]);
 });
 
-test('a later match is not rated while an earlier one is waiting for a retry', async () => {
-  maraPhone.setOnline(false);
-  maraPhone.playMatch(MATCH_TO_B);
-  maraPhone.playMatch(MATCH_TO_A);
-  await maraPhone.store.uploadPending();
-  maraPhone.network.setOnline(true);
-  maraPhone.network.setFaults(vi.fn().mockReturnValueOnce('loseRequest').mockReturnValue('none'));
+test.each(['loseRequest', 'serviceUnavailable'])(
+  'after the fault %s, a later match is not rated first',
+  async (fault) => {
+    maraPhone.setOnline(false);
+    maraPhone.playMatch(MATCH_TO_B);
+    maraPhone.playMatch(MATCH_TO_A);
+    await maraPhone.store.uploadPending();
+    maraPhone.network.setOnline(true);
+    maraPhone.network.setFaults(vi.fn().mockReturnValueOnce(fault).mockReturnValue('none'));
 
-  await maraPhone.store.uploadPending();
-  await maraPhone.store.uploadPending();
+    await maraPhone.store.uploadPending();
+    await maraPhone.store.uploadPending();
 
-  expect((await maraPhone.player.api.me.get()).recentRatings).toEqual([1200, 1184, 1201]);
-});
+    expect((await maraPhone.player.api.me.get()).recentRatings).toEqual([1200, 1184, 1201]);
+  },
+);
 
 test.each([
   { isOnline: true, expectedMatchCount: 10 },
