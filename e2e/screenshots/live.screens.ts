@@ -141,7 +141,7 @@ test('rejected upload', async ({ openPhone }) => {
   await captureScreen(phone, 'live/result-rejected');
 
   await getButton(phone, 'Done').click();
-  await getButton(phone, /Sync failed/).scrollIntoViewIfNeeded();
+  await getButton(phone, /Sync failed/).waitFor();
   await captureScreen(phone, 'live/home-rejected');
 
   await getButton(phone, /Sync failed/).click();

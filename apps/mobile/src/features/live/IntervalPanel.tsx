@@ -22,7 +22,7 @@ export function IntervalPanel({
   actions: ScoringActions;
 }): ReactNode {
   const { t, i18n } = useLingui();
-  const { isNarrow } = useWindowClass();
+  const { isNarrow, isLandscape } = useWindowClass();
   const [isDismissed, setIsDismissed] = useState(false);
   const remainingMs = getRemainingBreakMs(hint, useNowMs(500));
   const lastRally = state.rallies.at(-1);
@@ -33,6 +33,8 @@ export function IntervalPanel({
   const score = formatScore(lastRally.scoreAfter, lastRally.winningSide);
   const serverName = getShortPlayerName(i18n, match, state.servingPlayer);
   const receiverName = getShortPlayerName(i18n, match, state.receivingPlayer);
+  const serviceText = t`${serverName} serves to ${receiverName}.`;
+  const startButton = <Button label={t`Start game ${gameNumber}`} onPress={() => setIsDismissed(true)} />;
 
   return (
     <ScoreboardPanel onSwipeDown={() => setIsDismissed(true)}>
@@ -56,9 +58,20 @@ export function IntervalPanel({
           }
         />
       )}
-      <Text color="textMuted">{t`${serverName} serves to ${receiverName}.`}</Text>
-      <Button label={t`Start game ${gameNumber}`} onPress={() => setIsDismissed(true)} />
-      <UndoLastPointButton state={state} actions={actions} />
+      {isLandscape ? (
+        <Row gap={12}>
+          <Text color="textMuted" style={{ flex: 1 }}>
+            {serviceText}
+          </Text>
+          <Column flex={1}>{startButton}</Column>
+        </Row>
+      ) : (
+        <>
+          <Text color="textMuted">{serviceText}</Text>
+          {startButton}
+          <UndoLastPointButton state={state} actions={actions} />
+        </>
+      )}
     </ScoreboardPanel>
   );
 }

@@ -29,7 +29,7 @@ export function MatchStrip({
   const gameNumber = state.games.length;
 
   function getSyncProblem(): string | null {
-    if (isOffline || uploadErrorCode === 'UNREACHABLE') return t`Offline – will sync`;
+    if (isOffline || uploadErrorCode === 'UNREACHABLE') return isNarrow ? t`Offline` : t`Offline – will sync`;
     if (uploadErrorCode === 'UNAUTHORIZED') return t`Sign in again to sync`;
     if (uploadErrorCode === 'REJECTED') return t`Sync failed`;
     return uploadErrorCode === null ? null : t`Not synced yet`;

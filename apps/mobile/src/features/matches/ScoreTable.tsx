@@ -26,7 +26,9 @@ function SideRow({ match, side }: ScoreTableProps & { side: Side }): ReactNode {
   const pointList = playedGames.map((game) => getSideScore(game, side)).join(', ');
   const isWinner = match.winningSide === side;
   // The name goes above the games when the two do not fit side by side.
-  const isStacked = playedGames.length > (useWindowClass().isNarrow ? 3 : 5);
+  const maxInlineGameCount = useWindowClass().isNarrow ? 3 : 5;
+  const isStacked = playedGames.length > maxInlineGameCount;
+  const columnWidth = playedGames.length < maxInlineGameCount ? 33 : 29;
 
   return (
     <Row
@@ -52,7 +54,7 @@ function SideRow({ match, side }: ScoreTableProps & { side: Side }): ReactNode {
                 color={hasWonGame ? 'text' : 'textMuted'}
                 align="center"
                 allowFontScaling={false}
-                style={isStacked ? styles.stackedPoints : styles.points}
+                style={isStacked ? styles.stackedPoints : { width: columnWidth }}
               >
                 {getSideScore(game, side)}
               </DisplayText>
@@ -75,7 +77,6 @@ const styles = StyleSheet.create({
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
   stackedContent: { flex: 1 },
   name: { flex: 1 },
-  points: { width: 28 },
   stackedGames: { marginLeft: -6 },
   stackedPoints: { flex: 1, maxWidth: 36 },
   gameCount: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },

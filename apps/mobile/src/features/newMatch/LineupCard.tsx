@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { getFirstName, type RatingOutcome } from '@table-tennis/contract';
-import type { PlayerPosition, Side } from '@table-tennis/scoring';
+import { SIDES, type PlayerPosition } from '@table-tennis/scoring';
 import { radii } from '@table-tennis/theme';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
@@ -23,31 +23,32 @@ export function LineupCard({ form, outcomes, onPressSlot }: LineupCardProps): Re
   const opponentId = form.type === 'singles' && isPlaying ? otherPlayers[0]?.userId : null;
   const winProbability = outcomes.find((outcome) => outcome.side === 'A')?.winProbability;
 
-  const renderSide = (side: Side): ReactNode => (
-    <Column flex={1} gap={12}>
-      {listPositions(form, side).map((position) => (
-        <PlayerSlot
-          key={position.playerIndex}
-          form={form}
-          outcomes={outcomes}
-          position={position}
-          onPressSlot={onPressSlot}
-        />
-      ))}
-    </Column>
-  );
-
   return (
     <Card>
-      <Row gap={4} align="stretch">
-        {renderSide('A')}
-        <DisplayText size={22} color="textMuted" style={styles.versus}>
+      <Column gap={12} justify="center">
+        {listPositions(form, 'A').map(({ playerIndex }) => (
+          <Row key={playerIndex} gap={30} align="stretch">
+            {SIDES.map((side) => (
+              <PlayerSlot
+                key={side}
+                form={form}
+                outcomes={outcomes}
+                position={{ side, playerIndex }}
+                onPressSlot={onPressSlot}
+              />
+            ))}
+          </Row>
+        ))}
+        <DisplayText aria-hidden size={22} color="textMuted" style={styles.versus}>
           {t({ message: 'VS', comment: 'Short for versus' })}
         </DisplayText>
-        {renderSide('B')}
-      </Row>
-      {winProbability !== undefined && <WinChance probabilityOfSideA={winProbability} />}
-      {typeof opponentId === 'string' && <HeadToHeadLine opponentId={opponentId} />}
+      </Column>
+      {winProbability !== undefined && (
+        <Column>
+          <WinChance probabilityOfSideA={winProbability} />
+          {typeof opponentId === 'string' && <HeadToHeadLine opponentId={opponentId} />}
+        </Column>
+      )}
       {!isPlaying && findEmptyPosition(form) === undefined && (
         <Text variant="caption" color="textMuted" align="center">{t`You are the umpire of this match.`}</Text>
       )}
@@ -127,8 +128,8 @@ function WinChance({ probabilityOfSideA }: { probabilityOfSideA: number }): Reac
 }
 
 const styles = StyleSheet.create({
-  versus: { alignSelf: 'center' },
-  slot: { flexGrow: 1, alignItems: 'center', gap: 2 },
+  versus: { position: 'absolute', alignSelf: 'center' },
+  slot: { flex: 1, alignItems: 'center', gap: 2 },
   name: { maxWidth: '100%', marginTop: 2 },
   nameText: { flexShrink: 1 },
   bar: { height: 6, borderRadius: radii.pill },
