@@ -14,7 +14,7 @@ type ConfirmationProps = {
   onClose: () => void;
   isLoading?: boolean;
   errorMessage?: string;
-  /** Further actions, shown above 'Cancel'. */
+  /** Further actions, shown first, so that a double tap on one cannot confirm the step that it opens. */
   children?: ReactNode;
 };
 
@@ -34,8 +34,8 @@ export function Confirmation({
     <>
       <Text color="textMuted">{message}</Text>
       {errorMessage !== undefined && <Banner tone="negative" message={errorMessage} />}
-      <Button variant="destructive" label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
       {children}
+      <Button variant="destructive" label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
       <Button variant="outline" label={cancelLabel ?? t`Cancel`} onPress={onClose} />
     </>
   );

@@ -38,6 +38,7 @@ export function TabsLayout(): ReactNode {
           tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: { fontFamily: FONTS.strong, fontSize: 11, lineHeight: 14, maxWidth: 64 },
           tabBarBadgeStyle: {
+            end: -8,
             fontFamily: FONTS.strong,
             fontSize: 11,
             color: colors.onSide,
