@@ -1,3 +1,4 @@
+import { createManualClock } from '@table-tennis/client/test';
 import { createEvent, GAME_TO_A } from '@table-tennis/scoring/test';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getScoreHalf, openLiveMatch, pressPanelButton } from './liveMatch';
@@ -124,6 +125,19 @@ test('the second tap of a double tap on the card on Home does not score', async 
   fireEvent.press(getScoreHalf('B'));
 
   expect(getScoreHalf('B')).toHaveAccessibleName(/0 points/);
+});
+
+test('the second tap of a double tap on Confirm result does not start a rematch', async () => {
+  const { adapters, matchStore, tapPoints } = await openLiveMatch();
+  tapPoints(GAME_TO_A + GAME_TO_A);
+  Object.assign(adapters.clock, createManualClock(adapters.clock.getNowMs()));
+  // fireEvent calls only the nearest handler, so the touch is sent to an element outside the panel.
+  fireEvent(screen.getByText('Game 2'), 'touchEnd');
+  await pressPanelButton('Confirm result');
+
+  fireEvent.press(screen.getByLabelText('Rematch'));
+
+  expect(matchStore.views.getState().size).toBe(1);
 });
 
 test('a match that the server rejects can be saved as a separate match', async () => {

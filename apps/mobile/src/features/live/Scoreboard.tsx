@@ -17,17 +17,11 @@ import { ScoreConflictPanel } from './ScoreConflictPanel';
 import { ScoreHalf } from './ScoreHalf';
 import { TakeoverButton } from './TakeoverButton';
 import { useScoringActions } from './useScoringActions';
-import type { TapThroughGuard } from './useTapThroughGuard';
+import { useTapThroughGuard } from './useTapThroughGuard';
 
 const EDGE_MARGIN = 10;
 
-export function Scoreboard({
-  view,
-  tapThroughGuard,
-}: {
-  view: MatchView;
-  tapThroughGuard: TapThroughGuard;
-}): ReactNode {
+export function Scoreboard({ view }: { view: MatchView }): ReactNode {
   const { match, state, isScoringDevice } = view;
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -35,7 +29,7 @@ export function Scoreboard({
   const { adapters, matchStore, userId } = useUserRuntime();
   const actions = useScoringActions(match.id);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { startGuard, isGuardActive } = tapThroughGuard;
+  const { startGuard, isGuardActive } = useTapThroughGuard();
   // The control that opened this screen, such as a card on Home, was at the position of a score half.
   useEffect(startGuard, [startGuard]);
 

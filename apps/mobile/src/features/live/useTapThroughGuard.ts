@@ -2,9 +2,9 @@ import type { Clock } from '@table-tennis/client';
 import { useState } from 'react';
 import { useAdapters } from '../../runtime/contexts';
 
-const GUARD_DURATION_MS = 500;
+export const GUARD_DURATION_MS = 500;
 
-export type TapThroughGuard = { startGuard: () => void; isGuardActive: () => boolean };
+type TapThroughGuard = { startGuard: () => void; isGuardActive: () => boolean };
 
 /**
  * Buttons such as 'Undo last point' disappear when pressed and uncover another control, such as a score half.
