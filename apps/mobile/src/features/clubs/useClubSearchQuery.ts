@@ -4,8 +4,8 @@ import { useUserRuntime } from '../../runtime/contexts';
 import { searchCities } from '../geography/cities';
 
 /** Returns null unless `searchText` is a city's whole name, in any language. */
-async function findCityCenter(searchText: string): Promise<Coordinates | null> {
-  const [city] = await searchCities(searchText);
+function findCityCenter(searchText: string): Coordinates | null {
+  const [city] = searchCities(searchText);
   if (city === undefined || normalizeSearchText(city.name) !== normalizeSearchText(searchText)) return null;
   return { latitude: city.latitude, longitude: city.longitude };
 }
@@ -15,8 +15,8 @@ export function useClubSearchQuery(searchText: string | undefined): UseQueryResu
   const { api, queries } = useUserRuntime();
   return useQuery({
     queryKey: queries.clubs.search.queryKey({ input: { query: searchText } }),
-    async queryFn({ signal }) {
-      const cityCenter = searchText === undefined ? null : await findCityCenter(searchText);
+    queryFn({ signal }) {
+      const cityCenter = searchText === undefined ? null : findCityCenter(searchText);
       return api.clubs.search({ query: searchText, ...cityCenter }, { signal });
     },
     meta: { persistence: 'never' },
