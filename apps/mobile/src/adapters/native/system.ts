@@ -92,7 +92,7 @@ export function getNativeDeviceLocale(): DeviceLocale {
     languageCodes: locales.flatMap((locale) => locale.languageCode ?? []),
     // On some Android phones regionCode is a vendor's system property, and Intl throws for an invalid one.
     countryCode: v.is(CountryCodeSchema, regionCode) ? regionCode : null,
-    // The server rejects an offset such as 'GMT+01:00', and the profile that carries it.
+    // The server rejects an offset such as 'GMT+01:00'.
     timeZone: timeZone === null || /^GMT[+-]/.test(timeZone) ? 'UTC' : timeZone,
   };
 }
