@@ -77,12 +77,9 @@ async function hasOpenDisputeWithOtherOpponent(db: Database, userId: string, mat
   return dispute !== undefined;
 }
 
-/** The user's opponents in a dispute: the other side, and the creator, who can name any players as that side. */
 function buildOpponentIds(userId: string, matchId: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`(
     SELECT opponent.user_id FROM match_players AS own JOIN match_players AS opponent USING (match_id)
     WHERE match_id = ${matchId} AND own.user_id = ${userId} AND opponent.side <> own.side
-    UNION ALL
-    SELECT creator_id FROM matches WHERE id = ${matchId} AND creator_id IS DISTINCT FROM ${userId}
   )`;
 }
