@@ -13,7 +13,7 @@ export const de: Texts = {
   pair: 'Anzeige koppeln',
   incompleteCode: (length) => `Der Kopplungscode hat ${length} Zeichen.`,
   invalidCode: 'Der Code ist falsch oder abgelaufen. Hol dir in der App einen neuen.',
-  tooManyAttempts: 'Zu viele Versuche. Probiere es in ein paar Minuten wieder.',
+  tooManyAttempts: 'Zu viele Versuche. Versuche es in ein paar Minuten erneut.',
   unreachable: 'Der Server ist nicht erreichbar. Prüfe die Verbindung.',
   waitingForConnection: 'Warten auf Verbindung',
   fullScreen: 'Vollbild',

@@ -13,7 +13,7 @@ export const es: Texts = {
   pair: 'Vincular pantalla',
   incompleteCode: (length) => `El código de vinculación tiene ${length} caracteres.`,
   invalidCode: 'El código es incorrecto o ha caducado. Pide otro en la app.',
-  tooManyAttempts: 'Demasiados intentos. Vuelve a probar en unos minutos.',
+  tooManyAttempts: 'Demasiados intentos. Vuelve a intentarlo en unos minutos.',
   unreachable: 'No se puede acceder al servidor. Revisa la conexión.',
   waitingForConnection: 'Esperando conexión',
   fullScreen: 'Pantalla completa',

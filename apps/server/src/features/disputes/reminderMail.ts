@@ -18,7 +18,7 @@ const MAIL_TEXTS: Record<Language, MailTexts> = {
     formatRequest: (deadline) =>
       `Öffne die App und prüfe deine Ergebnisse. Ist eines falsch, kannst du es anfechten und dir deine Ratingpunkte zurückholen. Die erste Frist endet am ${deadline}.`,
     optOutNote:
-      'Du willst keine solchen E-Mails? Schalte in den Einstellungen der App die Benachrichtigungen zu Ergebnissen aus.',
+      'Du willst keine solchen E-Mails? Schalte in den Einstellungen der App die Mitteilungen zu Ergebnissen aus.',
   },
   fr: {
     subject: 'Tes résultats sont-ils corrects\u00A0?',

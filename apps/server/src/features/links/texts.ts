@@ -37,8 +37,8 @@ export const LINK_TEXTS: Record<Language, LinkTexts> = {
   },
   fr: {
     titles: { table: 'Lance un match à cette table', player: 'Découvre ce profil', club: 'Rejoins ce club' },
-    openApp: 'Ouvrir dans l’appli',
-    installStep: 'Installe l’appli Tennis de table depuis la boutique de ton téléphone.',
+    openApp: 'Ouvrir dans l’app',
+    installStep: 'Installe l’app Tennis de table depuis la boutique de ton téléphone.',
     returnStep: 'Reviens ensuite sur cette page et touche le bouton.',
     tableCode: 'Code de la table',
     invalidTitle: 'Ce lien est incomplet',

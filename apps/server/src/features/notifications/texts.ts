@@ -24,7 +24,7 @@ export const NOTIFICATION_TEXTS: Record<Language, NotificationTexts> = {
     formatProposalTitle: (name) => `${name} schlägt ein Spiel vor`,
     formatChallengeTitle: (name) => `${name} fordert dich heraus`,
     formatJoinRequest: (name) => `${name} möchte dem Verein beitreten.`,
-    answers: { accepted: 'Vorschlag angenommen', declined: 'Vorschlag abgelehnt', cancelled: 'Termin abgesagt' },
+    answers: { accepted: 'Vorschlag angenommen', declined: 'Vorschlag abgelehnt', cancelled: 'Spiel abgesagt' },
     resultTitles: { won: 'Du hast gewonnen', lost: 'Du hast verloren', umpired: 'Spiel beendet' },
     retirement: 'Aufgabe',
     rating: 'Rating',

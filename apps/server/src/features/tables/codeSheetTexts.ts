@@ -24,7 +24,7 @@ export const CODE_SHEET_TEXTS: Record<Language, CodeSheetTexts> = {
       'Imprime cette page depuis le menu de ton navigateur, découpe les cartes et place chacune sur sa table.',
     scanPrompt: 'Scanne pour jouer',
     expiredTitle: 'Ce lien a expiré',
-    expiredMessage: 'Rouvre les codes QR depuis «\u00a0Gérer les tables\u00a0» dans l’appli.',
+    expiredMessage: 'Rouvre les codes QR depuis «\u00a0Gérer les tables\u00a0» dans l’app.',
   },
   it: {
     title: 'Codici dei tavoli',

@@ -24,14 +24,14 @@ export const de: PageTexts = {
       },
       {
         heading: 'Treffen mit anderen',
-        text: 'Wir überprüfen weder Spieler noch Trainer, Vereine oder Spielorte. Was du mit ihnen vereinbarst, auch den Preis für ein Training, regelt ihr untereinander. Trefft euch an öffentlichen Orten und pass auf dich auf.',
+        text: 'Wir überprüfen weder Spieler noch Trainer, Vereine oder Spielorte. Was du mit ihnen vereinbarst, auch den Preis für ein Training, regelt ihr untereinander. Verabrede dich an öffentlichen Orten und pass auf dich auf.',
       },
       {
         heading: 'Der Dienst',
         text: 'Ratings in der App sind keine offiziellen Verbandswertungen. Wir bemühen uns, dass der Dienst verfügbar und korrekt ist, können das aber nicht jederzeit zusichern. Deine gesetzlichen Verbraucherrechte bleiben unberührt.',
       },
       {
-        heading: 'Konto beenden',
+        heading: 'Konto löschen',
         text: 'Du kannst dein Konto jederzeit löschen, in den Einstellungen der App oder auf dieser Website.',
       },
     ],
@@ -47,11 +47,11 @@ export const de: PageTexts = {
       },
       {
         heading: 'Was andere sehen',
-        text: 'Angemeldete Spieler sehen Name, Niveau, Region, Verein, Rating, Spielbilanz und Trainerprofil. Ein Spiel an einem Vereinstisch erscheint mit den Namen der Spieler auf den Anzeigen dieses Vereins. Nachrichten sehen die Mitglieder der Unterhaltung und nach einer Meldung die Moderation; sie sind nicht Ende-zu-Ende-verschlüsselt. Deine E-Mail-Adresse wird anderen Spielern nie gezeigt.',
+        text: 'Angemeldete Spieler sehen Name, Niveau, Region, Verein, Rating, Spielbilanz und Trainerprofil. Ein Spiel an einem Vereinstisch erscheint mit den Namen der Spieler auf den Anzeigen dieses Vereins. Nachrichten sehen die Mitglieder des Chats und nach einer Meldung die Moderation; sie sind nicht Ende-zu-Ende-verschlüsselt. Deine E-Mail-Adresse wird anderen Spielern nie gezeigt.',
       },
       {
         heading: 'Standort',
-        text: 'Mit deiner Erlaubnis nutzt die App deinen ungefähren Standort für die Suche in deiner Nähe. Gespeichert wird er nur, wenn du für Spieler in der Nähe sichtbar sein möchtest, und dann nur als Gebiet von etwa 5 km. Andere sehen eine grobe Entfernung, nie einen Punkt. Mit dem Ausschalten widerrufst du deine Einwilligung, und das Gebiet wird gelöscht.',
+        text: 'Mit deiner Erlaubnis nutzt die App deinen ungefähren Standort für die Suche in deiner Nähe. Gespeichert wird er nur, wenn du für Spieler in der Nähe sichtbar sein möchtest, und dann nur als Gegend von etwa 5 km. Andere sehen eine grobe Entfernung, nie einen Punkt. Mit dem Ausschalten widerrufst du deine Einwilligung, und die Gegend wird gelöscht.',
       },
       {
         heading: 'Kamera, Bluetooth und Uhr',
@@ -63,7 +63,7 @@ export const de: PageTexts = {
       },
       {
         heading: 'Wie lange wir speichern',
-        text: 'Wir speichern deine Daten, bis du dein Konto löschst. Eine Sitzung endet nach 90 Tagen ohne Nutzung. Gegen Missbrauch zählen wir Anfragen etwa einen Tag lang unter einem nicht umkehrbaren Code deiner E-Mail-Adresse, deiner IP-Adresse oder des gesuchten Gebiets. Nach der Löschung bleiben deine Nachrichten und Spiele bei den beteiligten Spielern unter „Gelöschtes Konto“ erhalten; von dir angelegte Spielorte und Meldungen bleiben ohne Bezug zu dir bestehen. Löschst du ein gesperrtes Konto, speichern wir zwei Jahre lang einen nicht umkehrbaren Code seiner E-Mail-Adresse und seiner Apple- oder Google-Kennung, nur um ein neues Konto damit zu verhindern.',
+        text: 'Wir speichern deine Daten, bis du dein Konto löschst. Eine Sitzung endet nach 90 Tagen ohne Nutzung. Gegen Missbrauch zählen wir Anfragen etwa einen Tag lang unter einem nicht umkehrbaren Code deiner E-Mail-Adresse, deiner IP-Adresse oder der gesuchten Gegend. Nach der Löschung bleiben deine Nachrichten und Spiele bei den beteiligten Spielern unter „Gelöschtes Konto“ erhalten; von dir angelegte Spielorte und Meldungen bleiben ohne Bezug zu dir bestehen. Löschst du ein gesperrtes Konto, speichern wir zwei Jahre lang einen nicht umkehrbaren Code seiner E-Mail-Adresse und seiner Apple- oder Google-Kennung, nur um ein neues Konto damit zu verhindern.',
       },
       {
         heading: 'Deine Rechte',
@@ -77,11 +77,11 @@ export const de: PageTexts = {
     sections: [
       {
         heading: 'Abos und Erstattungen',
-        text: 'Im App Store oder bei Google Play kannst du ein Abo ändern, kündigen oder eine Erstattung beantragen. Fehlt dein Abo in der App, öffne Einstellungen, dann Abo, und tippe auf Käufe wiederherstellen.',
+        text: 'Im App Store oder bei Google Play kannst du ein Abo ändern, kündigen oder eine Erstattung beantragen. Fehlt dein Abo in der App, öffne in den Einstellungen „Abo“ und tippe auf „Käufe wiederherstellen“.',
       },
       {
         heading: 'Sicherheit',
-        text: 'Im Profil eines Spielers kannst du ihn blockieren oder melden. Ist jemand in Gefahr, wähle zuerst den Notruf.',
+        text: 'Du kannst eine Person in ihrem Profil blockieren oder melden. Ist jemand in Gefahr, wähle zuerst den Notruf.',
       },
     ],
   },
@@ -105,7 +105,7 @@ export const de: PageTexts = {
       invalidEmail: 'Gib eine E-Mail-Adresse wie name@example.com ein.',
       invalidCode: 'Der Code ist falsch oder nicht mehr gültig.',
       tooManyAttempts:
-        'Zu viele Versuche. Nutze den letzten Code, den du erhalten hast, oder versuch es später noch einmal.',
+        'Zu viele Versuche. Nutze den letzten Code, den du erhalten hast, oder versuche es später erneut.',
     },
   },
 };

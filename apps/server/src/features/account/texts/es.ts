@@ -46,7 +46,7 @@ export const es: PageTexts = {
       },
       {
         heading: 'Qué ven los demás',
-        text: 'Los jugadores con sesión iniciada ven tu nombre, nivel, región, club, rating, balance de partidos y perfil de entrenador. Un partido en la mesa de un club aparece con los nombres de los jugadores en las pantallas de ese club. Los mensajes los ven los miembros de la conversación y, si se denuncian, un moderador; no están cifrados de extremo a extremo. Tu correo electrónico nunca se muestra a otros jugadores.',
+        text: 'Los jugadores con sesión iniciada ven tu nombre, nivel, región, club, rating, balance de partidos y perfil de entrenador. Un partido en la mesa de un club aparece con los nombres de los jugadores en las pantallas de ese club. Los mensajes los ven los miembros del chat y, si se denuncian, un moderador; no están cifrados de extremo a extremo. Tu correo electrónico nunca se muestra a otros jugadores.',
       },
       {
         heading: 'Ubicación',
@@ -76,7 +76,7 @@ export const es: PageTexts = {
     sections: [
       {
         heading: 'Suscripciones y reembolsos',
-        text: 'Puedes cambiar o cancelar una suscripción, o pedir un reembolso, en el App Store o en Google Play. Si tu plan no aparece en la app, abre Ajustes, luego Suscripción, y toca Restaurar compras.',
+        text: 'Puedes cambiar o cancelar una suscripción, o pedir un reembolso, en el App Store o en Google Play. Si tu plan no aparece en la app, abre los ajustes, luego «Suscripción», y toca «Restaurar compras».',
       },
       {
         heading: 'Seguridad',
@@ -94,14 +94,14 @@ export const es: PageTexts = {
       'Si inicias sesión con Apple o Google, usa la dirección que compartiste con la app. También puedes eliminar tu cuenta en los ajustes de la app o escribirnos.',
     emailLabel: 'Correo electrónico',
     sendCodeLabel: 'Enviarme un código',
-    formatCodePrompt: (email) => `Introduce el código que hemos enviado a ${email}.`,
+    formatCodePrompt: (email) => `Escribe el código que hemos enviado a ${email}.`,
     codeLabel: 'Código',
     confirmLabel: 'Eliminar mi cuenta para siempre',
     newCodeLabel: 'Pedir un código nuevo',
     deletedTitle: 'Tu cuenta se ha eliminado',
     notFoundTitle: 'Ninguna cuenta usa esta dirección',
     errors: {
-      invalidEmail: 'Introduce un correo como nombre@example.com.',
+      invalidEmail: 'Escribe una dirección como nombre@example.com.',
       invalidCode: 'El código es incorrecto o ya no es válido.',
       tooManyAttempts: 'Demasiados intentos. Usa el último código que recibiste o inténtalo más tarde.',
     },

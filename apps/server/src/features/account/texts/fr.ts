@@ -24,7 +24,7 @@ export const fr: PageTexts = {
       },
       {
         heading: 'Rencontres',
-        text: 'Nous ne vérifions ni les joueurs, ni les entraîneurs, ni les clubs, ni les lieux. Ce dont tu conviens avec eux, y compris le prix d’un cours, ne regarde que vous. Retrouvez-vous dans des lieux publics et fais attention à toi.',
+        text: 'Nous ne vérifions ni les joueurs, ni les entraîneurs, ni les clubs, ni les lieux. Ce dont tu conviens avec eux, y compris le prix d’un cours, ne regarde que vous. Donne rendez-vous dans des lieux publics et fais attention à toi.',
       },
       {
         heading: 'Le service',
@@ -47,11 +47,11 @@ export const fr: PageTexts = {
       },
       {
         heading: 'Ce que voient les autres',
-        text: 'Les joueurs connectés voient tes nom, niveau, région, club, cote, bilan et profil d’entraîneur. Un match sur une table de club s’affiche avec le nom des joueurs sur les écrans de ce club. Les messages sont visibles par les membres de la conversation et, en cas de signalement, par la modération ; ils ne sont pas chiffrés de bout en bout. Ton adresse e-mail n’est jamais montrée aux autres joueurs.',
+        text: 'Les joueurs connectés voient tes nom, niveau, région, club, cote, bilan et profil d’entraîneur. Un match sur une table de club s’affiche avec le nom des joueurs sur les écrans de ce club. Les messages sont visibles par les membres de la discussion et, en cas de signalement, par la modération ; ils ne sont pas chiffrés de bout en bout. Ton adresse e-mail n’est jamais montrée aux autres joueurs.',
       },
       {
         heading: 'Position',
-        text: 'Avec ton autorisation, l’app utilise ta position approximative pour chercher autour de toi. Elle n’est conservée que si tu choisis d’être visible par les joueurs proches, et seulement sous la forme d’une zone d’environ 5 km. Les autres voient une distance approximative, jamais un point. Désactiver cette option retire ton consentement et supprime la zone.',
+        text: 'Avec ton autorisation, l’app utilise ta position approximative pour chercher autour de toi. Elle n’est conservée que si tu choisis d’être visible par les joueurs à proximité, et seulement sous la forme d’une zone d’environ 5 km. Les autres voient une distance approximative, jamais un point. Désactiver cette option retire ton consentement et supprime la zone.',
       },
       {
         heading: 'Appareil photo, Bluetooth et montre',
@@ -77,7 +77,7 @@ export const fr: PageTexts = {
     sections: [
       {
         heading: 'Abonnements et remboursements',
-        text: 'Tu peux modifier ou résilier un abonnement, ou demander un remboursement, dans l’App Store ou sur Google Play. Si ta formule n’apparaît pas dans l’app, ouvre les réglages, puis Abonnement, et touche Restaurer les achats.',
+        text: 'Tu peux modifier ou résilier un abonnement, ou demander un remboursement, dans l’App Store ou sur Google Play. Si ta formule n’apparaît pas dans l’app, ouvre les réglages, puis « Abonnement », et touche « Restaurer les achats ».',
       },
       {
         heading: 'Sécurité',
@@ -94,7 +94,7 @@ export const fr: PageTexts = {
     alternatives:
       'Si tu utilises la connexion Apple ou Google, indique l’adresse que tu as partagée avec l’app. Tu peux aussi supprimer ton compte dans les réglages de l’app ou nous écrire.',
     emailLabel: 'Adresse e-mail',
-    sendCodeLabel: 'M’envoyer un code',
+    sendCodeLabel: 'Recevoir un code',
     formatCodePrompt: (email) => `Saisis le code envoyé à ${email}.`,
     codeLabel: 'Code',
     confirmLabel: 'Supprimer définitivement mon compte',

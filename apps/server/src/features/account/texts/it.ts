@@ -4,7 +4,7 @@ export const it: PageTexts = {
   terms: {
     title: 'Termini di utilizzo',
     introduction:
-      'Questi termini valgono per l’app Table Tennis Scoring, le sue app per orologio e i suoi schermi del tavolo. Il servizio è fornito da:',
+      'Questi termini valgono per l’app Table Tennis Scoring, le sue app per orologio e i suoi schermi dei tavoli. Il servizio è fornito da:',
     sections: [
       {
         heading: 'Il tuo account',
@@ -24,7 +24,7 @@ export const it: PageTexts = {
       },
       {
         heading: 'Incontrare altre persone',
-        text: 'Non verifichiamo giocatori, allenatori, club o luoghi. Ciò che concordi con loro, compreso il prezzo delle lezioni, riguarda solo voi. Incontratevi in luoghi pubblici e fai attenzione.',
+        text: 'Non verifichiamo giocatori, allenatori, club o luoghi. Ciò che concordi con loro, compreso il prezzo delle lezioni, riguarda solo voi. Scegli luoghi pubblici per gli incontri e fai attenzione.',
       },
       {
         heading: 'Il servizio',
@@ -47,11 +47,11 @@ export const it: PageTexts = {
       },
       {
         heading: 'Cosa vedono gli altri',
-        text: 'I giocatori che hanno effettuato l’accesso vedono nome, livello, regione, club, rating, bilancio delle partite e profilo da allenatore. Una partita al tavolo di un club compare con i nomi dei giocatori sugli schermi di quel club. I messaggi sono visibili ai membri della conversazione e, se segnalati, a un moderatore; non sono cifrati end-to-end. Il tuo indirizzo email non viene mai mostrato agli altri giocatori.',
+        text: 'I giocatori che hanno effettuato l’accesso vedono nome, livello, regione, club, rating, bilancio delle partite e profilo da allenatore. Una partita al tavolo di un club compare con i nomi dei giocatori sugli schermi di quel club. I messaggi sono visibili ai membri della chat e, se segnalati, a un moderatore; non sono cifrati end-to-end. Il tuo indirizzo email non viene mai mostrato agli altri giocatori.',
       },
       {
         heading: 'Posizione',
-        text: 'Con il tuo permesso, l’app usa la tua posizione approssimativa per cercare vicino a te. Viene conservata solo se scegli di essere visibile ai giocatori vicini, e solo come area di circa 5 km. Gli altri vedono una distanza indicativa, mai un punto. Disattivando l’opzione revochi il consenso e l’area viene eliminata.',
+        text: 'Con il tuo permesso, l’app usa la tua posizione approssimativa per cercare vicino a te. Viene conservata solo se scegli di essere visibile ai giocatori vicini, e solo come zona di circa 5 km. Gli altri vedono una distanza indicativa, mai un punto. Disattivando l’opzione revochi il consenso e la zona viene eliminata.',
       },
       {
         heading: 'Fotocamera, Bluetooth e orologio',
@@ -63,7 +63,7 @@ export const it: PageTexts = {
       },
       {
         heading: 'Per quanto tempo',
-        text: 'Conserviamo i tuoi dati finché non elimini l’account. Una sessione termina dopo 90 giorni di inutilizzo. Contro gli abusi contiamo le richieste per circa un giorno con un codice irreversibile del tuo indirizzo email, del tuo indirizzo IP o dell’area cercata. Dopo l’eliminazione, messaggi e partite restano ai giocatori coinvolti con il nome «Utente eliminato»; i luoghi aggiunti e le segnalazioni restano senza legami con te. Se elimini un account sospeso, conserviamo per due anni un codice irreversibile del suo indirizzo email e del suo identificativo Apple o Google, solo per impedire che vengano usati per un nuovo account.',
+        text: 'Conserviamo i tuoi dati finché non elimini l’account. Una sessione termina dopo 90 giorni di inutilizzo. Contro gli abusi contiamo le richieste per circa un giorno con un codice irreversibile del tuo indirizzo email, del tuo indirizzo IP o della zona cercata. Dopo l’eliminazione, messaggi e partite restano ai giocatori coinvolti con il nome «Utente eliminato»; i luoghi aggiunti e le segnalazioni restano senza legami con te. Se elimini un account sospeso, conserviamo per due anni un codice irreversibile del suo indirizzo email e del suo identificativo Apple o Google, solo per impedire che vengano usati per un nuovo account.',
       },
       {
         heading: 'I tuoi diritti',
@@ -77,7 +77,7 @@ export const it: PageTexts = {
     sections: [
       {
         heading: 'Abbonamenti e rimborsi',
-        text: 'Puoi cambiare o disdire un abbonamento, o chiedere un rimborso, nell’App Store o su Google Play. Se il tuo piano non compare nell’app, apri Impostazioni, poi Abbonamento, e tocca Ripristina acquisti.',
+        text: 'Puoi cambiare o disdire un abbonamento, o chiedere un rimborso, nell’App Store o su Google Play. Se il tuo piano non compare nell’app, apri le impostazioni, poi «Abbonamento», e tocca «Ripristina acquisti».',
       },
       {
         heading: 'Sicurezza',

@@ -13,7 +13,7 @@
   <string name="rating_change">Rating %1$s</string>
   <string name="pending_count">%1$d en espera</string>
   <string name="no_phone">Sin móvil</string>
-  <string name="read_only">Anota otro dispositivo</string>
+  <string name="read_only">Otro dispositivo anota</string>
   <string name="upload_delayed">Sin conexión – se enviará</string>
   <string name="hint_counted_twice">¿Contado dos veces?</string>
   <string name="hint_change_ends">Cambio de lado</string>
@@ -29,7 +29,7 @@
   <string name="reason_score_changed">El marcador cambió en otro dispositivo. Revísalo antes de seguir.</string>
   <string name="reason_match_ended">Ese partido ya había terminado.</string>
   <string name="reason_not_scoring_device">Ahora otro dispositivo lleva el marcador.</string>
-  <string name="reason_too_many_events">Este partido no admite más entradas. Termínalo en el móvil.</string>
+  <string name="reason_too_many_events">Ya no se puede anotar en este partido. Termínalo en el móvil.</string>
   <string name="reason_quota_used_up">Has usado los partidos gratis de este mes. Consigue partidos ilimitados en el móvil.</string>
   <string name="reason_watch_forgotten">Vuelve a vincular este reloj en los ajustes de la app en el móvil.</string>
   <string name="match_in_progress">Partido en curso</string>

@@ -8,7 +8,7 @@
   <string name="confirm_result">Confirmer le résultat</string>
   <string name="rematch">Revanche</string>
   <string name="ok">OK</string>
-  <string name="winner">Victoire de %1$s</string>
+  <string name="winner">Victoire pour %1$s</string>
   <string name="abandoned">Match arrêté</string>
   <string name="rating_change">Cote %1$s</string>
   <string name="pending_count">%1$d en attente</string>
@@ -24,7 +24,7 @@
   <string name="no_match_message">Lance un match sur ton téléphone, puis compte les points ici.</string>
   <string name="out_of_reach">Téléphone hors de portée</string>
   <string name="out_of_reach_message">Rapproche-toi de ton téléphone et vérifie que le Bluetooth est activé.</string>
-  <string name="not_counted">Saisies ignorées : %1$d</string>
+  <string name="not_counted">Appuis non comptés : %1$d</string>
   <string name="no_rematch">Aucun match restant</string>
   <string name="reason_score_changed">Le score a changé sur un autre appareil. Vérifie-le avant de continuer.</string>
   <string name="reason_match_ended">Ce match était déjà terminé.</string>

@@ -13,7 +13,7 @@
   <string name="rating_change">Rating %1$s</string>
   <string name="pending_count">%1$d in attesa</string>
   <string name="no_phone">Fuori portata</string>
-  <string name="read_only">Segna un altro dispositivo</string>
+  <string name="read_only">Un altro dispositivo segna</string>
   <string name="upload_delayed">Offline – invio in attesa</string>
   <string name="hint_counted_twice">Contato due volte?</string>
   <string name="hint_change_ends">Cambio campo</string>
@@ -28,8 +28,8 @@
   <string name="no_rematch">Partite esaurite</string>
   <string name="reason_score_changed">Il punteggio è cambiato su un altro dispositivo. Controllalo prima di continuare.</string>
   <string name="reason_match_ended">La partita era già finita.</string>
-  <string name="reason_not_scoring_device">Ora tiene il punteggio un altro dispositivo.</string>
-  <string name="reason_too_many_events">Questa partita non accetta altri inserimenti. Terminala sul telefono.</string>
+  <string name="reason_not_scoring_device">Ora un altro dispositivo segna i punti.</string>
+  <string name="reason_too_many_events">Non si può più segnare in questa partita. Terminala sul telefono.</string>
   <string name="reason_quota_used_up">Hai usato le partite gratuite del mese. Sblocca le partite illimitate sul telefono.</string>
   <string name="reason_watch_forgotten">Abbina di nuovo questo orologio nelle impostazioni dell’app sul telefono.</string>
   <string name="match_in_progress">Partita in corso</string>
