@@ -41,7 +41,7 @@ async function finishWithoutFaults(scenario: Scenario) {
     device.setOnline(false);
     device.setOnline(true);
   }
-  await creatorPhone.store.uploadPending();
+  await creatorPhone.store.uploadPendingMatches();
   // A match that is already complete when it uploads does not occupy the table, so the screen never shows it.
   if (!(await scenario.hasOccupiedTable())) devices.pop()?.stop();
   await Promise.all(devices.map((device) => openMatch(scenario, device)));
@@ -81,14 +81,14 @@ async function checkInvariants(scenario: Scenario) {
   }
 
   const enteredEventIds = new Set([...recordedEventIds, ...watch.enteredEventIds]);
-  const surplusEvents = events.filter((event) => event.type !== 'takeover' && !enteredEventIds.delete(event.id));
-  deepStrictEqual(surplusEvents, [], 'An input is in the log twice');
+  const duplicateEvents = events.filter((event) => event.type !== 'takeover' && !enteredEventIds.delete(event.id));
+  deepStrictEqual(duplicateEvents, [], 'An input is in the log twice');
 
   const countedEventIds = new Set(getEffectiveEvents(events).map((event) => event.id));
-  const isUnaccounted = (id: string) => !countedEventIds.has(id) && !reportedEventIds.has(id);
-  deepStrictEqual([...recordedEventIds].filter(isUnaccounted), [], 'An input was dropped without a notice');
+  const isSilentlyDropped = (id: string) => !countedEventIds.has(id) && !reportedEventIds.has(id);
+  deepStrictEqual([...recordedEventIds].filter(isSilentlyDropped), [], 'An input was dropped without a notice');
   strictEqual(
-    watch.enteredEventIds.filter(isUnaccounted).length,
+    watch.enteredEventIds.filter(isSilentlyDropped).length,
     watch.getRejectedInputCount(),
     "The watch's notice does not match its dropped inputs",
   );

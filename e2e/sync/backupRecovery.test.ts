@@ -43,7 +43,7 @@ async function waitForHistory(matchCount: number) {
 
 async function uploadPoints(phone: Phone, matchId: string, points: string) {
   phone.scorePoints(matchId, points);
-  await phone.store.uploadPending();
+  await phone.store.uploadPendingMatches();
 }
 
 test('points that the backup lacks are uploaded again', async () => {
@@ -62,7 +62,7 @@ test('points that the backup lacks are uploaded again', async () => {
 test('a match in progress that the backup lacks is uploaded again', async () => {
   const restoreBackup = await createBackup();
   const matchId = maraPhone.startMatch('AAB');
-  await maraPhone.store.uploadPending();
+  await maraPhone.store.uploadPendingMatches();
   await restoreBackup();
 
   maraPhone.scorePoints(matchId, 'B');
@@ -75,7 +75,7 @@ test('finished matches that the backup lacks are rated again in the order of pla
   const restoreBackup = await createBackup();
   maraPhone.playMatch(MATCH_TO_B);
   maraPhone.playMatch(MATCH_TO_A);
-  await maraPhone.store.uploadPending();
+  await maraPhone.store.uploadPendingMatches();
   await restoreBackup();
 
   await maraPhone.reconnect();
@@ -86,10 +86,10 @@ test('finished matches that the backup lacks are rated again in the order of pla
 
 test('a retirement that the backup lacks is uploaded again', async () => {
   const matchId = maraPhone.startMatch('AAB');
-  await maraPhone.store.uploadPending();
+  await maraPhone.store.uploadPendingMatches();
   const restoreBackup = await createBackup();
   maraPhone.store.endMatch(matchId, { outcome: 'retired', retiringSide: 'A' });
-  await maraPhone.store.uploadPending();
+  await maraPhone.store.uploadPendingMatches();
   await restoreBackup();
 
   await maraPhone.reconnect();
@@ -100,14 +100,14 @@ test('a retirement that the backup lacks is uploaded again', async () => {
 test('a disputed result is uploaded again without its ending', async () => {
   const restoreBackup = await createBackup();
   const matchId = maraPhone.playMatch(MATCH_TO_A);
-  await maraPhone.store.uploadPending();
+  await maraPhone.store.uploadPendingMatches();
   await jonasPhone.player.api.disputes.dispute({ matchId });
   await maraPhone.store.refreshMatch(matchId);
   await restoreBackup();
 
   maraPhone.network.setOnline(true);
   await maraPhone.store.refreshMatch(matchId);
-  await maraPhone.store.uploadPending();
+  await maraPhone.store.uploadPendingMatches();
 
   expect(await jonasPhone.player.api.matches.get({ matchId })).toMatchObject({ status: 'live' });
 });
@@ -126,7 +126,7 @@ test('the second phone continues after the first has uploaded a takeover that th
 
   maraPhone.network.setOnline(true);
   await maraPhone.store.refreshMatch(matchId);
-  await maraPhone.store.uploadPending();
+  await maraPhone.store.uploadPendingMatches();
   await jonasPhone.reconnect();
 
   expect(await jonasPhone.getServerGames(matchId)).toEqual([{ a: 2, b: 3 }]);

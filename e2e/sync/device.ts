@@ -33,7 +33,7 @@ export function createDevice({ baseUrl, token, userId, startMs, deviceId = rando
       sourceDevice: userId === null ? 'screen' : 'phone',
     });
     if (network.isOnline()) realtime.connect();
-    void store.uploadPending();
+    void store.uploadPendingMatches();
     return { realtime, store };
   }
 

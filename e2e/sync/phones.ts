@@ -49,7 +49,7 @@ export function createPhone(server: TestServer, player: TestPlayer, opponent: Te
     async reconnect() {
       device.network.setFaults(() => 'none');
       device.setOnline(true);
-      await device.store.uploadPending();
+      await device.store.uploadPendingMatches();
     },
     getServerGames: async (matchId: string) => (await player.api.matches.get({ matchId })).games,
   });

@@ -14,13 +14,13 @@ beforeEach(async () => {
 
 test('a player who signs in on the scoring phone can continue its match', async () => {
   const matchId = maraPhone.startMatch('AB');
-  await maraPhone.store.uploadPending();
+  await maraPhone.store.uploadPendingMatches();
   maraPhone.stop();
   const sharedPhone = createPhone(server, jonasPhone.player, maraPhone.player, maraPhone.deviceId);
   await sharedPhone.store.refreshMatch(matchId);
 
   sharedPhone.scorePoints(matchId, 'B');
-  await sharedPhone.store.uploadPending();
+  await sharedPhone.store.uploadPendingMatches();
 
   expect(await sharedPhone.getServerGames(matchId)).toEqual([{ a: 1, b: 2 }]);
 });
@@ -30,7 +30,7 @@ describe('another phone', () => {
 
   beforeEach(async () => {
     matchId = maraPhone.startMatch('AB');
-    await maraPhone.store.uploadPending();
+    await maraPhone.store.uploadPendingMatches();
     jonasPhone.store.followMatch(matchId);
     await waitUntil(() => jonasPhone.store.getMatch(matchId));
   });
@@ -40,7 +40,7 @@ describe('another phone', () => {
     maraPhone.scorePoints(matchId, 'AAA');
     jonasPhone.store.takeOverScoring(matchId);
     jonasPhone.scorePoints(matchId, 'AB');
-    await jonasPhone.store.uploadPending();
+    await jonasPhone.store.uploadPendingMatches();
   }
 
   test('catches up after a missed publication', async () => {
@@ -80,7 +80,7 @@ describe('another phone', () => {
       jonasPhone.setOnline(isOnline);
 
       jonasPhone.store.takeOverScoring(matchId);
-      await jonasPhone.store.uploadPending();
+      await jonasPhone.store.uploadPendingMatches();
 
       expect(jonasPhone.store.getMatch(matchId)?.hasPendingTakeover).toBe(!isOnline);
     },
@@ -89,7 +89,7 @@ describe('another phone', () => {
   test('can withdraw a takeover that it has not uploaded', async () => {
     jonasPhone.setOnline(false);
     jonasPhone.store.takeOverScoring(matchId);
-    await jonasPhone.store.uploadPending();
+    await jonasPhone.store.uploadPendingMatches();
 
     jonasPhone.store.discardPendingOperations(matchId);
     await jonasPhone.reconnect();
@@ -121,7 +121,7 @@ describe('another phone', () => {
     await maraPhone.reconnect();
 
     maraPhone.store.restoreOwnVersion(matchId);
-    await maraPhone.store.uploadPending();
+    await maraPhone.store.uploadPendingMatches();
 
     expect(await jonasPhone.getServerGames(matchId)).toEqual([{ a: 4, b: 1 }]);
   });
@@ -129,11 +129,11 @@ describe('another phone', () => {
   test('after it has ended the match, the first phone can save its own score as an unrated match', async () => {
     await takeOverWhileMaraScoresOffline();
     jonasPhone.store.endMatch(matchId, { outcome: 'abandoned' });
-    await jonasPhone.store.uploadPending();
+    await jonasPhone.store.uploadPendingMatches();
     await maraPhone.reconnect();
 
     const newMatchId = String(maraPhone.store.saveOwnVersion(matchId));
-    await maraPhone.store.uploadPending();
+    await maraPhone.store.uploadPendingMatches();
 
     expect(await jonasPhone.player.api.matches.get({ matchId: newMatchId })).toMatchObject({
       rated: false,

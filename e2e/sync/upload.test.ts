@@ -36,10 +36,10 @@ test('offline matches are rated in the order of play', async () => {
 test('points whose response was lost count once', async () => {
   maraPhone.realtime.disconnect();
   const matchId = maraPhone.startMatch('A');
-  await maraPhone.store.uploadPending();
+  await maraPhone.store.uploadPendingMatches();
   maraPhone.network.setFaults(() => 'loseResponse');
   maraPhone.scorePoints(matchId, 'AB');
-  await maraPhone.store.uploadPending();
+  await maraPhone.store.uploadPendingMatches();
 
   await maraPhone.reconnect();
 
@@ -50,7 +50,7 @@ test('points whose response was lost count once', async () => {
 test('a failed upload is retried by a timer', async () => {
   maraPhone.setOnline(false);
   const matchId = maraPhone.startMatch('A');
-  await maraPhone.store.uploadPending();
+  await maraPhone.store.uploadPendingMatches();
   maraPhone.network.setOnline(true);
 
   maraPhone.clock.advanceBy(10_000);
@@ -64,7 +64,7 @@ test('an append that the socket does not answer is sent again', async () => {
   await waitUntil(
     () => maraPhone.realtime.status.getState().isConnected && maraPhone.store.getMatch(matchId)?.isUploaded,
   );
-  await maraPhone.store.uploadPending();
+  await maraPhone.store.uploadPendingMatches();
   maraPhone.network.setFaults(() => 'loseRequest');
   maraPhone.scorePoints(matchId, 'B');
   maraPhone.network.setFaults(() => 'none');
@@ -81,12 +81,12 @@ test.each(['loseRequest', 'serviceUnavailable'])(
     maraPhone.setOnline(false);
     maraPhone.playMatch(MATCH_TO_B);
     maraPhone.playMatch(MATCH_TO_A);
-    await maraPhone.store.uploadPending();
+    await maraPhone.store.uploadPendingMatches();
     maraPhone.network.setOnline(true);
     maraPhone.network.setFaults(vi.fn().mockReturnValueOnce(fault).mockReturnValue('none'));
 
-    await maraPhone.store.uploadPending();
-    await maraPhone.store.uploadPending();
+    await maraPhone.store.uploadPendingMatches();
+    await maraPhone.store.uploadPendingMatches();
 
     expect((await maraPhone.player.api.me.get()).recentRatings).toEqual([1200, 1184, 1201]);
   },
@@ -101,7 +101,7 @@ test.each([
     maraPhone.setOnline(isOnline);
     for (let matchIndex = 0; matchIndex < 12; matchIndex += 1)
       maraPhone.store.endMatch(maraPhone.startMatch(''), { outcome: 'abandoned' });
-    await maraPhone.store.uploadPending();
+    await maraPhone.store.uploadPendingMatches();
 
     maraPhone.restart();
 
@@ -124,7 +124,7 @@ describe('a match that its scorer was removed from while offline', () => {
 
   beforeEach(async () => {
     matchId = maraPhone.startMatch('');
-    await maraPhone.store.uploadPending();
+    await maraPhone.store.uploadPendingMatches();
     await jonasPhone.store.refreshMatch(matchId);
     jonasPhone.setOnline(false);
     jonasPhone.store.takeOverScoring(matchId);
@@ -146,7 +146,7 @@ describe('a match that its scorer was removed from while offline', () => {
 
   test('can be saved as a separate unrated match', async () => {
     jonasPhone.store.saveRejectedMatch(matchId);
-    await jonasPhone.store.uploadPending();
+    await jonasPhone.store.uploadPendingMatches();
 
     const { matches } = await jonasPhone.player.api.matches.listHistory({});
     expect(matches).toMatchObject([{ rated: false, winningSide: 'B' }]);
@@ -166,7 +166,7 @@ test("a phone whose clock is a month behind uses this month's quota", async () =
   maraPhone.clock.advanceBy(-30 * DAY_MS);
 
   maraPhone.startMatch('A');
-  await maraPhone.store.uploadPending();
+  await maraPhone.store.uploadPendingMatches();
 
   expect((await api.me.get()).remainingMatchCount).toBe(9);
 });

@@ -40,7 +40,7 @@ async function openMatchWithButton(draft = {}) {
   const button = app.adapters.bluetooth.uartButton;
   const { services } = app.getUser();
   act(() =>
-    services.buttonManager.pairButton({
+    services.buttonService.pairButton({
       peripheralId: button.id,
       name: 'My button',
       protocol: 'uart',

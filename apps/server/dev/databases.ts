@@ -59,13 +59,13 @@ export async function runAdminQuery(text: string, values: string[] = []): Promis
     await client.connect();
     return await client.query(text, values);
   } catch (error) {
-    throw new Error(explainAdminError(error, client), { cause: error });
+    throw new Error(describeAdminError(error, client), { cause: error });
   } finally {
     await client.end();
   }
 }
 
-function explainAdminError(error: unknown, { host, port, user = '' }: pg.Client): string {
+function describeAdminError(error: unknown, { host, port, user = '' }: pg.Client): string {
   if (!(error instanceof pg.DatabaseError)) {
     return `Cannot connect to PostgreSQL at ${host}, port ${port} (${String(error)}). Start it, or set DATABASE_URL in .env.`;
   }

@@ -67,10 +67,10 @@ export function parseEnvironment<Schema extends v.GenericSchema>(
   const result = v.safeParse(schema, setVariables, { abortPipeEarly: true });
   if (result.success) return result.output;
 
-  const problems = result.issues.map(
+  const descriptions = result.issues.map(
     (issue) => `  ${v.getDotPath(issue) ?? ''} ${issue.input === undefined ? 'is required' : issue.message}`,
   );
-  throw new Error(`Invalid environment variables:\n${problems.join('\n')}`);
+  throw new Error(`Invalid environment variables:\n${descriptions.join('\n')}`);
 }
 
 export function readServerConfig(environment: Environment): ServerConfig {

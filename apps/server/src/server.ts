@@ -22,7 +22,7 @@ export async function startServer(
 
   const app = createHttpServer(context, configureHttp);
   const socketServer = attachSocketServer(app.server, context);
-  const peerListener = await startPeerListener(context, socketServer.disconnectAll);
+  const peerListener = await startPeerListener(context, socketServer.disconnectAllSockets);
   const jobRunner = startJobRunner(context);
   const metricsServer =
     config.metricsPort === undefined

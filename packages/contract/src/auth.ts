@@ -1,7 +1,6 @@
 import { oc } from '@orpc/contract';
 import * as v from 'valibot';
 import { EmptyResponseSchema, LanguageSchema } from './fields';
-import { SIGN_IN_CODE_LENGTH } from './limits';
 
 export const EmailSchema = v.pipe(
   v.string(),
@@ -13,7 +12,7 @@ export const EmailSchema = v.pipe(
 );
 
 /** An address gets a backup code once it has reached its limit of standard codes. */
-export const EMAIL_CODE_LENGTHS = { standard: SIGN_IN_CODE_LENGTH, backup: 15 };
+export const EMAIL_CODE_LENGTHS = { standard: 6, backup: 15 };
 export type EmailCodeKind = keyof typeof EMAIL_CODE_LENGTHS;
 
 export const EmailCodeSchema = v.pipe(

@@ -20,5 +20,4 @@ export const POINTS_TO_KEEP_QUOTA_CHARGE = 5;
 export const INITIAL_RATING = 1200;
 /** A player with fewer rated matches has a provisional rating and no rank. */
 export const RATED_MATCHES_TO_RANK = 5;
-export const SIGN_IN_CODE_LENGTH = 6;
-export const SIGN_IN_CODE_RESEND_SECONDS = 30;
+export const EMAIL_CODE_RESEND_SECONDS = 30;

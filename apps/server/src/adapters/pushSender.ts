@@ -58,7 +58,7 @@ export function createExpoPushSender(
   }
 
   /** Never rejects, because a retry would repeat the pushes that were accepted. */
-  async function sendSeparately(messages: ExpoPushMessage[]): Promise<PushTicket[]> {
+  async function sendMessagesSeparately(messages: ExpoPushMessage[]): Promise<PushTicket[]> {
     const results = await Promise.allSettled(messages.map((message) => sendRequest([message])));
     return results.flatMap((result): PushTicket[] =>
       result.status === 'fulfilled'
@@ -72,7 +72,7 @@ export function createExpoPushSender(
       return await sendRequest(chunk);
     } catch (error) {
       if (getRequestErrorCode(error) !== MIXED_PROJECTS_ERROR_CODE) throw error;
-      return sendSeparately(chunk);
+      return sendMessagesSeparately(chunk);
     }
   }
 

@@ -22,7 +22,7 @@ export type RealtimeHub = {
   /** Both return how many sockets the session or screen then has on this instance. */
   addCredentialSocket: (credentialId: string, subscriber: Subscriber) => number;
   removeCredentialSocket: (credentialId: string, subscriber: Subscriber) => number;
-  deliverLocally: (message: PeerMessage) => void;
+  deliverToLocalSubscribers: (message: PeerMessage) => void;
   /** Resolves when the other instances have been sent everything published so far. */
   flush: () => Promise<void>;
 };
@@ -49,7 +49,7 @@ export function createRealtimeHub(pool: pg.Pool, logger: Logger): RealtimeHub {
     return subscribers?.size ?? 0;
   }
 
-  function deliverLocally(message: PeerMessage): void {
+  function deliverToLocalSubscribers(message: PeerMessage): void {
     if ('payload' in message) {
       for (const channel of message.channels) sendPublication(channel, message.payload);
     } else if ('unsubscribedCallerId' in message) {
@@ -75,7 +75,7 @@ export function createRealtimeHub(pool: pg.Pool, logger: Logger): RealtimeHub {
 
   function broadcastMessage(message: PeerMessage): void {
     peerNotifier.enqueueMessage(message);
-    deliverLocally(message);
+    deliverToLocalSubscribers(message);
   }
 
   return {
@@ -90,7 +90,7 @@ export function createRealtimeHub(pool: pg.Pool, logger: Logger): RealtimeHub {
     removeSubscriber,
     addCredentialSocket: addSubscriber,
     removeCredentialSocket: removeSubscriber,
-    deliverLocally,
+    deliverToLocalSubscribers,
     flush: peerNotifier.flush,
   };
 }

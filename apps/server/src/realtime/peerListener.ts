@@ -20,7 +20,7 @@ export async function startPeerListener(
     if (payload === undefined || payload.includes(realtime.instanceId)) return;
     // Only instances of this server notify on the channel.
     const envelope = JSON.parse(payload) as PeerEnvelope;
-    for (const message of envelope.messages) realtime.deliverLocally(message);
+    for (const message of envelope.messages) realtime.deliverToLocalSubscribers(message);
   }
 
   async function connectClient(): Promise<void> {

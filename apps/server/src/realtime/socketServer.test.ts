@@ -122,7 +122,7 @@ describe('limits', () => {
 
     await vi.waitFor(
       async () => {
-        realtime.deliverLocally({
+        realtime.deliverToLocalSubscribers({
           channels: [`user:${mara.id}`],
           payload: { type: 'matchUpdated', matchId: 'x'.repeat(1_000_000) },
         });

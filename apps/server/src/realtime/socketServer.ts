@@ -10,7 +10,7 @@ import { startHeartbeatScheduler } from './heartbeatScheduler';
 
 type SocketServer = {
   /** Closes every socket. The clients reconnect and refetch. */
-  disconnectAll: () => void;
+  disconnectAllSockets: () => void;
   stop: () => Promise<void>;
 };
 
@@ -62,7 +62,7 @@ export function attachSocketServer(httpServer: Server, context: ServerContext): 
     }
   }
 
-  function disconnectAll(): void {
+  function disconnectAllSockets(): void {
     for (const socket of webSocketServer.clients) socket.terminate();
   }
 
@@ -71,11 +71,11 @@ export function attachSocketServer(httpServer: Server, context: ServerContext): 
   );
 
   return {
-    disconnectAll,
+    disconnectAllSockets,
     async stop() {
       heartbeatScheduler.stop();
       const closed = new Promise((resolve) => webSocketServer.close(resolve));
-      disconnectAll();
+      disconnectAllSockets();
       await closed;
       await Promise.all(runningTasks);
     },

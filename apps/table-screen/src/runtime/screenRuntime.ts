@@ -83,7 +83,7 @@ export function startScreenRuntime(
     },
     async requestTakeover(matchId) {
       matchStore.takeOverScoring(matchId);
-      await matchStore.uploadPending();
+      await matchStore.uploadPendingMatches();
       if (matchStore.getMatch(matchId)?.hasPendingTakeover) matchStore.discardPendingOperations(matchId);
     },
     discardUnsavedScore(matchId) {

@@ -16,7 +16,7 @@ export async function reconcileStoredMatches(
     const isReleased = !boardMatchIds.includes(matchId);
     if (!view.isUploaded) {
       if (isReleased && (hasOpenBoardMatch || (await resumeMatch(api, matchId)) === 'tableInUse')) continue;
-      await matchStore.uploadPending();
+      await matchStore.uploadPendingMatches();
       if (matchStore.uploadErrors.getState().get(matchId) === 'REJECTED') unsavedMatchIds.push(matchId);
     } else if (isReleased && hasReplacedScoreInProgress(view)) {
       unsavedMatchIds.push(matchId);

@@ -25,7 +25,7 @@ export function createMatchCreation(
   { api, repository, clock, generateId, deviceId, userId }: SyncDependencies,
   startUpload: () => void,
 ): MatchCreation {
-  function buildLocalMatch(draft: MatchDraft): Match {
+  function createMatchFromDraft(draft: MatchDraft): Match {
     return createLocalMatch(draft, {
       id: generateId(),
       creatorId: userId,
@@ -48,16 +48,16 @@ export function createMatchCreation(
   function addUnratedCopy(match: Match, events: MatchEvent[], ending: MatchEnding | null): string {
     const draft = { ...getMatchDraft(match), rated: false, table: null, conversationId: null };
     return addMatch(
-      { ...buildLocalMatch(draft), createdAt: match.createdAt },
+      { ...createMatchFromDraft(draft), createdAt: match.createdAt },
       { pendingEvents: getEffectiveEvents(events), pendingEnding: ending },
     );
   }
 
   return {
-    createMatch: (draft) => addMatch(buildLocalMatch(draft)),
+    createMatch: (draft) => addMatch(createMatchFromDraft(draft)),
 
     async createMatchAtTable(draft) {
-      const match = buildLocalMatch(draft);
+      const match = createMatchFromDraft(draft);
       const controller = new AbortController();
       const cancelTimeout = clock.setTimer(() => controller.abort(), TABLE_CLAIM_TIMEOUT_MS);
       try {

@@ -38,7 +38,7 @@ export function createMatchScoring(dependencies: SyncDependencies, startUpload: 
     startUpload();
   }
 
-  function takeOverAt(matchId: string, { afterSeq, unsentEvents, ending }: OwnVersion): void {
+  function recordTakeover(matchId: string, { afterSeq, unsentEvents, ending }: OwnVersion): void {
     const view = repository.views.getState().get(matchId);
     if (view === undefined || view.hasEnded || (view.isScoringDevice && view.ownVersionState === null)) return;
     const takeover: MatchEvent = { ...createEventOrigin(dependencies), type: 'takeover', afterSeq };
@@ -75,12 +75,12 @@ export function createMatchScoring(dependencies: SyncDependencies, startUpload: 
     takeOverScoring(matchId) {
       const record = repository.getRecord(matchId);
       if (record !== undefined)
-        takeOverAt(matchId, { afterSeq: record.serverEvents.length, unsentEvents: [], ending: null });
+        recordTakeover(matchId, { afterSeq: record.serverEvents.length, unsentEvents: [], ending: null });
     },
 
     restoreOwnVersion(matchId) {
       const ownVersion = repository.getRecord(matchId)?.ownVersion;
-      if (ownVersion) takeOverAt(matchId, ownVersion);
+      if (ownVersion) recordTakeover(matchId, ownVersion);
     },
 
     discardOwnVersion: (matchId) => repository.updateRecord(matchId, (record) => ({ ...record, ownVersion: null })),

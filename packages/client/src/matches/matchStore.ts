@@ -15,7 +15,7 @@ const CURRENT_MATCH_TIMEOUT_MS = 2 * 60 * 60 * 1_000;
 export type MatchStore = MatchCreation &
   MatchScoring &
   Pick<MatchDownloader, 'refreshMatch' | 'followMatch'> &
-  Pick<UploadQueue, 'uploadPending'> & {
+  Pick<UploadQueue, 'uploadPendingMatches'> & {
     views: ReadonlyStore<MatchViews>;
     uploadErrors: ReadonlyStore<UploadErrors>;
     getMatch: (matchId: string) => MatchView | undefined;
@@ -43,7 +43,7 @@ export function createMatchStore(options: MatchStoreOptions): MatchStore {
   const uploadQueue = createUploadQueue({ ...dependencies, refreshMatch: downloader.refreshMatch });
 
   function startUpload(): void {
-    void uploadQueue.uploadChanges();
+    void uploadQueue.uploadRetryableMatches();
   }
 
   function listViewsByRecency(): MatchView[] {
@@ -60,8 +60,8 @@ export function createMatchStore(options: MatchStoreOptions): MatchStore {
   /** The matches that the server has acknowledged in full and that no subscription keeps current. */
   function listCachedViews(): MatchView[] {
     return listViewsByRecency().filter((view) => {
-      const isNeeded = !view.isUploaded || view.ownVersionState !== null || isBeingScored(view);
-      return !isNeeded && !downloader.isFollowed(view.match.id);
+      const mustStayStored = !view.isUploaded || view.ownVersionState !== null || isBeingScored(view);
+      return !mustStayStored && !downloader.isFollowed(view.match.id);
     });
   }
 
@@ -91,7 +91,7 @@ export function createMatchStore(options: MatchStoreOptions): MatchStore {
     ...createMatchScoring(dependencies, startUpload),
     views: repository.views,
     uploadErrors: uploadQueue.errors,
-    uploadPending: uploadQueue.uploadPending,
+    uploadPendingMatches: uploadQueue.uploadPendingMatches,
     refreshMatch: downloader.refreshMatch,
     followMatch(matchId) {
       const stopFollowing = downloader.followMatch(matchId);

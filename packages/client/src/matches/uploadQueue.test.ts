@@ -9,7 +9,7 @@ async function createFailedUpload(code: ErrorCode, data?: unknown) {
     Response.json({ defined: false, code, status, message: code, data }, { status }),
   );
   const matchId = stubbedStore.createMatch();
-  await stubbedStore.store.uploadPending();
+  await stubbedStore.store.uploadPendingMatches();
   const initialRequestCount = stubbedStore.countRequests(matchId);
   return { ...stubbedStore, matchId, countRetries: () => stubbedStore.countRequests(matchId) - initialRequestCount };
 }
@@ -21,7 +21,7 @@ describe('a rate-limited match', () => {
     const { store, clock, countRetries } = await createRateLimitedUpload();
 
     clock.advanceBy(599_000);
-    await store.uploadPending();
+    await store.uploadPendingMatches();
 
     expect(countRetries()).toBe(0);
   });
@@ -38,7 +38,7 @@ describe('a rate-limited match', () => {
     const { store, createMatch, countRequests } = await createRateLimitedUpload();
 
     const laterMatchId = createMatch();
-    await store.uploadPending();
+    await store.uploadPendingMatches();
 
     expect(countRequests(laterMatchId)).toBe(1);
   });
@@ -55,10 +55,10 @@ describe('a rejected match', () => {
     expect(countRetries()).toBe(0);
   });
 
-  test('is sent again by uploadPending', async () => {
+  test('is sent again by uploadPendingMatches', async () => {
     const { store, countRetries } = await createFailedUpload('BAD_REQUEST');
 
-    await store.uploadPending();
+    await store.uploadPendingMatches();
 
     expect(countRetries()).toBe(1);
   });
@@ -68,7 +68,7 @@ test("a proxy's 404 page is not a rejection", async () => {
   const { store, createMatch } = createStubbedStore(() => new Response('<h1>Not Found</h1>', { status: 404 }));
   const matchId = createMatch();
 
-  await store.uploadPending();
+  await store.uploadPendingMatches();
 
   expect(store.uploadErrors.getState().get(matchId)).toBe('NOT_FOUND');
 });

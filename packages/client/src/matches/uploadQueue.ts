@@ -20,9 +20,9 @@ export type UploadQueue = {
   /** The error of each match whose latest upload failed, by match id. */
   errors: ReadonlyStore<UploadErrors>;
   /** Tries every match that has pending operations. */
-  uploadPending: () => Promise<void>;
-  /** Like `uploadPending`, but skips a rejected match that has not changed since. */
-  uploadChanges: () => Promise<void>;
+  uploadPendingMatches: () => Promise<void>;
+  /** Like `uploadPendingMatches`, but skips a rejected match that has not changed since. */
+  uploadRetryableMatches: () => Promise<void>;
   stop: () => void;
 };
 
@@ -32,7 +32,7 @@ type FailedAttempt = UploadFailure & { record: MatchRecord };
 export function createUploadQueue(dependencies: UploadDependencies): UploadQueue {
   const { repository, clock } = dependencies;
   const errors = createStore<UploadErrors>(() => new Map());
-  const uploadChanges = coalesceCalls(uploadAllMatches);
+  const uploadRetryableMatches = coalesceCalls(uploadAllMatches);
   let failures = new Map<string, FailedAttempt>();
   let shouldRetryRejected = false;
   let cancelRetry: CancelTimer | undefined;
@@ -95,15 +95,18 @@ export function createUploadQueue(dependencies: UploadDependencies): UploadQueue
     const retryAfterMs = Math.min(
       ...retryableFailures.map((failure) => getRemainingRetryAfterMs(failure, clock.getNowMs())),
     );
-    cancelRetry = clock.setTimer(() => void uploadChanges(), Math.max(getRetryDelayMs(failedRunCount), retryAfterMs));
+    cancelRetry = clock.setTimer(
+      () => void uploadRetryableMatches(),
+      Math.max(getRetryDelayMs(failedRunCount), retryAfterMs),
+    );
   }
 
   return {
     errors,
-    uploadChanges,
-    uploadPending() {
+    uploadRetryableMatches,
+    uploadPendingMatches() {
       shouldRetryRejected = true;
-      return uploadChanges();
+      return uploadRetryableMatches();
     },
     stop: () => cancelRetry?.(),
   };

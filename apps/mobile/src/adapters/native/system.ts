@@ -54,23 +54,23 @@ export function createNativeExternalLinks(): ExternalLinks {
 export function createNativeNetworkStatus(): ReadonlyStore<{ isOnline: boolean }> {
   const store = createStore(() => ({ isOnline: true }));
 
-  function updateStore({ isConnected }: NetworkState): void {
+  function setNetworkState({ isConnected }: NetworkState): void {
     // isInternetReachable is not used, because a club may run the server in its own network.
     const isOnline = isConnected !== false;
     // Android reports each change of signal strength, and subscribers reconnect and refetch when notified.
     if (isOnline !== store.getState().isOnline) store.setState({ isOnline });
   }
 
-  function refreshStore(): void {
-    getNetworkStateAsync().then(updateStore, console.warn);
+  function refreshNetworkState(): void {
+    getNetworkStateAsync().then(setNetworkState, console.warn);
   }
 
-  addNetworkStateListener(updateStore);
+  addNetworkStateListener(setNetworkState);
   // Android can cut a background app off the network, and sends no event when it lifts that restriction.
   AppState.addEventListener('change', (state) => {
-    if (state === 'active') refreshStore();
+    if (state === 'active') refreshNetworkState();
   });
-  refreshStore();
+  refreshNetworkState();
   return store;
 }
 

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { SIGN_IN_CODE_RESEND_SECONDS, type EmailCodeKind } from '@table-tennis/contract';
+import { EMAIL_CODE_RESEND_SECONDS, type EmailCodeKind } from '@table-tennis/contract';
 import { useState, type ReactNode } from 'react';
 import { useAdapters } from '../../runtime/contexts';
 import { Banner, TextButton } from '../../ui';
@@ -15,7 +15,7 @@ export function ResendCodeButton({ email, onCodeSent }: ResendCodeButtonProps): 
   const sendCode = useSendCodeMutation();
   const [sentAtMs, setSentAtMs] = useState(clock.getNowMs);
   const elapsedSeconds = Math.max(Math.floor((useNowMs(1_000) - sentAtMs) / 1_000), 0);
-  const remainingSeconds = SIGN_IN_CODE_RESEND_SECONDS - elapsedSeconds;
+  const remainingSeconds = EMAIL_CODE_RESEND_SECONDS - elapsedSeconds;
 
   function handleCodeSent(kind: EmailCodeKind): void {
     setSentAtMs(clock.getNowMs());

@@ -1,7 +1,7 @@
 import { getRetryAfterSeconds } from '@table-tennis/client';
 import {
   BackupCodeErrorSchema,
-  SIGN_IN_CODE_RESEND_SECONDS,
+  EMAIL_CODE_RESEND_SECONDS,
   type EmailCodeKind,
   type ProviderCredentials,
 } from '@table-tennis/contract';
@@ -26,7 +26,7 @@ export function useSendCodeMutation(): UseMutationResult<EmailCodeKind, Error, s
         return 'standard';
       } catch (error) {
         if (v.is(BackupCodeErrorSchema, error)) return 'backup';
-        const wasJustSent = (getRetryAfterSeconds(error) ?? Infinity) <= SIGN_IN_CODE_RESEND_SECONDS;
+        const wasJustSent = (getRetryAfterSeconds(error) ?? Infinity) <= EMAIL_CODE_RESEND_SECONDS;
         if (wasJustSent) return 'standard';
         throw error;
       }

@@ -3,7 +3,7 @@ import type { AppAdapters } from '../../adapters/appAdapters';
 
 /** Keeps the system from suspending the app before a change is uploaded. Returns the function that stops it. */
 export function startBackgroundUploads(
-  matchStore: Pick<MatchStore, 'views' | 'uploadPending'>,
+  matchStore: Pick<MatchStore, 'views' | 'uploadPendingMatches'>,
   { appState, backgroundScoring, network }: Pick<AppAdapters, 'appState' | 'backgroundScoring' | 'network'>,
 ): () => void {
   function updateUploadTask(views: MatchViews): void {
@@ -16,7 +16,7 @@ export function startBackgroundUploads(
   function uploadAfterReconnect({ isOnline }: { isOnline: boolean }): void {
     if (!isOnline || appState.getState().isInForeground) return;
     updateUploadTask(matchStore.views.getState());
-    void matchStore.uploadPending();
+    void matchStore.uploadPendingMatches();
   }
 
   const unsubscribeFunctions = [matchStore.views.subscribe(updateUploadTask), network.subscribe(uploadAfterReconnect)];

@@ -22,7 +22,7 @@ function openPairing(): void {
 
 export function ButtonDeviceSection(): ReactNode {
   const { t } = useLingui();
-  const { buttonManager } = useUserRuntime().services;
+  const { buttonService } = useUserRuntime().services;
   const guardStorageError = useStorageErrorGuard();
   const buttons = usePairedButtons();
   const [selectedDeviceId, setSelectedDeviceId] = useState<string | null>(null);
@@ -77,12 +77,12 @@ export function ButtonDeviceSection(): ReactNode {
       {selectedButton !== undefined && (
         <DeviceSheet
           device={selectedButton.device}
-          onForget={() => buttonManager.forgetButton(selectedButton.deviceId)}
+          onForget={() => buttonService.forgetButton(selectedButton.deviceId)}
           onClose={() => setSelectedDeviceId(null)}
         >
           <ButtonSideField
             side={selectedButton.side}
-            onChange={(side) => guardStorageError(() => buttonManager.assignSide(selectedButton.deviceId, side))}
+            onChange={(side) => guardStorageError(() => buttonService.assignSide(selectedButton.deviceId, side))}
           />
         </DeviceSheet>
       )}

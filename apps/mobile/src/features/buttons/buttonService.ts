@@ -88,7 +88,7 @@ export function startButtonService(context: ButtonServiceContext): ButtonService
 
       const deviceId = adapters.generateId();
       deviceRegistry.addDevice({ id: deviceId, kind: 'button', name });
-      deviceRegistry.recordSeen(deviceId, batteryPercent);
+      deviceRegistry.updateLastSeen(deviceId, batteryPercent);
       pairings.setValue(assignButtonSide([...pairings.getState(), { ...button, deviceId }], deviceId, button.side));
       openConnection(button.peripheralId);
     },

@@ -62,7 +62,7 @@ export function createPairedButtonHandler(
     }
 
     try {
-      deviceRegistry.recordSeen(deviceId, event.type === 'battery' ? event.batteryPercent : undefined);
+      deviceRegistry.updateLastSeen(deviceId, event.type === 'battery' ? event.batteryPercent : undefined);
     } catch (error) {
       // A full storage must not end the connection.
       console.warn(error);

@@ -6,9 +6,9 @@ import type { ButtonPairing } from './buttonPairings';
 export type PairedButton = ButtonPairing & { device: PairedDevice; isConnected: boolean };
 
 export function usePairedButtons(): PairedButton[] {
-  const { buttonManager, deviceRegistry } = useUserRuntime().services;
-  const pairings = useStore(buttonManager.pairings);
-  const connectedPeripheralIds = useStore(buttonManager.connectedPeripheralIds);
+  const { buttonService, deviceRegistry } = useUserRuntime().services;
+  const pairings = useStore(buttonService.pairings);
+  const connectedPeripheralIds = useStore(buttonService.connectedPeripheralIds);
   const devices = useStore(deviceRegistry.devices);
 
   return pairings.flatMap((pairing) => {

@@ -19,8 +19,8 @@ export function startChatService(context: UserContext): ChatService {
     },
   });
 
-  function sendPendingIfOnline(): void {
-    if (adapters.network.getState().isOnline) void outbox.sendPending();
+  function sendMessagesIfOnline(): void {
+    if (adapters.network.getState().isOnline) void outbox.sendPendingMessages();
   }
 
   function handleUserPayload(payload: ChannelPayload): void {
@@ -29,9 +29,9 @@ export function startChatService(context: UserContext): ChatService {
   }
 
   const unsubscribeFunctions = [
-    adapters.network.subscribe(sendPendingIfOnline),
-    adapters.appState.subscribe(sendPendingIfOnline),
-    realtime.subscribe(`user:${userId}`, { onPayload: handleUserPayload, onSubscribed: sendPendingIfOnline }),
+    adapters.network.subscribe(sendMessagesIfOnline),
+    adapters.appState.subscribe(sendMessagesIfOnline),
+    realtime.subscribe(`user:${userId}`, { onPayload: handleUserPayload, onSubscribed: sendMessagesIfOnline }),
   ];
 
   return {

@@ -71,7 +71,7 @@ test('under any failures and restarts, each message arrives once and in order', 
           }
         }
 
-        while (phone.outbox.entries.getState().length > 0) await phone.outbox.sendPending();
+        while (phone.outbox.entries.getState().length > 0) await phone.outbox.sendPendingMessages();
 
         expect({ first: phone.listStoredTexts('first'), second: phone.listStoredTexts('second') }).toEqual(
           expectedTexts,
@@ -99,7 +99,7 @@ test('a refused message keeps its cause across a restart', async () => {
   await waitForRequests();
 
   phone.restartApp();
-  await phone.outbox.sendPending();
+  await phone.outbox.sendPendingMessages();
 
   expect(phone.outbox.entries.getState()).toMatchObject([
     { content: { body: 'Hi' }, refusalCode: 'CONVERSATION_CLOSED' },
@@ -135,7 +135,7 @@ test('a message that cannot be stored is not sent', async () => {
   });
 
   expect(() => phone.enqueueText('Hi')).toThrow('The disk is full');
-  await phone.outbox.sendPending();
+  await phone.outbox.sendPendingMessages();
 
   expect(phone.listStoredTexts()).toEqual([]);
 });

@@ -40,7 +40,7 @@ export type Outbox = {
   retryMessage: (messageId: string) => void;
   discardMessage: (messageId: string) => void;
   /** It never rejects. Failures other than a refusal are retried with backoff, without limit. */
-  sendPending: () => Promise<void>;
+  sendPendingMessages: () => Promise<void>;
   stop: () => void;
 };
 
@@ -67,7 +67,7 @@ function removeRefusedVenue(entry: OutboxEntry): OutboxEntry {
 export function createOutbox({ storage, clock, generateId, sendMessage, onSent }: OutboxDependencies): Outbox {
   const format = { schema: v.array(OutboxEntrySchema), migrations: [] };
   const entries = createPersistedStore<OutboxEntry[]>(storage, 'chat.outbox', format, []);
-  const sendPending = coalesceCalls(sendAllEntries);
+  const sendPendingMessages = coalesceCalls(sendAllEntries);
   let cancelRetry: CancelTimer | undefined;
   let failedRunCount = 0;
   let isStopped = false;
@@ -76,7 +76,7 @@ export function createOutbox({ storage, clock, generateId, sendMessage, onSent }
     return entries.getState().filter((entry) => entry.messageId !== messageId);
   }
 
-  function markRefused(messageId: string, refusalCode: string): void {
+  function markEntryRefused(messageId: string, refusalCode: string): void {
     entries.setValue(
       entries.getState().map((entry) => (entry.messageId === messageId ? { ...entry, refusalCode } : entry)),
     );
@@ -90,7 +90,7 @@ export function createOutbox({ storage, clock, generateId, sendMessage, onSent }
     } catch (error) {
       const code = getErrorCode(error);
       if (!isRefusal(code)) throw error;
-      if (!isStopped) markRefused(messageId, code);
+      if (!isStopped) markEntryRefused(messageId, code);
     }
   }
 
@@ -114,7 +114,7 @@ export function createOutbox({ storage, clock, generateId, sendMessage, onSent }
   }
 
   function scheduleRetry(delayMs: number): void {
-    if (!isStopped) cancelRetry = clock.setTimer(() => void sendPending(), delayMs);
+    if (!isStopped) cancelRetry = clock.setTimer(() => void sendPendingMessages(), delayMs);
   }
 
   function appendEntry(entry: Omit<OutboxEntry, 'createdAt' | 'refusalCode'>): void {
@@ -122,14 +122,14 @@ export function createOutbox({ storage, clock, generateId, sendMessage, onSent }
     // An entry that failed the schema would make the whole stored queue unreadable.
     const newEntry = v.parse(OutboxEntrySchema, { ...entry, createdAt, refusalCode: null });
     entries.setValue([...listOtherEntries(entry.messageId), newEntry]);
-    void sendPending();
+    void sendPendingMessages();
   }
 
   if (entries.getState().length > 0) scheduleRetry(getRetryDelayMs(1));
 
   return {
     entries,
-    sendPending,
+    sendPendingMessages,
     enqueueMessage: (message) => appendEntry({ ...message, messageId: generateId() }),
     retryMessage(messageId) {
       const entry = entries.getState().find((candidate) => candidate.messageId === messageId);

@@ -82,7 +82,7 @@ test.each([
   registry.addDevice(WATCH);
   clock.advanceBy(durationMs);
 
-  registry.recordSeen(WATCH.id);
+  registry.updateLastSeen(WATCH.id);
 
   expect(registry.devices.getState()).toMatchObject([{ lastSeenAt: expectedLastSeenAt }]);
 });

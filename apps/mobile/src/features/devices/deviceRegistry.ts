@@ -13,7 +13,7 @@ export type DeviceRegistry = {
   /** Does nothing if `id` is registered already, so a name that the player chose stays. */
   addDevice: (device: Pick<PairedDevice, 'id' | 'kind' | 'name'>) => void;
   /** Sets `lastSeenAt`, and `batteryPercent` (a whole number) if given. Ignores an unknown `deviceId`. */
-  recordSeen: (deviceId: string, batteryPercent?: number | null) => void;
+  updateLastSeen: (deviceId: string, batteryPercent?: number | null) => void;
   renameDevice: (deviceId: string, name: string) => void;
   forgetDevice: (deviceId: string) => void;
   /** Sends the changes that the server does not have yet. It never rejects. */
@@ -80,7 +80,7 @@ export function startDeviceRegistry({ storage, api, realtime, adapters }: Device
       const device = v.parse(PairedDeviceSchema, { ...identity, lastSeenAt: getTimestamp(), batteryPercent: null });
       saveDevices(device.id, [...devices.getState(), device]);
     },
-    recordSeen(deviceId, reportedBatteryPercent) {
+    updateLastSeen(deviceId, reportedBatteryPercent) {
       const device = findDevice(deviceId);
       if (device === undefined) return;
       const batteryPercent = reportedBatteryPercent ?? device.batteryPercent;

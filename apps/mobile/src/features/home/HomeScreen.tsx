@@ -44,7 +44,7 @@ export function HomeScreen(): ReactNode {
   usePlayerSuggestions();
 
   const refreshScreen = (): Promise<unknown> =>
-    Promise.all([matchStore.uploadPending(), queryClient.invalidateQueries()]);
+    Promise.all([matchStore.uploadPendingMatches(), queryClient.invalidateQueries()]);
   const settingsButton = (
     <Touchable aria-label={t`Settings`} onPress={() => router.push('/settings')}>
       <Avatar userId={userId} name={displayName} size={sizes.touchTarget} />

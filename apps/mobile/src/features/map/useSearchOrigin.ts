@@ -28,7 +28,7 @@ export function convertCityToOrigin({ name, latitude, longitude }: Position & { 
 /** A chosen city holds until the player asks for their own position, which is never stored. It shows no prompt. */
 export function useSearchOrigin(): SearchOriginState {
   const { adapters, storage, queryClient } = useUserRuntime();
-  const guardStorageErrors = useStorageErrorGuard();
+  const guardStorageError = useStorageErrorGuard();
   const chosenOrigin = createStoredValue(storage, 'searchOrigin', chosenOriginFormat);
 
   async function findOrigin(): Promise<SearchOrigin | null> {
@@ -43,7 +43,7 @@ export function useSearchOrigin(): SearchOriginState {
   const query = useQuery({ queryKey: QUERY_KEY, queryFn: findOrigin, staleTime: 0, meta: { persistence: 'never' } });
 
   function setOrigin(origin: SearchOrigin): void {
-    guardStorageErrors(() => (origin.cityName === null ? chosenOrigin.remove() : chosenOrigin.write(origin)));
+    guardStorageError(() => (origin.cityName === null ? chosenOrigin.remove() : chosenOrigin.write(origin)));
     // A position fix that is still pending must not replace the choice.
     void queryClient.cancelQueries({ queryKey: QUERY_KEY }).then(() => queryClient.setQueryData(QUERY_KEY, origin));
   }

@@ -37,7 +37,7 @@ function OwnVersionCard({ match, state }: { match: Match; state: MatchState }): 
 function RejectedMatchCard({ matchId }: { matchId: string }): ReactNode {
   const { t } = useLingui();
   const { matchStore } = useUserRuntime();
-  const retry = useMutation({ mutationFn: matchStore.uploadPending });
+  const retry = useMutation({ mutationFn: matchStore.uploadPendingMatches });
 
   function discardMatch(): void {
     matchStore.discardMatch(matchId);

@@ -1,7 +1,8 @@
 import type { UserContext } from '../../runtime/userRuntime';
 import { startBackgroundScoring, type BackgroundScoring } from '../background/backgroundScoring';
 import { startPurchaseSync, type PurchaseSync } from '../billing/purchaseSync';
-import { startButtonManager, type ButtonManager } from '../buttons/buttonManager';
+import type { ButtonService } from '../buttons/buttonService';
+import { startButtonServiceWithNotices } from '../buttons/serviceWithNotices';
 import { startChatService, type ChatService } from '../chat/chatService';
 import { startDeviceRegistry, type DeviceRegistry } from '../devices/deviceRegistry';
 import { startScoreAnnouncer, type ScoreAnnouncer } from '../speech/scoreAnnouncer';
@@ -11,7 +12,7 @@ import { startWatchRelay, type WatchRelay } from '../watch/watchRelay';
 export type FeatureServices = {
   backgroundScoring: BackgroundScoring;
   purchaseSync: PurchaseSync;
-  buttonManager: ButtonManager;
+  buttonService: ButtonService;
   chatService: ChatService;
   deviceRegistry: DeviceRegistry;
   scoreAnnouncer: ScoreAnnouncer;
@@ -25,7 +26,7 @@ export function startFeatureServices(context: UserContext): FeatureServices {
   return {
     backgroundScoring: startBackgroundScoring(context, deviceRegistry),
     purchaseSync: startPurchaseSync(context),
-    buttonManager: startButtonManager(context, deviceRegistry, scoreAnnouncer),
+    buttonService: startButtonServiceWithNotices(context, deviceRegistry, scoreAnnouncer),
     chatService: startChatService(context),
     deviceRegistry,
     scoreAnnouncer,

@@ -16,7 +16,7 @@ export function startServerSync(context: UserContext): () => void {
     } else {
       realtime.disconnect();
     }
-    if (isOnline) void matchStore.uploadPending();
+    if (isOnline) void matchStore.uploadPendingMatches();
   }
 
   function handleUserPayload(payload: ChannelPayload): void {

@@ -57,7 +57,7 @@ export function startWatchRelay(context: UserContext, deviceRegistry: DeviceRegi
     onMessage({ watchId, batteryPercent }) {
       if (isWatchForgotten(watchId)) return;
       registerWatch(watchId);
-      deviceRegistry.recordSeen(watchId, batteryPercent);
+      deviceRegistry.updateLastSeen(watchId, batteryPercent);
       refreshReadOnlyMatch();
     },
     onError: console.error,

@@ -98,10 +98,10 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
         .selectFrom('players')
         .innerJoin('clubs', 'clubs.id', 'players.clubId')
         .leftJoin('clubAdmins', 'clubAdmins.userId', 'players.id')
-        .select((eb) => [
+        .select((expression) => [
           'clubs.name as clubName',
           'clubJoinedAt',
-          eb('clubAdmins.userId', 'is not', null).as('isAdmin'),
+          expression('clubAdmins.userId', 'is not', null).as('isAdmin'),
         ])
         .where('players.id', '=', userId)
         .execute(),
@@ -122,7 +122,13 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
       db
         .selectFrom('conversationMembers')
         .innerJoin('conversations', 'conversations.id', 'conversationMembers.conversationId')
-        .select((eb) => ['id', 'memberCount', 'createdAt', 'lastReadSeq', eb('coachId', '=', userId).as('isCoach')])
+        .select((expression) => [
+          'id',
+          'memberCount',
+          'createdAt',
+          'lastReadSeq',
+          expression('coachId', '=', userId).as('isCoach'),
+        ])
         .where('userId', '=', userId)
         .execute(),
   },

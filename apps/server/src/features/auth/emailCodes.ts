@@ -89,7 +89,7 @@ export async function consumeEmailCode(
   // Counting the attempt first keeps concurrent guesses within MAX_STANDARD_ATTEMPT_COUNT.
   const storedCode = await context.db
     .updateTable('emailCodes')
-    .set((eb) => ({ attemptCount: eb('attemptCount', '+', 1) }))
+    .set((expression) => ({ attemptCount: expression('attemptCount', '+', 1) }))
     .where('email', '=', email)
     .where('purpose', '=', purpose)
     .where('kind', '=', kind)

@@ -1,4 +1,4 @@
-import { SIGN_IN_CODE_RESEND_SECONDS, type Language } from '@table-tennis/contract';
+import { EMAIL_CODE_RESEND_SECONDS, type Language } from '@table-tennis/contract';
 import * as v from 'valibot';
 import type { ServerContext } from '../../context';
 import { createApiError } from '../../errors';
@@ -6,7 +6,7 @@ import { createRateLimitError, type RateLimit } from '../../rateLimiter';
 import { SECOND_MS } from '../../time';
 import { issueEmailCode, type CodeRequest } from './emailCodes';
 
-const RESEND_LIMIT: RateLimit = { name: 'codeResends', maxCount: 1, windowSeconds: SIGN_IN_CODE_RESEND_SECONDS };
+const RESEND_LIMIT: RateLimit = { name: 'codeResends', maxCount: 1, windowSeconds: EMAIL_CODE_RESEND_SECONDS };
 const HOURLY_ADDRESS_LIMIT: RateLimit = { name: 'codesPerAddressHourly', maxCount: 8, windowSeconds: 3_600 };
 const DAILY_ADDRESS_LIMIT: RateLimit = { name: 'codesPerAddressDaily', maxCount: 20, windowSeconds: 86_400 };
 // A whole club shares one IP address: this allows 100 sign-ins an hour, each with a resend.

@@ -24,7 +24,7 @@ export async function scheduleReviewReminders(transaction: Database, matchId: st
     .columns(['userId', 'dueAt'])
     .expression(
       selectUnconfirmedRatedLosses(transaction, now)
-        .select((eb) => ['userId', eb.val(dueAt).as('dueAt')])
+        .select((expression) => ['userId', expression.val(dueAt).as('dueAt')])
         .where('matchResults.matchId', '=', matchId),
     )
     .onConflict((conflict) => conflict.doNothing())

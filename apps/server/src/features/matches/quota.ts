@@ -22,7 +22,7 @@ export async function refundShortMatch(
   await transaction.updateTable('matches').set({ chargedMonth: null }).where('id', '=', match.id).execute();
   await transaction
     .updateTable('quotaMonths')
-    .set((eb) => ({ usedMatchCount: eb('usedMatchCount', '-', 1) }))
+    .set((expression) => ({ usedMatchCount: expression('usedMatchCount', '-', 1) }))
     .where('userId', '=', match.creatorId)
     .where('month', '=', match.chargedMonth)
     .execute();

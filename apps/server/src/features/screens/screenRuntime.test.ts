@@ -71,7 +71,7 @@ test('a takeover that failed to upload does not replace the points that the phon
   await admin.api.matches.appendEvents({ matchId, expectedSeq, events: createPointEvents('BB') });
 
   await screen.restartServer();
-  await getRuntime().matchStore.uploadPending();
+  await getRuntime().matchStore.uploadPendingMatches();
 
   expect(await screen.getServerGames()).toEqual([{ a: 2, b: 3 }]);
 });

@@ -17,7 +17,7 @@ import { PairingFrame } from './PairingFrame';
 
 export function DetailsStep({ button }: { button: Omit<NewButton, 'side'> }): ReactNode {
   const { t } = useLingui();
-  const { buttonManager } = useUserRuntime().services;
+  const { buttonService } = useUserRuntime().services;
   const guardStorageError = useStorageErrorGuard();
   const otherButton = usePairedButtons().find(({ peripheralId }) => peripheralId !== button.peripheralId);
   const [side, setSide] = useState<ButtonSide>(
@@ -30,7 +30,7 @@ export function DetailsStep({ button }: { button: Omit<NewButton, 'side'> }): Re
 
   const submitForm = handleSubmit(({ name }) =>
     guardStorageError(() => {
-      buttonManager.pairButton({ ...button, name, side });
+      buttonService.pairButton({ ...button, name, side });
       setIsSaved(true);
     }),
   );

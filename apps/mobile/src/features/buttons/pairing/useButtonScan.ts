@@ -18,8 +18,10 @@ function upsertPeripheral(
   discovered: DiscoveredPeripheral,
 ): DiscoveredPeripheral[] {
   if (!peripherals.some(({ id }) => id === discovered.id)) return [...peripherals, discovered];
-  return peripherals.map((known) =>
-    known.id === discovered.id ? { ...discovered, name: discovered.name ?? known.name } : known,
+  return peripherals.map((listedPeripheral) =>
+    listedPeripheral.id === discovered.id
+      ? { ...discovered, name: discovered.name ?? listedPeripheral.name }
+      : listedPeripheral,
   );
 }
 
@@ -34,7 +36,7 @@ export function useButtonScan(): { peripherals: DiscoveredPeripheral[]; isScanni
     if (!isScanning) return;
     return bluetooth.startScan(SCANNED_SERVICE_UUIDS, (discovered) => {
       const name = v.parse(AdvertisedNameSchema, discovered.name);
-      setPeripherals((known) => upsertPeripheral(known, { ...discovered, name }));
+      setPeripherals((listedPeripherals) => upsertPeripheral(listedPeripherals, { ...discovered, name }));
     });
   }, [bluetooth, isScanning]);
 

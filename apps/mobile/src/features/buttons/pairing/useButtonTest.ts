@@ -29,8 +29,8 @@ function applyEvent(test: ButtonTest, event: ConnectionEvent): ButtonTest {
 
 /** Keeps an unpaired button connected while the component is mounted. Its presses score nothing. */
 export function useButtonTest(peripheralId: string): ButtonTest {
-  const { buttonManager } = useUserRuntime().services;
+  const { buttonService } = useUserRuntime().services;
   const [test, dispatchEvent] = useReducer(applyEvent, INITIAL_TEST);
-  useEffect(() => buttonManager.startButtonTest(peripheralId, dispatchEvent), [buttonManager, peripheralId]);
+  useEffect(() => buttonService.startButtonTest(peripheralId, dispatchEvent), [buttonService, peripheralId]);
   return test;
 }

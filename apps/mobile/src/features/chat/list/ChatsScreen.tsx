@@ -57,7 +57,7 @@ export function ChatsScreen(): ReactNode {
           )
         }
         paging={query}
-        onRefresh={() => Promise.all([outbox.sendPending(), query.refetch()])}
+        onRefresh={() => Promise.all([outbox.sendPendingMessages(), query.refetch()])}
       />
     </Screen>
   );

@@ -52,8 +52,8 @@ const VenueFieldsSchema = v.object({
   ),
 });
 
-export function parseVenue(record: SourceRecord): { venue: VenueRow } | { problem: string } {
-  if (record.problem !== undefined) return { problem: record.problem };
+export function parseVenue(record: SourceRecord): { venue: VenueRow } | { validationError: string } {
+  if (record.validationError !== undefined) return { validationError: record.validationError };
 
   const result = v.safeParse(VenueFieldsSchema, {
     latitude: getField(record, 'latitude'),
@@ -66,11 +66,11 @@ export function parseVenue(record: SourceRecord): { venue: VenueRow } | { proble
   if (!result.success) {
     const [issue] = result.issues;
     const value = issue.input === undefined ? '' : ` ${JSON.stringify(issue.input)}`;
-    return { problem: `${v.getDotPath(issue) ?? ''}${value} ${issue.message}` };
+    return { validationError: `${v.getDotPath(issue) ?? ''}${value} ${issue.message}` };
   }
 
   const { latitude, longitude, name, address, tableCount, indoor } = result.output;
-  if (latitude === 0 && longitude === 0) return { problem: 'latitude and longitude are both 0' };
+  if (latitude === 0 && longitude === 0) return { validationError: 'latitude and longitude are both 0' };
 
   const osmElement = findOsmElement(record);
   const isSingleTable = getField(record, 'leisure') === 'pitch';

@@ -50,7 +50,7 @@ function createRecord(label: string, keys: string[], cells: string[]): SourceRec
     if (cell) fields.set(key, cell);
   }
 
-  const hasSurplusCells = cells.slice(keys.length).some((cell) => cell !== '');
-  if (!hasSurplusCells) return { label, fields };
-  return { label, fields, problem: `it has ${cells.length} cells, but the header has ${keys.length}` };
+  const hasExtraCells = cells.slice(keys.length).some((cell) => cell !== '');
+  if (!hasExtraCells) return { label, fields };
+  return { label, fields, validationError: `it has ${cells.length} cells, but the header has ${keys.length}` };
 }

@@ -81,7 +81,7 @@ function readElements(elements: unknown[]): SourceRecord[] {
     if (Object.keys(tags).length > 0)
       return createRecord(label, { ...tags, type, id }, listElementVertices(result.output));
     const isVertexOfWay = type === 'node' && vertexIds.has(Number(id));
-    return isVertexOfWay ? [] : { label, fields: new Map(), problem: 'it has no tags' };
+    return isVertexOfWay ? [] : { label, fields: new Map(), validationError: 'it has no tags' };
   });
 }
 
@@ -105,5 +105,5 @@ function findCenter(vertices: Coordinates[]): Coordinates | undefined {
 }
 
 function createInvalidRecord(label: string, issue: v.BaseIssue<unknown>): SourceRecord {
-  return { label, fields: new Map(), problem: `${v.getDotPath(issue) ?? 'value'}: ${issue.message}` };
+  return { label, fields: new Map(), validationError: `${v.getDotPath(issue) ?? 'value'}: ${issue.message}` };
 }

@@ -26,8 +26,8 @@ export function readVenueFile(text: string): VenueFile {
   for (const record of records) {
     const { label } = record;
     const result = parseVenue(record);
-    if ('problem' in result) {
-      file.skippedRecords.push({ label, cause: result.problem });
+    if ('validationError' in result) {
+      file.skippedRecords.push({ label, cause: result.validationError });
       continue;
     }
 

@@ -7,7 +7,7 @@ export type SourceRecord = {
   /** The values that are not empty, by normalized column or tag name. */
   fields: Map<string, string>;
   /** Set if the record's structure is already known to be invalid. */
-  problem?: string;
+  validationError?: string;
 };
 
 export const NEGATIVE_VALUES = ['no', 'n', 'false', '0', 'nein', 'non'];

@@ -6,14 +6,12 @@ import { getNoticeContent } from './buttonNotices';
 import { startButtonService, type ButtonService } from './buttonService';
 import type { ButtonNotice } from './pairedButtonEvents';
 
-export type ButtonManager = ButtonService;
-
 /** Runs the button service, and presents its notices as toasts and, during a match, as speech. */
-export function startButtonManager(
+export function startButtonServiceWithNotices(
   context: UserContext,
   deviceRegistry: DeviceRegistry,
   scoreAnnouncer: ScoreAnnouncer,
-): ButtonManager {
+): ButtonService {
   const { adapters, locale, matchStore } = context;
   let unseenNotice: ButtonNotice | null = null;
 
