@@ -33,7 +33,7 @@ export function setUpButtonService() {
   const service = startService();
 
   async function pairButton(button, side) {
-    const protocol = button === adapters.bluetooth.uartButton ? 'uart' : 'iTag';
+    const protocol = button.name.includes('iTAG') ? 'iTag' : 'uart';
     service.pairButton({ peripheralId: button.id, name: button.name, protocol, side, batteryPercent: null });
     await flushPromises();
     return service.pairings.getState().at(-1).deviceId;
@@ -70,6 +70,12 @@ export function setUpButtonService() {
     }
   }
 
+  /** Sends the clicks with no time between them, and waits until their gesture has ended. */
+  async function sendITagClicksTogether(clickCount) {
+    for (let index = 0; index < clickCount; index += 1) adapters.bluetooth.iTag.sendBytes([0x01]);
+    await advanceTime(2_000);
+  }
+
   const getGames = () => matchStore.getCurrentMatch()?.state.games;
   return {
     ...adapters,
@@ -82,6 +88,7 @@ export function setUpButtonService() {
     pairButton,
     startMatch,
     sendPresses,
+    sendITagClicksTogether,
     advanceTime,
     getGames,
   };

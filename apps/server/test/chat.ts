@@ -22,6 +22,10 @@ export async function sendProposal(
   return key;
 }
 
+export async function listConversations(player: TestPlayer) {
+  return (await player.api.chat.listConversations({})).conversations;
+}
+
 /** The contents of the latest page, oldest first. */
 export async function listContents(reader: TestPlayer, conversationId: string) {
   const { messages } = await reader.api.chat.listMessages({ conversationId });
