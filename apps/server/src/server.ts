@@ -4,6 +4,7 @@ import type { ServerConfig } from './config';
 import { closeServerContext, createServerContext, type ServerContext } from './context';
 import { migrateDatabase } from './database/migrate';
 import { closeHttpServer, createHttpServer } from './http/httpServer';
+import { allJobs } from './jobs/jobList';
 import { startJobRunner } from './jobs/jobRunner';
 import { startMetricsServer } from './metrics';
 import { startPeerListener } from './realtime/peerListener';
@@ -16,6 +17,7 @@ export async function startServer(
   config: ServerConfig,
   adapters: ServerAdapters,
   configureHttp?: (app: FastifyInstance) => void,
+  jobs = allJobs,
 ): Promise<RunningServer> {
   await migrateDatabase(config.databaseUrl);
   const context = await createServerContext(config, adapters);
@@ -23,7 +25,7 @@ export async function startServer(
   const app = createHttpServer(context, configureHttp);
   const socketServer = attachSocketServer(app.server, context);
   const peerListener = await startPeerListener(context, socketServer.disconnectAllSockets);
-  const jobRunner = startJobRunner(context);
+  const jobRunner = startJobRunner(context, jobs);
   const metricsServer =
     config.metricsPort === undefined
       ? null

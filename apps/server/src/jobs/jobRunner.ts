@@ -2,13 +2,13 @@ import { EventEmitter, once } from 'node:events';
 import { setTimeout as waitForMs } from 'node:timers/promises';
 import { Logger, parseCronItems, run, type RunnerOptions, type TaskList, type WorkerEvents } from 'graphile-worker';
 import type { ServerContext } from '../context';
-import { allJobs } from './jobList';
+import type { Job, ScheduledJob } from './job';
 
 export const JOB_CONCURRENCY = 3;
 const RESTART_DELAY_MS = 1_000;
 
-/** Runs jobs until `stop` is called. graphile-worker exits when it cannot store a job's result, so it is restarted. */
-export function startJobRunner(context: ServerContext): { stop: () => Promise<void> } {
+/** Runs `jobs` until `stop` is called. graphile-worker exits when it cannot store a job's result, so it is restarted. */
+export function startJobRunner(context: ServerContext, jobs: (Job | ScheduledJob)[]): { stop: () => Promise<void> } {
   const stopController = new AbortController();
   const stopRequest = once(stopController.signal, 'abort');
   const workerPoolIds: string[] = [];
@@ -18,7 +18,7 @@ export function startJobRunner(context: ServerContext): { stop: () => Promise<vo
   async function runUntilExit(): Promise<void> {
     // The jobs of a runner that has exited would otherwise stay locked for four hours.
     await context.pool.query('SELECT graphile_worker.force_unlock_workers($1)', [workerPoolIds]);
-    const runner = await run({ ...createRunnerOptions(context), events });
+    const runner = await run({ ...createRunnerOptions(context, jobs), events });
     await Promise.race([runner.promise, stopRequest]);
     if (stopController.signal.aborted) await runner.stop();
   }
@@ -39,10 +39,10 @@ export function startJobRunner(context: ServerContext): { stop: () => Promise<vo
   };
 }
 
-function createRunnerOptions(context: ServerContext): RunnerOptions {
+function createRunnerOptions(context: ServerContext, jobs: (Job | ScheduledJob)[]): RunnerOptions {
   const taskList: TaskList = {};
-  for (const job of allJobs) taskList[job.name] = (payload) => job.run(context, payload);
-  const cronItems = allJobs.flatMap((job) =>
+  for (const job of jobs) taskList[job.name] = (payload) => job.run(context, payload);
+  const cronItems = jobs.flatMap((job) =>
     'schedule' in job ? [{ task: job.name, match: job.schedule, options: { maxAttempts: 1 } }] : [],
   );
 
