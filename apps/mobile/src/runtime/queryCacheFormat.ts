@@ -4,13 +4,14 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
 const MAX_PERSISTED_QUERY_COUNT = 60;
 
-/**
- * Each element is a release, and lists the routes or route groups whose responses changed shape in it. An updated
- * app drops only those from its cache, so that it still has its rating and its recent opponents offline.
- */
-const CHANGED_ROUTE_PATHS: string[][][] = [[['chat'], ['clubs']]];
+/** Increment it when the shape of a response changes, and add an entry to RESPONSE_CHANGES. */
+export const CACHE_VERSION = '2';
 
-export const CACHE_VERSION = String(CHANGED_ROUTE_PATHS.length + 1);
+/** After an update only these routes are dropped from the cache, so that the other screens still work offline. */
+const RESPONSE_CHANGES = [
+  { cacheVersion: 2, routePath: ['chat'] },
+  { cacheVersion: 2, routePath: ['clubs'] },
+];
 
 /** The limit is applied here because the persister throttles this call, while it dehydrates on every cache event. */
 export function serializeNewestQueries(client: PersistedClient): string {
@@ -29,9 +30,11 @@ export function serializeNewestQueries(client: PersistedClient): string {
 export function parseCompatibleQueries(text: string): PersistedClient {
   // Only serializeNewestQueries writes this text.
   const client = JSON.parse(text) as PersistedClient;
-  const changedPaths = CHANGED_ROUTE_PATHS.slice(Number(client.buster) - 1).flat();
+  const storedVersion = Number(client.buster);
+  const laterChanges = RESPONSE_CHANGES.filter(({ cacheVersion }) => cacheVersion > storedVersion);
+  const outdatedKeys = laterChanges.map(({ routePath }) => generateOperationKey(routePath));
   const queries = client.clientState.queries.filter(
-    ({ queryKey }) => !changedPaths.some((path) => partialMatchKey(queryKey, generateOperationKey(path))),
+    ({ queryKey }) => !outdatedKeys.some((outdatedKey) => partialMatchKey(queryKey, outdatedKey)),
   );
   return { ...client, buster: CACHE_VERSION, clientState: { ...client.clientState, queries } };
 }

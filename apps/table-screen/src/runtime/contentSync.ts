@@ -13,7 +13,7 @@ import { ScreenContentSchema, type ScreenContent } from '@table-tennis/contract'
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import type { ServerClock } from './serverClock';
-import { reconcileStoredMatches } from './storedMatches';
+import { removeReleasedMatches, uploadStoredMatches } from './storedMatches';
 import { createSubscriptionSet } from './subscriptionSet';
 
 /** Catches a missed message, a result whose display time is over, and changes to the club's top three. */
@@ -66,7 +66,7 @@ export function startContentSync({ api, realtime, matchStore, storage, clock }: 
     clock.synchronizeWith(content.serverTime, clock.getNowMs() - requestedAtMs);
     const matchIds = content.boards.flatMap((board) => board.matchId ?? []);
     if (isStopped) return;
-    // Following comes first, because the store may evict a match that nobody follows.
+    // Before refreshMatch, because matchStore may evict a match that is not followed.
     setFollowedMatches(matchIds);
     const newMatchIds = matchIds.filter((matchId) => matchStore.getMatch(matchId) === undefined);
     await Promise.all(newMatchIds.map(matchStore.refreshMatch));
@@ -75,7 +75,11 @@ export function startContentSync({ api, realtime, matchStore, storage, clock }: 
     storedContent.write(content);
     state.setState({ content, failedRefreshCount: 0 });
     setFollowedTables(content.boards.map((board) => board.tableId));
-    state.setState({ unsavedMatchIds: await reconcileStoredMatches(api, matchStore, matchIds) });
+
+    // Removal comes first, because an upload can resume a match that is not in matchIds.
+    const replacedScoreMatchIds = removeReleasedMatches(matchStore, matchIds);
+    const rejectedMatchIds = await uploadStoredMatches(api, matchStore, matchIds);
+    state.setState({ unsavedMatchIds: [...replacedScoreMatchIds, ...rejectedMatchIds] });
   }
 
   async function refreshAndReschedule(): Promise<void> {

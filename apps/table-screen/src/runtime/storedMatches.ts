@@ -1,33 +1,45 @@
 import { isApiError, type ApiClient, type MatchStore, type MatchView } from '@table-tennis/client';
 
 /**
- * Uploads what the screen has scored but not sent, and removes the matches that it no longer needs. Returns the ids
- * of those whose score cannot be saved; they stay stored. `boardMatchIds` must come from the latest content.
+ * Removes the uploaded matches that are not in `boardMatchIds`. A match in progress stays stored if another device
+ * replaced this screen's score. Returns the ids of those.
  */
-export async function reconcileStoredMatches(
+export function removeReleasedMatches(matchStore: MatchStore, boardMatchIds: string[]): string[] {
+  const replacedScoreMatchIds: string[] = [];
+  for (const [matchId, view] of matchStore.views.getState()) {
+    if (!view.isUploaded || boardMatchIds.includes(matchId)) continue;
+    if (hasReplacedScoreInProgress(view)) replacedScoreMatchIds.push(matchId);
+    else matchStore.removeUploadedMatch(matchId);
+  }
+  return replacedScoreMatchIds;
+}
+
+/** Uploads the matches that have pending operations. Returns the ids of those that the server rejected. */
+export async function uploadStoredMatches(
   api: ApiClient,
   matchStore: MatchStore,
   boardMatchIds: string[],
 ): Promise<string[]> {
   // The server counts an unconfirmed result's table as free, but its players still need the screen to confirm it.
   const hasOpenBoardMatch = boardMatchIds.some((matchId) => matchStore.getMatch(matchId)?.hasEnded === false);
-  const unsavedMatchIds: string[] = [];
+  const rejectedMatchIds: string[] = [];
+
   for (const [matchId, view] of matchStore.views.getState()) {
-    const isReleased = !boardMatchIds.includes(matchId);
-    if (!view.isUploaded) {
-      if (isReleased && (hasOpenBoardMatch || (await resumeMatch(api, matchId)) === 'tableInUse')) continue;
-      await matchStore.uploadPendingMatches();
-      if (matchStore.uploadErrors.getState().get(matchId) === 'REJECTED') unsavedMatchIds.push(matchId);
-    } else if (isReleased && hasReplacedScoreInProgress(view)) {
-      unsavedMatchIds.push(matchId);
-    } else if (isReleased) {
-      matchStore.removeUploadedMatch(matchId);
+    if (view.isUploaded) continue;
+
+    // A screen may write only to its table's current match, so a released match has to occupy the table again.
+    if (!boardMatchIds.includes(matchId)) {
+      if (hasOpenBoardMatch) continue;
+      const resumeResult = await resumeMatch(api, matchId);
+      if (resumeResult === 'tableInUse') continue;
     }
+
+    await matchStore.uploadPendingMatches();
+    if (matchStore.uploadErrors.getState().get(matchId) === 'REJECTED') rejectedMatchIds.push(matchId);
   }
-  return unsavedMatchIds;
+  return rejectedMatchIds;
 }
 
-/** A screen may write only to its table's current match, so a released match has to occupy the table again. */
 async function resumeMatch(api: ApiClient, matchId: string): Promise<'resumed' | 'tableInUse' | 'rejected'> {
   try {
     await api.screens.resumeMatch({ matchId });

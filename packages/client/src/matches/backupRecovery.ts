@@ -15,7 +15,10 @@ export function hasServerLostOperations(record: MatchRecord, serverMatch: Match)
   );
 }
 
-/** The last scoring device and the one that the backup names upload the rest again. Other devices only truncate their log. */
+/**
+ * Moves the events after `serverMatch.lastSeq` back to `pendingEvents` if this is the scoring device of `record` or of
+ * `serverMatch`. Any other device only truncates `serverEvents`.
+ */
 export function requeueLostOperations(
   record: MatchRecord,
   serverMatch: Match,
@@ -42,7 +45,7 @@ function requeueAfterSeq(record: MatchRecord, afterSeq: number, userId: string |
   };
 }
 
-/** Null for a disputed result, which must not count again, and for an abandonment that would get `userId`'s name. */
+/** Null for a reversed result, which must not count again, and for an abandonment by a user other than `userId`. */
 function getRepeatableEnding(match: Match, userId: string | null): MatchEnding | null {
   const { outcome, winningSide, isReversed, endedByUserId } = match;
   if (outcome === null || isReversed || (outcome === 'abandoned' && endedByUserId !== userId)) return null;
@@ -50,13 +53,17 @@ function getRepeatableEnding(match: Match, userId: string | null): MatchEnding |
   return { outcome };
 }
 
-/** Returns those of `views` that belong on the first page of the user's history by date, but are not on it. */
+/** Returns those of `views` that the first page of the history lacks, except the ones that may be on a later page. */
 export async function findViewsMissingFromHistory(
   api: MatchStoreOptions['api'],
   views: MatchView[],
 ): Promise<MatchView[]> {
   if (views.length === 0) return [];
   const { matches, nextCursor } = await api.matches.listHistory({});
-  const pageStartAt = matches.find((match) => match.id === nextCursor)?.createdAt ?? '';
-  return views.filter(({ match }) => match.createdAt >= pageStartAt && !matches.some(({ id }) => id === match.id));
+  const listedMatchIds = new Set(matches.map((match) => match.id));
+  const unlistedViews = views.filter((view) => !listedMatchIds.has(view.match.id));
+
+  const cursorMatch = matches.find((match) => match.id === nextCursor);
+  if (cursorMatch === undefined) return unlistedViews;
+  return unlistedViews.filter((view) => view.match.createdAt >= cursorMatch.createdAt);
 }

@@ -72,9 +72,9 @@ export function createMatchStore(options: MatchStoreOptions): MatchStore {
   /** Finds the cached matches that a restored server has lost. Their refresh queues them again. */
   async function verifyCachedMatches(): Promise<void> {
     if (userId === null) return;
+    const missingViews = await findViewsMissingFromHistory(api, listCachedViews());
     // Oldest first and one at a time, so that ratings apply in the order of play. One failure does not skip the rest.
-    for (const { match } of await findViewsMissingFromHistory(api, listCachedViews().reverse()))
-      await downloader.refreshMatch(match.id).catch(() => undefined);
+    for (const { match } of missingViews.reverse()) await downloader.refreshMatch(match.id).catch(() => undefined);
   }
 
   const stopObservingConnection = realtime.status.subscribe(({ isConnected }) => {

@@ -5,7 +5,7 @@ import { createEventOrigin } from './matchScoring';
 import type { SyncDependencies, UploadDependencies } from './syncDependencies';
 import { uploadCreation, uploadEnding, uploadEvents } from './uploadOperations';
 
-/** Sends the pending operations of one match. If the server's state is not the expected one, it fetches that and tries once more. */
+/** Sends the pending operations of `matchId`. After a conflict, it refreshes the match and retries once. */
 export async function uploadMatch(
   dependencies: UploadDependencies,
   matchId: string,
@@ -16,7 +16,8 @@ export async function uploadMatch(
   } catch (error) {
     const isCreated = dependencies.repository.getRecord(matchId)?.isCreationPending === false;
     if (!isCreated || !isApiError(error, ['SEQ_CONFLICT', 'MATCH_ENDED', 'NOT_FOUND'])) throw error;
-    // After a takeover or an ending, this moves the pending operations to ownVersion. After a restore, it adds to them.
+    // If another device took over or ended the match, the refresh moves the pending operations to ownVersion.
+    // If the server was restored from a backup, the refresh adds the lost operations to the pending ones.
     await dependencies.refreshMatch(matchId);
     dependencies.repository.updateRecord(matchId, (record) => addTakeoverForOwnUser(record, dependencies));
     await uploadOperations(dependencies, matchId, isEndingDeferred);
@@ -42,8 +43,8 @@ async function uploadOperations(
 }
 
 /**
- * The server checks the scoring user, not the device. If it names this device with another user, as after a change
- * of account on one phone, the pending events need a takeover at the same score.
+ * The server authorizes an append by `scoringUserId`. If that is another user while `scoringDeviceId` is this device,
+ * as after a change of account on one phone, `pendingEvents` must start with a takeover.
  */
 function addTakeoverForOwnUser(record: MatchRecord, dependencies: SyncDependencies): MatchRecord {
   const { match, serverEvents, pendingEvents } = record;

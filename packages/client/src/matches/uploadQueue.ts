@@ -38,14 +38,15 @@ export function createUploadQueue(dependencies: UploadDependencies): UploadQueue
   let cancelRetry: CancelTimer | undefined;
   let failedRunCount = 0;
 
-  /** Oldest first; matches that failed for a reason of their own go last. */
+  /** Oldest first. A match whose latest failure was not an outage comes last, so that it cannot delay the others. */
   function getPendingMatchIds(): string[] {
     const matchIds = [...repository.views.getState().values()]
       .filter((view) => !view.isUploaded)
       .sort((first, second) => Date.parse(first.match.createdAt) - Date.parse(second.match.createdAt))
       .map((view) => view.match.id);
-    const hasOwnFailure = (matchId: string): boolean => failures.get(matchId)?.isOutage === false;
-    return [...matchIds.filter((matchId) => !hasOwnFailure(matchId)), ...matchIds.filter(hasOwnFailure)];
+    const failedMatchIds = matchIds.filter((matchId) => failures.get(matchId)?.isOutage === false);
+    const otherMatchIds = matchIds.filter((matchId) => !failedMatchIds.includes(matchId));
+    return [...otherMatchIds, ...failedMatchIds];
   }
 
   function isRetryAllowed(matchId: string, failure: FailedAttempt): boolean {

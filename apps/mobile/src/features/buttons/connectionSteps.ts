@@ -37,9 +37,12 @@ export async function subscribeToPresses(link: ButtonLink): Promise<Subscription
     if (characteristic === undefined) continue;
 
     const subscriptionRequest = bluetooth.startNotifications(peripheralId, characteristic);
-    if (characteristic.hasClientConfiguration) await subscriptionRequest;
-    // Many iTags lack the descriptor and always notify. The request fails, but only after it has enabled reception.
-    else subscriptionRequest.catch(() => undefined);
+    if (characteristic.hasClientConfiguration) {
+      await subscriptionRequest;
+    } else {
+      // Many iTags lack the descriptor and always notify. The request fails, but only after it has enabled reception.
+      subscriptionRequest.catch(() => undefined);
+    }
 
     if (findCharacteristic(characteristics, UART_RX) !== undefined) await sendUartReady(link);
     return { protocol, hasBatteryLevel: findCharacteristic(characteristics, BATTERY_LEVEL) !== undefined };
