@@ -27,7 +27,7 @@ export default defineConfig({
   build: {
     // Clubs use old tablets, and a television's browser is never updated.
     target: ['chrome85', 'firefox90', 'safari14.1', 'ios14.5'],
-    // src/updates.ts reads it to learn of a new release.
+    // src/updates.ts reads it to detect a new release.
     manifest: 'build.json',
   },
 });

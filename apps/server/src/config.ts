@@ -42,12 +42,12 @@ export type ServerConfig = {
   host: string;
   port: number;
   metricsPort: number | undefined;
-  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is believed. */
+  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies: string | undefined;
   /** Per caller and server instance. */
   requestsPerMinute: number;
   logLevel: string;
-  /** What lets a link open the app. */
+  /** The app identifiers for universal links and app links. */
   appLinks: {
     applicationId: string | undefined;
     appleTeamId: string | undefined;

@@ -9,7 +9,7 @@ import { createMetrics, type Metrics } from './metrics';
 import { createRateLimiter, type RateLimiter } from './rateLimiter';
 import { createRealtimeHub, type RealtimeHub } from './realtime/hub';
 
-/** What a service needs. Command-line tools create one too, without listening on a port. */
+/** The dependencies of every service. Command-line tools create one too, without listening on a port. */
 export type ServerContext = ServerAdapters & {
   config: ServerConfig;
   db: Database;

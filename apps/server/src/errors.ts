@@ -13,7 +13,7 @@ export function createApiError(code: ErrorCode, message: string, data?: unknown)
   return new ORPCError(code, { status: ERROR_STATUSES[code], message, data });
 }
 
-/** Also the answer for a resource that exists but is not the caller's. */
+/** Also the error for a resource that exists but is not the caller's. */
 export function createNotFoundError(parameterName: string, value: string): ApiError {
   return createApiError('NOT_FOUND', `${parameterName} ${value} was not found`);
 }

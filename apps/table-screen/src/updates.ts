@@ -20,7 +20,7 @@ export async function fetchIsUpdateAvailable(basePath: string, runningScriptUrl:
   return !runningScriptUrl.endsWith(manifest['index.html'].file);
 }
 
-/** Reloads for a new release, but only while no match is shown and the server has just answered. */
+/** Reloads for a new release, but only while no match is shown and the server has just responded. */
 export function startUpdateChecks(options: ReloadOptions & { isIdle: () => boolean }): void {
   async function reloadIfOutdated(): Promise<void> {
     if ((await options.fetchIsUpdateAvailable()) && options.isIdle()) options.reloadPage();
@@ -32,7 +32,7 @@ export function startUpdateChecks(options: ReloadOptions & { isIdle: () => boole
   }, UPDATE_CHECK_INTERVAL_MS);
 }
 
-/** Reloads once the server answers. A reload during an outage would end on the browser's error page. */
+/** Reloads once the server responds. A reload during an outage would end on the browser's error page. */
 export function scheduleCrashReload(options: ReloadOptions): void {
   options.clock.setTimer(() => {
     options.fetchIsUpdateAvailable().then(options.reloadPage, () => scheduleCrashReload(options));

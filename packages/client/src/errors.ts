@@ -4,7 +4,7 @@ import * as v from 'valibot';
 
 const GATEWAY_STATUSES = [502, 503, 504];
 
-/** 'UNREACHABLE' means that no answer arrived, so the request may or may not have taken effect. */
+/** 'UNREACHABLE' means that no response arrived, so the request may or may not have taken effect. */
 export type RequestErrorCode = ErrorCode | 'UNREACHABLE';
 
 export function createRequestError(code: ErrorCode, message: string): Error {
@@ -21,7 +21,7 @@ export function getErrorCode(error: unknown): RequestErrorCode {
 // oRPC derives the code of a response in another format from its status, and puts the response in `data`.
 const ProxyErrorSchema = v.object({ data: v.object({ status: v.number() }) });
 
-/** Whether the API itself answered with one of `codes`. A proxy's error page with the same status does not count. */
+/** Whether the API itself responded with one of `codes`. A proxy's error page with the same status does not count. */
 export function isApiError(error: unknown, codes: readonly ErrorCode[]): boolean {
   return codes.some((code) => code === getErrorCode(error)) && !v.is(ProxyErrorSchema, error);
 }

@@ -33,7 +33,7 @@ export type ProviderName = (typeof PROVIDER_NAMES)[number];
 
 const ProviderValueSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(8_192));
 
-/** Asks for the same credentials again, with the `code` that `sendEmailCode` mails to `data.email`. */
+/** The client must resend the credentials, with the `code` that `sendEmailCode` mails to `data.email`. */
 export const EmailCodeRequiredErrorSchema = v.object({
   code: v.literal('EMAIL_CODE_REQUIRED'),
   data: v.object({ email: v.string() }),

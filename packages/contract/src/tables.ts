@@ -33,7 +33,7 @@ export function getTableUrl(publicUrl: string, code: string): string {
   return `${publicUrl}/t/${code}`;
 }
 
-/** Returns the code in a table's link, or null. The host is ignored, so printed codes outlive a change of address. */
+/** Returns the code in a table's link, or null. The host is ignored, so printed codes stay valid if it changes. */
 export function parseTableUrl(text: string): string | null {
   const result = v.safeParse(TableCodeSchema, /^https?:\/\/[^/]+\/t\/(\w+)\/?$/i.exec(text.trim())?.[1]);
   return result.success ? result.output : null;

@@ -14,7 +14,7 @@ export type CountedPoint = {
 
 type TimeOutEvent = Extract<MatchEvent, { type: 'timeOutCall' }>;
 
-/** What remains of a log after takeovers, undos and ignored events are removed. */
+/** The inputs of a log after takeovers, undos and ignored events are removed. */
 export type AcceptedInputs = {
   points: CountedPoint[];
   serveOrders: ServeOrderInput[];

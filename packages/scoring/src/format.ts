@@ -1,7 +1,7 @@
 import { getOpposingSide, getSideScore } from './score';
 import type { Score, Side } from './types';
 
-/** '11–7', with `firstSide`'s figure first. */
+/** '11–7', with `firstSide`'s count first. */
 export function formatScore(score: Score, firstSide: Side): string {
   return `${getSideScore(score, firstSide)}–${getSideScore(score, getOpposingSide(firstSide))}`;
 }

@@ -46,7 +46,7 @@ export type Rally = Service & {
   capturedAt: string;
 };
 
-/** Advice that follows from the latest input. `eventId` and `startedAt` are those of that input. */
+/** A hint that is derived from the latest input. `eventId` and `startedAt` are those of that input. */
 export type MatchHint = { eventId: string; startedAt: string } & (
   { type: 'interval' } | { type: 'changeEnds' } | { type: 'timeOut'; side: Side }
 );

@@ -15,7 +15,7 @@ const PARK_PROBABILITY = 0.14;
 
 type SceneryProps = { size: Size; topLeft: Pixel };
 
-/** An endless town: a warped grid of streets with parks and rivers, the same on every run. */
+/** An unbounded map: a warped grid of streets with parks and rivers, the same on every run. */
 export function FakeMapScenery({ size, topLeft }: SceneryProps): ReactNode {
   const palette = PALETTES[useActiveColorScheme()];
   const paths = buildPaths({ size, topLeft });

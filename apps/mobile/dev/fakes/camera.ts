@@ -9,7 +9,7 @@ export type FakeCamera = CameraAdapter & {
   reportError: () => void;
 };
 
-/** The permission is granted until `setPermission` says otherwise. */
+/** The permission is granted until `setPermission` changes it. */
 export function createFakeCamera(): FakeCamera {
   const mountedViews = new Set<QrCameraViewProps>();
   let permission: CameraPermission = 'granted';

@@ -4,7 +4,7 @@ const MUNICH: Position = { latitude: 48.1372, longitude: 11.5755 };
 
 export type FakeLocation = LocationAdapter & { setResult: (result: PositionResult) => void };
 
-/** The permission is undecided until the first request, which is answered with the centre of Munich. */
+/** The permission is undecided until the first request, which returns the centre of Munich. */
 export function createFakeLocation(): FakeLocation {
   let result: PositionResult = { status: 'found', position: MUNICH };
   let wasRequested = false;

@@ -5,7 +5,7 @@ import { createWatchApp, type WatchApp } from './watchApp';
 import { createWatchState } from './watchState';
 
 export type FakeWatch = WatchAdapter & {
-  /** The app on the wrist. It exchanges the same JSON text with the relay as a real one. */
+  /** The fake watch app. It exchanges the same JSON text with the relay as a real one. */
   app: WatchApp;
   /** Text passes in either direction only while the status is 'reachable'. */
   setStatus: (status: WatchStatus) => void;
@@ -23,7 +23,7 @@ export function createFakeWatch(): FakeWatch {
 
   const app = createWatchApp({
     initialState: createWatchState('fake-watch'),
-    // This link loses nothing while it is up and resends when it comes up, so the resend timer is not needed.
+    // This link drops no message while reachable and resends on reconnect, so the resend timer is not needed.
     clock: { getNowMs: () => systemClock.getNowMs() + clockOffsetMs, setTimer: () => () => undefined },
     generateId: () => `watch-${Math.random().toString(36).slice(2)}`,
     getBatteryPercent: () => batteryPercent,

@@ -20,7 +20,7 @@ export type WatchApp = {
   enterInput: (action: WatchAction) => boolean;
   dismissNotice: () => void;
   receiveSnapshot: (text: string) => void;
-  /** A watch does this when its app opens and when the phone comes into reach. The phone answers with a snapshot. */
+  /** Called when the watch app opens and when the phone becomes reachable. The phone responds with a snapshot. */
   sendPendingInputs: () => void;
   stop: () => void;
 };

@@ -15,7 +15,7 @@ import type { DeviceLocale, Display, ExternalLinks, Haptics } from './system';
 
 export type SecureStorage = Omit<KeyValueStorage, 'getAllKeys'>;
 
-/** What every host of the app provides for real: a phone, the browser preview and the tests. */
+/** The adapters that have a real implementation on every host: a phone, the browser preview and the tests. */
 export type HostAdapters = {
   /** The server's origin, without a trailing slash. */
   apiBaseUrl: string;

@@ -7,7 +7,7 @@ export type BackgroundScoringAdapter = {
    */
   startService: (notification: ServiceNotification) => void;
   stopService: () => void;
-  /** Asks the system for about 30 s of execution. One `endUploadTask` ends any number of these calls. */
+  /** Requests about 30 s of background execution. One `endUploadTask` ends any number of these calls. */
   beginUploadTask: () => void;
   endUploadTask: () => void;
 };

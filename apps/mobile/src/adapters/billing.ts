@@ -6,7 +6,7 @@ export type Offering = Plan & { price: number; currencyCode: string };
 export type StorePurchase = {
   /** What the server verifies with the store. */
   purchaseToken: string;
-  /** Tells the store that the purchase has been delivered. Until then, it is one of the unfinished purchases. */
+  /** Marks the purchase as delivered in the store. Until then, `getUnfinishedPurchases` returns it. */
   finishTransaction: () => Promise<void>;
 };
 

@@ -1,12 +1,12 @@
 import type { ReadonlyStore } from '@table-tennis/client';
 
-/** 'unknown' lasts until `startBluetooth` has been called and the system has answered. */
+/** 'unknown' lasts until `startBluetooth` has been called and the system has reported a state. */
 export type BluetoothStatus = 'unknown' | 'on' | 'off' | 'denied' | 'unsupported';
 
 /** UUIDs are in lower case, and a 16-bit UUID has four digits, such as '180f'. */
 export type GattCharacteristic = { serviceUuid: string; uuid: string };
 
-/** `hasClientConfiguration` says whether it has the descriptor that a subscription writes. */
+/** `hasClientConfiguration` is true if the characteristic has the descriptor that a subscription writes. */
 export type DiscoveredCharacteristic = GattCharacteristic & { hasClientConfiguration: boolean };
 
 export type DiscoveredPeripheral = { id: string; name: string | null; rssi: number };
@@ -21,7 +21,10 @@ export type BluetoothAdapter = {
   status: ReadonlyStore<BluetoothStatus>;
   /** Starts to report `status`. The first call ever shows the permission prompt on iOS. */
   startBluetooth: () => void;
-  /** Shows Android's prompt, then calls `startBluetooth`. Resolves to false if it is refused; iOS reports that in `status`. */
+  /**
+   * Shows Android's prompt, then calls `startBluetooth`. Resolves to false if it is denied; iOS reports that in
+   * `status`.
+   */
   requestScanPermission: () => Promise<boolean>;
   /**
    * Finds peripherals that advertise one of `serviceUuids`, for 30 s or until the returned function is called.
@@ -29,11 +32,14 @@ export type BluetoothAdapter = {
    */
   startScan: (serviceUuids: string[], onDiscover: (peripheral: DiscoveredPeripheral) => void) => () => void;
   /**
-   * Android learns a peripheral's address type from a scan, and loses it when Bluetooth is turned off. Without it, a
+   * Android caches a peripheral's address type in a scan, and clears it when Bluetooth is turned off. Without it, a
    * peripheral with a random address, such as a Puck.js, cannot be connected. Always true on iOS.
    */
   isPeripheralCached: (peripheralId: string) => boolean;
-  /** On Android a 'direct' attempt is fast but times out, and a 'background' one waits for the peripheral. On iOS both wait. */
+  /**
+   * On Android a 'direct' attempt is fast but times out, and a 'background' one waits for the peripheral. On iOS
+   * both wait.
+   */
   connectPeripheral: (peripheralId: string, mode: 'direct' | 'background') => Promise<void>;
   /** Call it after each connect, before any other operation. */
   discoverCharacteristics: (peripheralId: string) => Promise<DiscoveredCharacteristic[]>;

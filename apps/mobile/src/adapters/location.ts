@@ -5,6 +5,6 @@ export type PositionResult = { status: 'found'; position: Position } | { status:
 export type LocationAdapter = {
   /** Never shows a prompt. */
   hasPermission: () => Promise<boolean>;
-  /** Asks for the permission if it is undecided. */
+  /** Requests the permission if it is undecided. */
   requestPosition: () => Promise<PositionResult>;
 };

@@ -20,7 +20,7 @@ import type { StoredSession } from './session';
 
 type ServerStatus = { isReachable: boolean; isUnauthorized: boolean };
 
-/** What exists for as long as one user is signed in. */
+/** The state and services of one signed-in user. */
 export type UserContext = {
   userId: string;
   deviceId: string;
@@ -29,7 +29,7 @@ export type UserContext = {
   session: ReadonlyStore<StoredSession>;
   updateSession: (changes: Partial<StoredSession>) => void;
   serverStatus: ReadonlyStore<ServerStatus>;
-  /** This user's part of the phone's storage. It outlasts a sign-out. */
+  /** This user's part of the phone's storage. It persists after a sign-out. */
   storage: KeyValueStorage;
   api: ApiClient;
   /** TanStack Query options and keys for each route of `api`. */

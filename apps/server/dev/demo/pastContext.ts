@@ -1,6 +1,6 @@
 import type { ServerContext } from '../../src/context';
 
-/** Returns a context whose clock stands at `time`, so that the real services write demo data in the past. */
+/** Returns a context whose clock is fixed at `time`, so that the real services write demo data in the past. */
 export function createContextAt(context: ServerContext, time: Date): ServerContext {
   return { ...context, clock: { getNow: () => time } };
 }

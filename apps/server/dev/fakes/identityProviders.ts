@@ -5,7 +5,7 @@ import { addMilliseconds, HOUR_MS } from '../../src/time';
 const UNVERIFIED_EMAIL_SUFFIX = '@example.org';
 
 export type FakeIdentityProviders = IdentityProviders & {
-  /** While false, Apple does not answer a revocation. */
+  /** While false, a revocation request to Apple fails. */
   setReachable: (isReachable: boolean) => void;
 };
 

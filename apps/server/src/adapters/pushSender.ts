@@ -10,9 +10,9 @@ const RESPONSE_TIMEOUT_MS = 10_000;
 export type PushMessage = NotificationContent & { token: string };
 
 type PushFailure = { status: 'unregistered' } | { status: 'failed'; errorCode: string };
-/** The push service's immediate answer. */
+/** The push service's immediate response. */
 export type PushTicket = { status: 'accepted'; id: string } | PushFailure;
-/** Apple's or Google's answer, which the push service has some minutes later. */
+/** Apple's or Google's response, which the push service has some minutes later. */
 export type PushReceipt = { status: 'delivered' } | PushFailure;
 
 export type PushSender = {
@@ -24,7 +24,7 @@ export type PushSender = {
 
 const EnvironmentSchema = v.object({ EXPO_ACCESS_TOKEN: v.optional(v.string()) });
 
-/** Expo refuses a whole request if one token in it belongs to another Expo project, and any user can register one. */
+/** Expo rejects a whole request if one token in it belongs to another Expo project, and any user can register one. */
 const MIXED_PROJECTS_ERROR_CODE = 'PUSH_TOO_MANY_EXPERIENCE_IDS';
 const UNKNOWN_ERROR_CODE = 'Unknown';
 

@@ -3,7 +3,7 @@ import { LIMITS } from '@table-tennis/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { createApiError, type ApiError } from '../errors';
 
-/** Answers an error that occurred outside a procedure in the API's error format. */
+/** Sends an error that occurred outside a procedure in the API's error format. */
 export function sendErrorResponse(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const apiError = error instanceof ORPCError ? error : convertFastifyError(error);
   if (apiError.status >= 500) request.log.error({ err: error }, 'Request failed');

@@ -16,7 +16,7 @@ import { markScreensConnected } from '../features/screens/presence';
 import { canSubscribe } from './channelAccess';
 import type { Connection } from './connection';
 
-// A device has one socket. The rest allows for dead ones that the heartbeat has not yet dropped.
+// A device has one socket. The rest allows for stale ones that the heartbeat has not yet dropped.
 export const MAX_SOCKETS_PER_TOKEN = 32;
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
 const INTERNAL_ERROR_CLOSE_CODE = 1011;

@@ -1,4 +1,3 @@
-
 import type { ServerContext } from '../context';
 import { selectValidCredentialIds } from '../features/auth/callers';
 import { selectMatchProgress } from '../features/matches/eventQueries';
@@ -9,7 +8,7 @@ const MATCH_CHANNEL_PREFIX = 'match:';
 
 /**
  * Drops sockets that neither answered the previous ping nor authenticated, closes those whose
- * credential is gone, and tells the others each subscribed match's last seq.
+ * credential is gone, and sends the others each subscribed match's lastSeq.
  */
 export async function sendHeartbeats(context: ServerContext, connections: readonly Connection[]): Promise<void> {
   for (const connection of connections) pingOrTerminate(connection);

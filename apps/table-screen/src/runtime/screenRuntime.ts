@@ -25,7 +25,7 @@ export type ScreenHost = {
   generateEventId: () => string;
 };
 
-/** What exists for as long as the screen is paired. */
+/** The state and services of a paired screen. */
 export type ScreenRuntime = {
   contentState: ReadonlyStore<ContentState>;
   socketStatus: ReadonlyStore<{ isConnected: boolean }>;

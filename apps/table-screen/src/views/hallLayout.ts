@@ -1,6 +1,6 @@
 export type Size = { width: number; height: number };
 
-/** The room that one table's card and its gap need, in multiples of its font size. */
+/** The size of one table's card with its gap, in multiples of its font size. */
 const CARD_SIZE_EM: Size = { width: 14, height: 7 };
 
 export type HallLayout = { columnCount: number; fontSizePx: number };

@@ -11,8 +11,8 @@ const TABLE_CLAIM_TIMEOUT_MS = 4_000;
 export type MatchCreation = {
   createMatch: (draft: MatchDraft) => string;
   /**
-   * Asks the server for `draft.table` first, and rejects with TABLE_IN_USE or NOT_FOUND if it refuses.
-   * Without an answer the match starts anyway, and gets the table on upload if that is still free.
+   * Requests `draft.table` from the server first, and rejects if that fails with TABLE_IN_USE or NOT_FOUND.
+   * Without a response the match starts anyway, and gets the table on upload if that is still free.
    */
   createMatchAtTable: (draft: MatchDraft) => Promise<string>;
   /** Turns this device's replaced score into a separate unrated match. Returns null if there is none. */

@@ -22,7 +22,7 @@ export type MatchDownloader = {
   stop: () => void;
 };
 
-/** Applies the server's changes. The open matches that this device scores are always followed, to learn of a takeover. */
+/** Applies the server's changes. The open matches that this device scores are always followed, to detect a takeover. */
 export function createMatchDownloader(dependencies: SyncDependencies, startUpload: () => void): MatchDownloader {
   const { api, realtime, repository, deviceId, userId } = dependencies;
   const followers = new Set<{ matchId: string }>();

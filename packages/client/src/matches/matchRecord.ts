@@ -19,7 +19,7 @@ const OwnVersionSchema = v.object({
 export type OwnVersion = v.InferOutput<typeof OwnVersionSchema>;
 
 const MatchRecordSchema = v.object({
-  /** The server's latest description, or the local one until the creation is uploaded. */
+  /** The server's latest copy, or the local one until the creation is uploaded. */
   match: MatchSchema,
   isCreationPending: v.boolean(),
   /** A prefix of the server's log. */
@@ -83,7 +83,7 @@ export function applyServerEvents(
 }
 
 function supersedesOwnScoring(record: MatchRecord, foreignEvent: MatchEvent, deviceId: string): boolean {
-  // This device's takeover will be stored later, so it wins.
+  // The pending takeover will get a higher seq, so it supersedes foreignEvent.
   if (record.pendingEvents[0]?.type === 'takeover') return false;
   if (hasPendingOperations(record)) return true;
   return (
@@ -102,7 +102,7 @@ function moveToOwnVersion(record: MatchRecord): MatchRecord {
   return { ...record, pendingEvents: [], pendingEnding: null, ownVersion: { ...base, ending: record.pendingEnding } };
 }
 
-/** Takes the server's description of the match. Apply the server's events up to `match.lastSeq` first. */
+/** Replaces `record.match` with the server's `match`. Apply the server's events up to `match.lastSeq` first. */
 export function applyServerMatch(record: MatchRecord, match: Match): MatchRecord {
   const isOutdated = hasMatchEnded(record.match) && !hasMatchEnded(match);
   if (isOutdated) return record;

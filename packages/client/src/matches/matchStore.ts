@@ -9,7 +9,7 @@ import type { MatchStoreOptions } from './syncDependencies';
 import { createUploadQueue, type UploadErrors, type UploadQueue } from './uploadQueue';
 
 const MAX_CACHED_MATCH_COUNT = 10;
-// Keeps a button that is pressed in a bag from scoring last week's unfinished match.
+// Prevents an accidental button press from adding a point to an old unfinished match.
 const CURRENT_MATCH_TIMEOUT_MS = 2 * 60 * 60 * 1_000;
 
 export type MatchStore = MatchCreation &

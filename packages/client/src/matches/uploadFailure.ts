@@ -2,7 +2,7 @@ import type { ErrorCode } from '@table-tennis/contract';
 import * as v from 'valibot';
 import { getErrorCode, getRetryAfterSeconds, isApiError, type RequestErrorCode } from '../errors';
 
-/** The same request would get the same answer again. */
+/** A retry of the same request would fail with the same code. */
 const REJECTION_CODES: ErrorCode[] = [
   'BAD_REQUEST',
   'NOT_FOUND',
@@ -23,7 +23,7 @@ export type UploadFailure = {
   /** Whether the cause is temporary and unrelated to the match's own data. */
   isOutage: boolean;
   failedAtMs: number;
-  /** The delay that the server asked for, or 0. */
+  /** The response's retryAfterSeconds in milliseconds, or 0. */
   retryAfterMs: number;
 };
 

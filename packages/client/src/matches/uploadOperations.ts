@@ -49,7 +49,7 @@ function getNextBatch(pendingEvents: MatchEvent[]): MatchEvent[] {
   return laterTakeoverIndex === -1 ? batch : batch.slice(0, laterTakeoverIndex);
 }
 
-/** Uses the open socket if there is one, and HTTP if there is none or it gives no answer. */
+/** Uses the open socket if there is one, and HTTP if there is none or it does not respond. */
 async function sendAppend(
   { api, realtime }: UploadDependencies,
   input: AppendEventsInput,

@@ -23,7 +23,7 @@ export type SocketOptions = {
   getToken: () => string | null;
   WebSocket: WebSocketConstructor;
   clock: Clock;
-  /** The server refused the token. The socket stays closed. */
+  /** The server rejected the token. The socket stays closed. */
   onUnauthorized: () => void;
 };
 
@@ -72,7 +72,7 @@ export function createAuthenticatedSocket(options: SocketOptions, listener: Sock
   };
   socket.onmessage = (event) => {
     restartHeartbeatTimeout();
-    // A newer server may send message types that this release does not know.
+    // A newer server may send message types that this release does not support.
     const result = v.safeParse(FrameSchema, event.data);
     if (result.success) listener.onMessage(result.output);
   };

@@ -87,14 +87,14 @@ export function createRealtimeConnection(options: SocketOptions): RealtimeConnec
   function handleDisconnect(): void {
     if (status.getState().isConnected) status.setState({ isConnected: false });
     for (const settleAppend of settleByRequestId.values())
-      settleAppend(new Error('The socket closed before the append was answered'));
+      settleAppend(new Error('The socket closed before the server responded to the append'));
   }
 
   function appendEvents(input: AppendEventsInput): Promise<{ lastSeq: number }> {
     lastRequestId += 1;
     const requestId = lastRequestId;
     return new Promise((resolve, reject) => {
-      // An unanswered append means a dead connection. Reconnecting rejects it.
+      // After a timeout the connection is considered lost. Reconnecting rejects the pending append.
       const cancelTimeout = options.clock.setTimer(socket.connect, APPEND_TIMEOUT_MS);
       settleByRequestId.set(requestId, (result) => {
         cancelTimeout();

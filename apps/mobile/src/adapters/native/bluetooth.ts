@@ -35,7 +35,7 @@ export function createNativeBluetooth(): BluetoothAdapter {
         hasClientConfiguration: descriptors.some(({ uuid }) => normalizeUuid(uuid) === CLIENT_CONFIGURATION_UUID),
       }));
     },
-    // This rejects only if the library does not know the peripheral, which then has no connection.
+    // This rejects only for a peripheralId that the library has not cached, which therefore has no connection.
     disconnectPeripheral: (peripheralId) => void BleManager.disconnect(peripheralId).catch(() => undefined),
     startNotifications: (peripheralId, { serviceUuid, uuid }) =>
       BleManager.startNotification(peripheralId, serviceUuid, uuid),

@@ -31,7 +31,7 @@ async function findPosition(): Promise<PositionResult> {
       (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
       (await Location.getCurrentPositionAsync({
         accuracy: Location.Accuracy.Balanced,
-        // Screens also ask for the position without a tap, so Android's settings dialog must stay closed.
+        // Screens also request the position without a tap, so Android's settings dialog must stay closed.
         mayShowUserSettingsDialog: false,
       }));
     return { status: 'found', position: { latitude: coords.latitude, longitude: coords.longitude } };

@@ -8,7 +8,7 @@ function convertPermission({ granted, canAskAgain }: Notifications.NotificationP
   return canAskAgain ? 'undecided' : 'denied';
 }
 
-/** No notification handler is set, so expo-notifications shows no push while the app is in front. */
+/** No notification handler is set, so expo-notifications shows no push while the app is in the foreground. */
 export function createNativePush(): PushAdapter {
   return {
     getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),

@@ -2,7 +2,7 @@ import type { CancelTimer, MatchStore, ReadonlyStore } from '@table-tennis/clien
 import type { AppAdapters } from '../../adapters/appAdapters';
 import type { ServiceNotification } from '../../adapters/backgroundScoring';
 
-/** The service holds a wake lock, so it must not outlast a match that the players left unfinished. */
+/** The service holds a wake lock, so it needs a timeout for a match that is left unfinished. */
 export const IDLE_TIMEOUT_MS = 30 * 60_000;
 /** A rematch from the watch could not start the service again, because the app is in the background. */
 export const REMATCH_TIMEOUT_MS = 5 * 60_000;

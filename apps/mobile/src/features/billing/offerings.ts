@@ -10,7 +10,10 @@ export function findOffering(offerings: Offering[], plan: Plan): Offering | unde
   return offerings.find((offering) => isSamePlan(offering, plan));
 }
 
-/** What a year costs less than twelve months, in whole percent. It is rounded down, so that it never overstates. */
+/**
+ * The saving of the annual price over twelve monthly payments, in whole percent. It is rounded down, so that it
+ * never overstates.
+ */
 export function calculateAnnualSavingPercent(offerings: Offering[], tier: PaidTier): number {
   const monthly = findOffering(offerings, { tier, period: 'monthly' });
   const annual = findOffering(offerings, { tier, period: 'annual' });

@@ -2,7 +2,7 @@ import { getErrorCode, type RequestErrorCode } from '@table-tennis/client';
 import type { StorePurchase } from '../../adapters/billing';
 import type { UserContext } from '../../runtime/userRuntime';
 
-/** 'unconfirmed' means that the server or the store did not answer, so the delivery must be repeated. */
+/** 'unconfirmed' means that the server or the store did not respond, so the delivery must be repeated. */
 export type DeliveryStatus = 'recorded' | 'unconfirmed' | 'otherAccount' | 'invalid' | 'expired';
 
 const STATUSES_BY_PRIORITY: DeliveryStatus[] = ['recorded', 'unconfirmed', 'otherAccount', 'invalid', 'expired'];
@@ -28,7 +28,7 @@ async function sendPurchase(context: UserContext, { purchaseToken }: StorePurcha
 
 /**
  * Sends purchases to the server and finishes those that it has stored. The store keeps the others, so none is lost.
- * Returns the status that matters most to the player, or null without purchases.
+ * Returns the status with the highest priority, or null without purchases.
  */
 export async function deliverPurchases(
   context: UserContext,

@@ -14,7 +14,7 @@ export type PurchaseSync = {
   stop: () => void;
 };
 
-/** Brings every purchase to the server, including renewals, late approvals and those that an outage interrupted. */
+/** Sends every purchase to the server, including renewals, late approvals and those that an outage interrupted. */
 export function startPurchaseSync(context: UserContext): PurchaseSync {
   const { adapters, realtime, queries, queryClient, userId } = context;
   const { billing, clock } = adapters;
@@ -58,7 +58,7 @@ export function startPurchaseSync(context: UserContext): PurchaseSync {
   }
 
   const detachAccount = billing.attachAccount(userId, syncPurchases);
-  // The channel is subscribed each time the app comes to the front or regains its connection.
+  // The channel is subscribed each time the app enters the foreground or reconnects.
   const unsubscribe = realtime.subscribe(`user:${userId}`, {
     onSubscribed: syncPurchases,
     onPayload({ type }) {
@@ -70,7 +70,7 @@ export function startPurchaseSync(context: UserContext): PurchaseSync {
     purchasePlan: async ({ tier, period }) => (await runStoreFlow(() => billing.purchase(tier, period))) ?? 'failed',
     async restorePurchases() {
       const outcome = (await runStoreFlow(billing.restore)) ?? 'nothingToRestore';
-      // 'failed' is explained as a failed payment, and a restore makes none.
+      // The message for 'failed' reports a failed payment, which does not apply to a restore.
       return outcome === 'failed' ? 'storeUnreachable' : outcome;
     },
     stop() {

@@ -35,13 +35,16 @@ export function openButtonConnection(link: ButtonLink, onEvent: (event: Connecti
     if (batteryPercent !== null) onEvent({ type: 'battery', batteryPercent });
   }
 
-  /** Does not wait for an attempt: when a press relaunches the app, iOS delivers it on the restored connection first. */
+  /**
+   * Does not wait for an attempt: when a press relaunches the app, iOS delivers it on the restored connection
+   * first.
+   */
   function handleNotification(uuid: string, bytes: number[]): void {
     if (uuid === BATTERY_LEVEL.uuid) return reportBatteryLevel(bytes);
     const protocol = Object.values(PROTOCOLS).find(({ characteristic }) => characteristic.uuid === uuid);
     if (protocol === undefined) return;
 
-    // A button may lack the characteristic for results, and the press stands without one.
+    // A button may lack the characteristic for results, so a failed write is ignored.
     const sendResult = (isCounted: boolean): void =>
       void protocol.sendPressResult(link, isCounted).catch(() => undefined);
     decoder ??= protocol.createDecoder(clock, (press) => onEvent({ type: 'press', press, sendResult }));
@@ -110,7 +113,7 @@ export function openButtonConnection(link: ButtonLink, onEvent: (event: Connecti
   const removeListener = bluetooth.addPeripheralListener(peripheralId, {
     onNotification: handleNotification,
     onDisconnect() {
-      // An attempt in progress learns of the disconnect from its rejected operation.
+      // An attempt in progress needs no handling, because its pending operation rejects on a disconnect.
       if (!currentAttempt?.isConnected) return;
       endAttempt();
       // Without a delay, because iOS suspends the app soon and keeps only an attempt that is already pending.

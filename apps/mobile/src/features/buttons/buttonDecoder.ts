@@ -2,7 +2,7 @@
 export const PRESS_KINDS = ['single', 'double', 'long'] as const;
 export type PressKind = (typeof PRESS_KINDS)[number];
 
-/** 'ambiguous' stands for iTag clicks that may have been one gesture or several. */
+/** 'ambiguous' means iTag clicks that may have been one gesture or several. */
 export type ButtonPress = { kind: PressKind | 'ambiguous'; pressedAtMs: number };
 
 /** Turns the notifications of one connection to one button into presses. */

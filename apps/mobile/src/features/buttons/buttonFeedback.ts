@@ -19,7 +19,7 @@ function sendUartMessage({ bluetooth, peripheralId }: ButtonLink, message: strin
   return bluetooth.writeValue(peripheralId, UART_RX, [message.charCodeAt(0)]);
 }
 
-/** Tells the button that the app has subscribed. Until then it sends no press and blinks red. */
+/** Signals that the app has subscribed. Until then the button sends no press and blinks red. */
 export function sendUartReady(link: ButtonLink): Promise<void> {
   return sendUartMessage(link, UART_MESSAGES.ready);
 }

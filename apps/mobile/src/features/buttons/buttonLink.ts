@@ -1,4 +1,4 @@
 import type { AppAdapters } from '../../adapters/appAdapters';
 
-/** One button, and the adapters that reach it. */
+/** One button's `peripheralId`, and the adapters that its connection uses. */
 export type ButtonLink = Pick<AppAdapters, 'bluetooth' | 'clock'> & { peripheralId: string };

@@ -4,7 +4,7 @@ import type { ButtonDecoder, ButtonPress } from './buttonDecoder';
 const CLICK_BYTE = 0x01;
 /** A click that follows the previous one within this time continues its gesture. */
 export const GESTURE_GAP_MS = 500;
-/** Nobody clicks faster. Clicks that arrive closer together were queued, and may belong to different rallies. */
+/** Faster than a person can click. Clicks with a shorter gap were queued, and may belong to different rallies. */
 const MIN_CLICK_GAP_MS = 60;
 
 type Gesture = {

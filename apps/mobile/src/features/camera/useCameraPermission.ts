@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import type { CameraPermission } from '../../adapters/camera';
 import { useAdapters } from '../../runtime/contexts';
 
-/** Asks once, and checks again whenever the player returns from the system settings. Null until the first answer. */
+/** Requests the permission once, and reads it again on each return to the foreground. Null until the first result. */
 export function useCameraPermission(): CameraPermission | null {
   const { camera, appState } = useAdapters();
   const [permission, setPermission] = useState<CameraPermission | null>(null);

@@ -17,7 +17,7 @@ export function getMessageHref(userId: string): Href {
   return `/chats/with/${userId}`;
 }
 
-/** Opens the conversation with the player, and the proposal form in front of it. */
+/** Opens the conversation with the player, and the proposal form on top of it. */
 export function getChallengeHref(userId: string): Href {
   return `/chats/with/${userId}?intent=challenge`;
 }
@@ -26,7 +26,7 @@ export function getCoachingRequestHref(userId: string): Href {
   return `/chats/with/${userId}?intent=coaching`;
 }
 
-/** Asks whom to play, then opens the proposal form with the venue. */
+/** Opens the player selection, and then the proposal form with the venue. */
 export function getVenueProposalHref(venue: ProposalVenue): Href {
   return { pathname: '/chats/new', params: { venueId: venue.id, venueName: venue.name } };
 }

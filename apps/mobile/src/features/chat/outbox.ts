@@ -36,7 +36,7 @@ export type Outbox = {
   entries: ReadonlyStore<OutboxEntry[]>;
   /** Stores the message before it returns, and throws if that fails. */
   enqueueMessage: (message: Pick<OutboxEntry, 'conversationId' | 'content' | 'venueName'>) => void;
-  /** Moves a refused message to the end of the queue. A proposal that was refused for its venue goes without it. */
+  /** Moves a refused message to the end of the queue. If a proposal's venue was refused, it is removed. */
   retryMessage: (messageId: string) => void;
   discardMessage: (messageId: string) => void;
   /** It never rejects. Failures other than a refusal are retried with backoff, without limit. */

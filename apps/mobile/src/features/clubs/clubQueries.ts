@@ -28,7 +28,10 @@ export function useMembersQuery(clubId: string): UseInfiniteQueryResult<ClubMemb
   );
 }
 
-/** Returns a function that refetches whatever shows a club or a membership. It resolves once the club's screens have. */
+/**
+ * Returns a function that refetches whatever shows a club or a membership. It awaits only the club and table
+ * queries.
+ */
 export function useClubRefresh(): () => Promise<unknown> {
   const { queries, queryClient } = useUserRuntime();
   const { clubs, tables, me, players, profiles, rankings, venues } = queries;
@@ -40,7 +43,10 @@ export function useClubRefresh(): () => Promise<unknown> {
   };
 }
 
-/** A change to a club. It refetches after a failure too, because that often means another admin got there first. */
+/**
+ * A change to a club. It refetches after a failure too, because the cause is often another admin's concurrent
+ * change.
+ */
 export function useClubMutation<Result, Input = void>(
   options: Pick<UseMutationOptions<Result, Error, Input>, 'mutationFn' | 'onSuccess' | 'onError'>,
 ): UseMutationResult<Result, Error, Input> {

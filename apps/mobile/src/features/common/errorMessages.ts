@@ -33,7 +33,10 @@ export function useErrorToast(): (error: unknown) => void {
     showToast({ tone: 'negative', icon: TriangleAlert, title: t`That didn’t work`, message: getErrorMessage(error) });
 }
 
-/** Returns a function that runs an action which writes to the phone's storage, and tells the player if that fails. */
+/**
+ * Returns a function that runs an action which writes to the phone's storage, and shows an error toast if it
+ * throws.
+ */
 export function useStorageErrorGuard(): (action: () => unknown) => void {
   const { t } = useLingui();
   return (action) => {

@@ -6,13 +6,13 @@ import { createRegionAround } from '../map/mapRegions';
 import type { SearchOrigin } from '../map/useSearchOrigin';
 
 const CITY_WIDTH_METERS = 16_000;
-/** A smaller movement of the phone leaves the map where the player put it. */
+/** The map is recentred only if the phone has moved further than this. */
 const MIN_RECENTER_DISTANCE_METERS = 2_000;
 
 export type MapViewport = {
-  /** Where the app last sent the map. */
+  /** The region that the app last requested. */
   targetRegion: MapRegion;
-  /** Where the map is now. */
+  /** The region that the map shows. */
   visibleRegion: MapRegion;
   setVisibleRegion: (region: MapRegion) => void;
   showRegion: (region: MapRegion) => void;

@@ -27,7 +27,7 @@ export function encodeCityList(cities: (CityLocation & { name: string; aliases: 
   for (const [cityIndex, { name, aliases }] of cities.entries()) {
     for (const text of [name, ...aliases]) {
       const groupKey = getGroupKey(normalizeSearchText(text));
-      // In another script, escapes would take more space than they save.
+      // For a non-Latin script, escapes would take more space than they save.
       const storedText = LATIN_KEY_PATTERN.test(groupKey) ? escapeNonAscii(text) : text.replaceAll('%', '%25');
       spellings[groupKey] = (spellings[groupKey] ?? '') + createEntryPrefix(cityIndex, text !== name) + storedText;
     }

@@ -3,7 +3,7 @@ import type { Position } from '../../adapters/location';
 import type { MapRegion } from '../../adapters/map';
 import { getLongitudeScale } from './mapRegions';
 
-/** With a tile as wide as a phone, a radius is in points on the screen. */
+/** The tile is as wide as a phone's screen, so that a cluster radius is in screen points. */
 const CLUSTER_OPTIONS = { extent: 390, maxZoom: 16 };
 const CLUSTER_RADIUS = 52;
 /** From this many points on, clusters are wider so that their pins leave the map readable. */

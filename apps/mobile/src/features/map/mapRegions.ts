@@ -8,7 +8,7 @@ export function createRegionAround({ latitude, longitude }: Position, widthMeter
   return {
     latitude,
     longitude,
-    // A map shows at least the region, so a low one lets the width decide the scale.
+    // A map fits the whole region, so with a small height the width determines the scale.
     latitudeDelta: widthDegrees / 2,
     longitudeDelta: Math.min(widthDegrees / getLongitudeScale(latitude), 180),
   };

@@ -25,7 +25,7 @@ export function convertCityToOrigin({ name, latitude, longitude }: Position & { 
   return { position: { latitude, longitude }, cityName: name };
 }
 
-/** A chosen city holds until the player asks for their own position, which is never stored. It shows no prompt. */
+/** Returns the stored city if there is one, or else the phone's position, which is never stored. Shows no prompt. */
 export function useSearchOrigin(): SearchOriginState {
   const { adapters, storage, queryClient } = useUserRuntime();
   const guardStorageError = useStorageErrorGuard();
@@ -36,7 +36,7 @@ export function useSearchOrigin(): SearchOriginState {
     if (storedOrigin !== null || !(await adapters.location.hasPermission())) return storedOrigin;
     const result = await adapters.location.requestPosition();
     if (result.status === 'found') return { position: result.position, cityName: null };
-    // Indoors a new fix often fails, and the previous one is still the best guess.
+    // Indoors a new fix often fails, so the cached origin is the fallback.
     return queryClient.getQueryData<SearchOrigin | null>(QUERY_KEY) ?? null;
   }
 

@@ -14,7 +14,7 @@ type AllowanceInputs = {
   unsentMatchCount: number;
 };
 
-/** Applies to the last known user what has happened since: unsent matches, a new month, or 72 h without the server. */
+/** Updates the cached user's allowance for later changes: unsent matches, a new month, or 72 h without the server. */
 export function calculateAllowance({ user, fetchedAtMs, nowMs, unsentMatchCount }: AllowanceInputs): Allowance {
   if (user.tier !== 'free' && nowMs - fetchedAtMs <= CACHED_TIER_LIFETIME_MS)
     return { tier: user.tier, remainingMatchCount: null };

@@ -31,7 +31,7 @@ export function useAccountSync(): void {
     const { timeZone } = adapters.getDeviceLocale();
 
     if (user.displayName !== null && user.displayName !== displayName) updateSession({ displayName: user.displayName });
-    // The language is saved first and alone, because the server refuses a time zone that it does not know.
+    // `language` is saved in a separate request, because the server rejects an unsupported `timeZone`.
     if (user.language !== language) saveLocale({ language, timeZone: user.timeZone });
     else if (user.timeZone !== timeZone) saveLocale({ language, timeZone });
     if (isFetchedAfterMount && Math.abs(adapters.clock.getNowMs() - renewedAtMs) > SESSION_RENEWAL_INTERVAL_MS)

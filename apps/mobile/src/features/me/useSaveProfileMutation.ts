@@ -12,7 +12,7 @@ export function useSaveProfileMutation(): UseMutationResult<CurrentUser, Error, 
       api.me.saveProfile({
         ...profile,
         language: locale.getState().language,
-        // useAccountSync sends the phone's time zone, so that one which the server does not know blocks no profile.
+        // useAccountSync sends the phone's timeZone later, so that an unsupported value cannot fail this request.
         timeZone: queryClient.getQueryData(queries.me.get.queryKey())?.timeZone ?? 'UTC',
       }),
     onSuccess(user) {

@@ -3,7 +3,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useUserRuntime } from '../../runtime/contexts';
 import { getChosenLineup, listPositions, type MatchForm } from './matchForm';
 
-/** Empty unless every player has an account and the server has answered. */
+/** Empty unless every player has an account and the server has responded. */
 export function useRatingPreview(form: MatchForm): RatingOutcome[] {
   const { queries } = useUserRuntime();
   const lineup = getChosenLineup(form);

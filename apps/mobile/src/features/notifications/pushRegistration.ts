@@ -34,7 +34,7 @@ export async function requestPushPermission(context: UserContext): Promise<PushP
   return permission;
 }
 
-/** Android would show its prompt a second time, so the first one is remembered. */
+/** Android would show its prompt a second time, so the first request is stored. */
 export async function requestPushPermissionOnce(context: UserContext): Promise<void> {
   const wasRequested = createStoredValue(context.storage, 'wasPushPermissionRequested', {
     schema: v.boolean(),

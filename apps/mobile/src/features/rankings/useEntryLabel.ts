@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { RankingEntry } from '@table-tennis/contract';
 import { formatSignedNumber } from '../common/useFormat';
 
-/** What a screen reader says for an entry. */
+/** Builds the accessibility label of a ranking entry. */
 export function useEntryLabel({ rank, displayName, rating, trend }: RankingEntry): string {
   const { t } = useLingui();
   const change = formatSignedNumber(trend);

@@ -3,13 +3,16 @@ import type { ChannelPayload } from '@table-tennis/contract';
 import type { UserContext } from '../../runtime/userRuntime';
 import { invalidateMatchQueries } from '../matches/matchQueries';
 
-/** Keeps the socket open while the app is in front, and refetches whatever the server reports as changed. Returns the function that stops it. */
+/**
+ * Keeps the socket open while the app is in the foreground, and refetches whatever the server reports as
+ * changed. Returns the function that stops it.
+ */
 export function startServerSync(context: UserContext): () => void {
   const { adapters, realtime, matchStore, queryClient, queries, userId } = context;
 
   function updateConnection(): void {
     const { isOnline } = adapters.network.getState();
-    // A suspended app's socket dies without closing, so in the background every upload uses HTTP.
+    // A suspended app's socket drops without a close event, so in the background every upload uses HTTP.
     if (isOnline && adapters.appState.getState().isInForeground) {
       realtime.connect();
       void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });

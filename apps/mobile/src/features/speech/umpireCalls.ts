@@ -17,7 +17,7 @@ export type UmpireCall =
 
 type AnnouncedView = Pick<MatchView, 'state' | 'isScoringDevice' | 'hasEnded'>;
 
-/** What to say when a match changes. Only the scoring device calls the score, so two phones never talk at once. */
+/** Returns the calls for the change from `previous` to `current`; none unless this is the scoring device. */
 export function getUmpireCalls(previous: AnnouncedView | undefined, current: AnnouncedView): UmpireCall[] {
   const { state } = current;
   if (current.hasEnded) return [];

@@ -31,7 +31,7 @@ export function useManagedTablesQuery(clubId: string): UseQueryResult<ManagedTab
   return query;
 }
 
-/** Refetches `query` whenever one of its tables changes, while this screen is in front. */
+/** Refetches `query` whenever one of its tables changes, while this screen is focused. */
 function useTableUpdates(query: TablesQuery, { followsPoints }: UpdateOptions): void {
   const { realtime } = useUserRuntime();
   const isFocused = useIsFocused();

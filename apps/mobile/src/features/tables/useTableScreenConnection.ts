@@ -5,7 +5,7 @@ import type { DeviceConnection } from '../common/deviceConnection';
 import { useChannel } from '../common/useChannel';
 import { useIsOffline } from '../common/useIsOffline';
 
-// No message announces that a screen's server instance has died.
+// No message is published when a screen's server instance crashes.
 const STATUS_REFETCH_INTERVAL_MS = 4 * HEARTBEAT_INTERVAL_MS;
 
 /** 'connected' means that this phone's points reach the table's screen and that the screen shows this match. */

@@ -18,7 +18,7 @@ import { mergeVenues, searchVenueBundle, sortByDistance, type NearbyVenue } from
 const SEARCH_DEBOUNCE_MS = 250;
 
 export type VenueResults = {
-  /** Undefined while neither source has a venue and the server has not answered. */
+  /** Undefined while neither source has a venue and the server has not responded. */
   venues: NearbyVenue[] | undefined;
   query: UseQueryResult<NearbyVenues>;
 };

@@ -38,7 +38,7 @@ function getLongitudeDifference(first: Position, second: Position): number {
   return Math.min(difference, 360 - difference);
 }
 
-/** Lists each venue once. The server's record is newer than the bundled one, so it wins. */
+/** Lists each venue once. The server's record is newer, so it replaces the bundled one. */
 export function mergeVenues(bundledVenues: readonly Venue[], serverResult: NearbyVenues | undefined): Venue[] {
   const venueById = new Map([...bundledVenues, ...(serverResult?.venues ?? [])].map((venue) => [venue.id, venue]));
   for (const id of serverResult?.removedVenueIds ?? []) venueById.delete(id);

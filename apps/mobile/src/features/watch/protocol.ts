@@ -1,7 +1,7 @@
 import { LanguageSchema, OpaqueIdSchema, SideSchema } from '@table-tennis/contract';
 import * as v from 'valibot';
 
-// WatchProtocol.swift and WatchProtocol.kt declare the same messages. test/watchFixtures holds all three to one format.
+// WatchProtocol.swift and WatchProtocol.kt declare the same messages. All three are tested against test/watchFixtures.
 export const PROTOCOL_VERSION = 1;
 export const MAX_INPUTS_PER_MESSAGE = 100;
 const MAX_TEXT_LENGTH = 50_000;
@@ -32,7 +32,7 @@ const WatchMessageSchema = v.object({
   batteryPercent: v.nullish(v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(100)), null),
   /** By the watch's clock. Null if the system stores the message and delivers it at an unknown later time. */
   sentAtMs: v.nullish(EpochMsSchema, null),
-  /** Starts at the oldest unacknowledged input. An empty list asks for a snapshot. */
+  /** Starts at the oldest unacknowledged input. An empty list requests a snapshot. */
   inputs: v.pipe(
     v.array(WatchInputSchema),
     v.maxLength(MAX_INPUTS_PER_MESSAGE),
@@ -55,7 +55,7 @@ export const AcknowledgementSchema = v.object({
   watchId: v.string(),
   /** Every input up to this one is stored on the phone or rejected. */
   localSeq: v.number(),
-  /** The rejected inputs that the watch may not know about yet. */
+  /** The rejections that the watch may not have received yet. */
   rejections: v.array(v.object({ localSeq: v.number(), reason: RejectionReasonSchema })),
 });
 export type Acknowledgement = v.InferOutput<typeof AcknowledgementSchema>;
@@ -72,7 +72,7 @@ const MatchSnapshotSchema = v.object({
   sideA: SideSnapshotSchema,
   sideB: SideSnapshotSchema,
   servingSide: SideSchema,
-  /** Null in singles, where the side's name says it. */
+  /** Null in singles, where it would repeat the side's name. */
   serverName: v.nullish(v.string(), null),
   winningSide: v.nullish(SideSchema, null),
   hint: v.nullish(v.picklist(['countedTwice', 'changeEnds', 'timeOut', 'matchPoint', 'gamePoint']), null),

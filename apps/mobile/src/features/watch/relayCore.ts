@@ -114,7 +114,7 @@ export function startRelayCore(options: RelayCoreOptions): RelayCore {
     } finally {
       isApplyingInputs = false;
     }
-    // A repeated message is answered too: the earlier answer may have been lost.
+    // A duplicate message also gets a snapshot, because the earlier one may have been lost.
     sendSnapshot(getMatchSnapshot());
   }
 

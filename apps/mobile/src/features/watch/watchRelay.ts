@@ -12,7 +12,10 @@ const WATCH_PLATFORM_NAMES: Record<WatchAdapter['platform'], string> = {
   wearOS: 'Wear OS',
 };
 
-/** The system pairs a watch with the phone, so a watch registers itself with its first message unless it was forgotten. */
+/**
+ * The system pairs a watch with the phone, so a watch registers itself with its first message unless it was
+ * forgotten.
+ */
 export type WatchRelay = {
   forgottenWatchIds: ReadonlyStore<string[]>;
   forgetWatch: (watchId: string) => void;
@@ -35,12 +38,12 @@ export function startWatchRelay(context: UserContext, deviceRegistry: DeviceRegi
     deviceRegistry.addDevice({ id: watchId, kind: 'watch', name: WATCH_PLATFORM_NAMES[watch.platform] });
   }
 
-  /** Only an open Live scoring screen follows a match that another device scores. */
+  /** A match that another device scores has no subscription unless Live scoring is open. */
   function refreshReadOnlyMatch(): void {
     const view = matchStore.getCurrentMatch();
     if (view === undefined || view.isScoringDevice || view.hasEnded) return;
     matchStore.refreshMatch(view.match.id).catch(() => {
-      // The watch sends its next message when the player raises the wrist again.
+      // The watch's next message triggers another refresh.
     });
   }
 

@@ -35,12 +35,12 @@ export function createAppleIdentityProvider(options: AppleOptions): AppleIdentit
       const { refresh_token: refreshToken, error } = v.parse(TokenResponseSchema, await response.json());
       if (refreshToken !== undefined) return refreshToken;
       if (error === 'invalid_grant') return null;
-      throw new Error(`Apple answered /auth/token with status ${response.status} and error ${error}`);
+      throw new Error(`Apple responded to /auth/token with status ${response.status} and error ${error}`);
     },
     async revokeRefreshToken(token) {
       const response = await postForm(options, '/auth/revoke', { token, token_type_hint: 'refresh_token' });
       const body = await response.text();
-      if (!response.ok) throw new Error(`Apple answered /auth/revoke with status ${response.status}: ${body}`);
+      if (!response.ok) throw new Error(`Apple responded to /auth/revoke with status ${response.status}: ${body}`);
     },
   };
 }

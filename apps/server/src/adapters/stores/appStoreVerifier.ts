@@ -75,7 +75,7 @@ export function createAppStoreVerifier(options: AppStoreOptions): PurchaseVerifi
 
   return {
     fetchSubscription,
-    // A signed transaction stays valid after a refund, so it only identifies the subscription to ask Apple about.
+    // A signed transaction stays valid after a refund, so it only identifies the subscription to fetch from Apple.
     async verifyPurchase(signedTransaction) {
       const storeSubscriptionId = await findSubscriptionId(
         async (verifier) => (await verifier.verifyAndDecodeTransaction(signedTransaction)).originalTransactionId,
@@ -110,7 +110,7 @@ async function fetchLastTransaction(
 function rejectAfterTimeout<Result>(request: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
-      () => reject(new Error(`The App Store did not answer within ${STORE_TIMEOUT_MS} ms`)),
+      () => reject(new Error(`The App Store did not respond within ${STORE_TIMEOUT_MS} ms`)),
       STORE_TIMEOUT_MS,
     );
     void request.then(resolve, reject).finally(() => clearTimeout(timer));

@@ -10,13 +10,13 @@ const ACTIVE_STATES = [
   'SUBSCRIPTION_STATE_CANCELED',
 ];
 
-/** The API's answer to a malformed, unknown or long-expired token. An OAuth failure has another body. */
+/** The API's response to a malformed, unknown or long-expired token. An OAuth failure has another body. */
 const UnknownTokenErrorSchema = v.object({
   response: v.object({
     data: v.object({
       error: v.object({
         code: v.picklist([400, 404, 410]),
-        // A wrong packageName is also answered with 404, and must not end every stored subscription.
+        // A wrong packageName also returns 404, and must not end every stored subscription.
         errors: v.optional(
           v.array(v.object({ reason: v.optional(v.pipe(v.string(), v.notValue('applicationNotFound'))) })),
         ),
@@ -83,7 +83,7 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): PurchaseVe
   return {
     fetchSubscription,
     verifyPurchase: fetchSubscription,
-    // The message is not signed. It can only make the server ask Google about a token.
+    // The message is not signed. It can only trigger a lookup of its purchase token at Google.
     decodeNotification(base64Data) {
       const result = v.safeParse(NotificationSchema, Buffer.from(base64Data, 'base64').toString());
       if (!result.success) return Promise.resolve(null);
@@ -96,7 +96,7 @@ export function createGooglePlayVerifier(options: GooglePlayOptions): PurchaseVe
 /** The library's error holds the request, and with it the purchase token, which must not be logged. */
 function createRedactedError(error: unknown): Error {
   return new Error(
-    v.is(HttpErrorSchema, error) ? `Google Play answered with status ${error.status}` : 'Google Play did not answer',
+    v.is(HttpErrorSchema, error) ? `Google Play responded with status ${error.status}` : 'Google Play did not respond',
   );
 }
 

@@ -69,8 +69,8 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
     selectRecords: selectOwnMatches,
   },
   matchStatistics: {
-    // An opponent's row holds the same figures from the other side.
-    // A reminder's time follows from the unconfirmed results.
+    // An opponent's row holds the same values from the other side.
+    // A reminder's dueAt is derived from the unconfirmed results.
     userReferences: ['match_results.user_id', 'match_results.opponent_id', 'review_reminders.user_id'],
     selectRecords: (db, userId) =>
       db

@@ -79,7 +79,7 @@ export const sendEmailCodeJob = defineJob(
   },
 );
 
-/** Uses up a valid code and returns the language it was requested in. Throws INVALID_CODE otherwise. */
+/** Consumes a valid code and returns the language it was requested in. Throws INVALID_CODE otherwise. */
 export async function consumeEmailCode(
   context: ServerContext,
   { email, purpose, ipAddress, code }: CodeRequest & { code: string },

@@ -4,7 +4,7 @@ import type { VerifiedIdentity } from '../../adapters/identity/identityToken';
 import type { ServerContext } from '../../context';
 import { createApiError } from '../../errors';
 
-/** Does not use up the credentials, so that they can be sent again with an email code. */
+/** Does not consume the credentials, so that they can be sent again with an email code. */
 export function verifyProviderCredentials(
   context: ServerContext,
   credentials: ProviderCredentials,
@@ -20,7 +20,10 @@ export function verifyProviderCredentials(
   );
 }
 
-/** Uses up verified credentials, so that a copy opens no session. Returns the refresh token, which only Apple issues. */
+/**
+ * Consumes verified credentials, so that a copy opens no session. Returns the refresh token, which only Apple
+ * issues.
+ */
 export async function consumeProviderCredentials(
   context: ServerContext,
   credentials: ProviderCredentials,

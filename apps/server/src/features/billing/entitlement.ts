@@ -3,7 +3,7 @@ import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { addMilliseconds, HOUR_MS } from '../../time';
 
-/** How long a tier outlasts its paid period while the store has not said whether it was renewed. */
+/** How long a tier stays valid after its paid period while the store has not reported the renewal's result. */
 const STORE_OUTAGE_GRACE_MS = 72 * HOUR_MS;
 
 /** Of a user's active subscriptions, returns the one with the highest tier, and of those the one that ends last. */

@@ -12,7 +12,7 @@ const MIN_CHECK_INTERVAL_MS = 5 * MINUTE_MS;
 const MAX_CHECK_INTERVAL_MS = DAY_MS;
 
 /**
- * Stores a store's answer, updates the tiers that depend on it, and returns the id of the subscription's one owner.
+ * Saves `subscription`, updates the tiers that depend on it, and returns the id of the subscription's one owner.
  * That is the first of these accounts that still exists: the one that bought it, the one that has it, `claimantId`.
  * If none exists, it stores nothing and returns null.
  */
@@ -49,7 +49,7 @@ export async function saveSubscription(
   return ownerId;
 }
 
-/** Ends a subscription that has been replaced, or that its store no longer knows. */
+/** Ends a subscription that has been replaced, or that its store no longer returns. */
 export async function endSubscription(
   context: ServerContext,
   store: Store,
@@ -107,7 +107,10 @@ async function upsertSubscription(
     .execute();
 }
 
-/** An active subscription is checked daily and at its expiry; an inactive one daily while the store tries to renew it. */
+/**
+ * An active subscription is checked daily and at its expiry; an inactive one daily while the store tries to
+ * renew it.
+ */
 function getNextCheckTime({ isActive, renewalProductId, expiresAt }: StoreSubscription, now: Date): Date | null {
   const latestTimeMs = now.getTime() + MAX_CHECK_INTERVAL_MS;
   if (!isActive) return renewalProductId === null ? null : new Date(latestTimeMs);

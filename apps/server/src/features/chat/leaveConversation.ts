@@ -14,11 +14,14 @@ type Membership = { conversationId: string; userId: string };
 export async function leaveConversation(context: ServerContext, membership: Membership): Promise<void> {
   const { conversationId, userId } = membership;
   if (!canLeaveConversation(await getConversation(context.db, conversationId, userId)))
-    throw createApiError('LEAVE_NOT_ALLOWED', `conversationId ${conversationId} is no group and has another member`);
+    throw createApiError(
+      'LEAVE_NOT_ALLOWED',
+      `conversationId ${conversationId} is direct and still has another member`,
+    );
   const now = context.clock.getNow();
 
   const changedMessageIds = await runTransaction(context.db, async (transaction) => {
-    // An answer locks its proposal before the conversation, so the other order would deadlock.
+    // answerProposal locks the proposal before the conversation, so the other order would deadlock.
     const proposalIds = await cancelOpenProposals(transaction, membership, now);
     const { lastSeq } = await deleteMembership(transaction, membership);
 

@@ -15,7 +15,7 @@ export const MESSAGE_LIMIT: RateLimit = { name: 'messages', maxCount: 40, window
 
 type SendMessageInput = MessageKey & { content: MessageInput };
 
-/** Idempotent: a message that is already stored is returned unchanged, even if it would be refused by now. */
+/** Idempotent: a message that is already stored is returned unchanged, even if it would now be rejected. */
 export async function sendMessage(
   context: ServerContext,
   senderId: string,

@@ -2,7 +2,7 @@ import type { ServerContext } from '../../context';
 import { getUserChannels } from '../../realtime/hub';
 import { selectAdminIds } from './access';
 
-/** Tells the admins to refetch the club, and `affectedUserIds` their own membership too. */
+/** Notifies the admins to refetch the club, and `affectedUserIds` to also refetch their membership. */
 export async function publishClubUpdate(
   { db, realtime }: ServerContext,
   clubId: string,

@@ -12,7 +12,10 @@ export async function selectPairedDevices(db: Database, userId: string): Promise
   return rows.map((row) => ({ ...row, lastSeenAt: row.lastSeenAt.toISOString() }));
 }
 
-/** A phone pairs offline and cannot act on a refusal, so a device beyond the limit replaces the one seen longest ago. */
+/**
+ * A phone pairs offline and cannot handle a rejection, so a device beyond the limit replaces the one seen
+ * longest ago.
+ */
 export async function savePairedDevice(db: Database, userId: string, device: PairedDevice): Promise<void> {
   await db
     .insertInto('pairedDevices')

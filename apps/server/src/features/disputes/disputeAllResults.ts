@@ -42,7 +42,7 @@ async function disputeResultsOfCreator(
     .where('creatorId', 'is not distinct from', creatorId)
     .execute();
   const matchIds = results.map((result) => result.matchId);
-  // One transaction for all matches would lock their players out of id order.
+  // One transaction for all matches would not lock their players in id order, and could deadlock.
   for (const matchId of matchIds) await recordDispute(context.db, userId, matchId, now);
   await publishOncePerParticipant(context, matchIds);
 }

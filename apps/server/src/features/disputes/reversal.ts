@@ -11,7 +11,7 @@ export async function lockMatchResult(transaction: Database, matchId: string): P
   await transaction.selectFrom('matchResults').select('id').where('matchId', '=', matchId).forNoKeyUpdate().execute();
 }
 
-/** Takes the result out of ratings and statistics, or puts it back. */
+/** Excludes the result from ratings and statistics, or includes it again. */
 export async function setMatchReversed(
   transaction: Database,
   matchId: string,

@@ -9,7 +9,7 @@ import { composeReminderMail } from './reminderMail';
 import { getDisputeDeadline, selectUnconfirmedResults } from './reviews';
 
 const REMINDER_DELAY_MS = 3 * DAY_MS;
-// Behind all other jobs, so that an hour's reminders delay no push.
+// Runs after all other jobs, so that an hour's reminders delay no push.
 const MAIL_JOB_PRIORITY = 1;
 
 function selectUnconfirmedRatedLosses(db: Database, now: Date): ReturnType<typeof selectUnconfirmedResults> {

@@ -54,7 +54,10 @@ export function selectUnconfirmedResults(
     .where(sql<boolean>`NOT EXISTS (SELECT FROM disputes WHERE match_id = matches.id AND status = 'rejected')`);
 }
 
-/** Lists losses first, and then by deadline, so that other results cannot hide a false loss until it stands. */
+/**
+ * Lists losses first, and then by deadline, so that other results cannot hide a false loss until its deadline
+ * passes.
+ */
 export async function listUnconfirmedResults({ db, clock }: ServerContext, userId: string): Promise<Match[]> {
   const results = await selectUnconfirmedResults(db, clock.getNow())
     .select('matchResults.matchId')

@@ -2,7 +2,7 @@ import { FREE_MATCHES_PER_MONTH, LIMITS, type AppendEventsInput } from '@table-t
 import type pg from 'pg';
 
 const MAX_BATCH_SIZE = 64;
-// A batch that takes longer is probably waiting for a lock, so the next one starts beside it.
+// A batch that takes longer is probably waiting for a lock, so the next one starts concurrently.
 const SLOW_BATCH_MS = 25;
 
 type AppendRequest = AppendEventsInput & { callerId: string; receivedAt: Date };
@@ -38,7 +38,8 @@ export function createAppendBatcher(pool: pg.Pool): AppendBatcher {
   async function sendQueuedAppends(): Promise<void> {
     isSending = true;
     while (queue.length > 0) {
-      // A fixed lock order prevents deadlocks between batches. The sort is stable, so one match's appends keep their order.
+      // A fixed lock order prevents deadlocks between batches. The sort is stable, so one match's appends
+      // keep their order.
       const batch = queue
         .splice(0, MAX_BATCH_SIZE)
         .sort((first, second) => first.request.matchId.localeCompare(second.request.matchId));

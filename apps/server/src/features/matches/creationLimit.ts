@@ -9,7 +9,10 @@ const NEW_MATCH_LIMIT: RateLimit = {
   windowSeconds: DAY_MS / SECOND_MS,
 };
 
-/** Counts stored matches, the new one included, and not requests: a phone retries a refused upload until it succeeds. */
+/**
+ * Counts stored matches, the new one included, and not requests: a phone retries a rate-limited upload until it
+ * succeeds.
+ */
 export async function assertWithinCreationLimit(transaction: Database, creatorId: string, now: Date): Promise<void> {
   const excessMatch = await transaction
     .selectFrom('matches')

@@ -4,7 +4,7 @@ import { addMilliseconds, DAY_MS } from '../../time';
 
 /**
  * Returns the server time before which a new match cannot have started, so that a backdated clock cannot charge it
- * to a past month. A match follows its own creation, that of the account, and the phone's earlier matches.
+ * to a past month. The lower bounds are the creation of the match, that of the account, and the device's earlier matches.
  */
 export async function getEarliestStartTime(
   db: Database,

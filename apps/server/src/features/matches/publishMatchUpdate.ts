@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import { getUserChannels } from '../../realtime/hub';
 
-/** Tells everyone who shows the match to refetch it: its followers, participants, table and conversation. */
+/** Notifies the match's subscribers, participants, table and conversation to refetch it. */
 export async function publishMatchUpdate({ db, realtime }: ServerContext, matchId: string): Promise<void> {
   const match = await db
     .selectFrom('matches')

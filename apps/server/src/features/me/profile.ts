@@ -30,7 +30,7 @@ export async function saveLocaleSettings(db: Database, userId: string, settings:
   await db.updateTable('users').set(settings).where('id', '=', userId).execute();
 }
 
-/** Node formats dates in the time zone and PostgreSQL computes quota months in it, so both must know it. */
+/** Node formats dates in the time zone and PostgreSQL computes quota months in it, so both must support it. */
 async function assertTimeZoneIsKnown(db: Database, timeZone: string): Promise<void> {
   try {
     Intl.DateTimeFormat('en', { timeZone });

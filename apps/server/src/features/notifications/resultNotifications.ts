@@ -11,7 +11,7 @@ import { selectMatch } from '../matches/matchQueries';
 import { selectRecipients, type Notification, type Recipient } from './recipients';
 import { joinDetails, NOTIFICATION_TEXTS } from './texts';
 
-/** Stands for a blocked or deleted player. */
+/** The placeholder for a blocked or deleted player. */
 const UNKNOWN_NAME = '?';
 
 /** For every participant but the one who confirmed the result. */

@@ -32,9 +32,10 @@ async function handleTicket(
     case 'unregistered':
       return deleteUnregisteredToken(db, token, sentAt);
     case 'failed':
-      return logger.warn(`The push service refused a push with errorCode ${ticket.errorCode}`);
+      return logger.warn(`The push service rejected a push with errorCode ${ticket.errorCode}`);
     case 'accepted':
-      // A sign-out may have deleted the token meanwhile. A foreign key error would repeat the job, and every push in it.
+      // A sign-out may have deleted the token meanwhile. A foreign key error would repeat the job, and every
+      // push in it.
       await sql`
         INSERT INTO push_tickets (id, token, sent_at)
         SELECT ${ticket.id}, token, ${sentAt} FROM push_tokens WHERE token = ${token} FOR KEY SHARE`.execute(db);

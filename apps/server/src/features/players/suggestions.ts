@@ -7,7 +7,7 @@ const RECENT_MATCH_COUNT = 50;
 const MAX_RECENT_NAME_COUNT = 20;
 const MAX_CLUB_MEMBER_COUNT = 500;
 
-/** Returns everyone the phone keeps for starting a match offline. */
+/** Returns the players that the app caches for starting a match offline. */
 export async function listPlayerSuggestions(db: Database, userId: string): Promise<PlayerSuggestions> {
   const recentMatches = db
     .selectFrom('matchParticipants')

@@ -10,7 +10,10 @@ export const REPORT_LIMIT: RateLimit = { name: 'reports', maxCount: 20, windowSe
 export async function createReport(context: ServerContext, reporterId: string, input: ReportInput): Promise<void> {
   await context.rateLimiter.consume(REPORT_LIMIT, reporterId);
   if ((await findReportableSubject(context.db, reporterId, input)) === undefined)
-    throw createApiError('NOT_FOUND', `subjectId ${input.subjectId} is no ${input.subject} that the caller can report`);
+    throw createApiError(
+      'NOT_FOUND',
+      `subjectId ${input.subjectId} is not a ${input.subject} that the caller can report`,
+    );
 
   await context.db
     .insertInto('moderationRecords')

@@ -15,7 +15,7 @@ import { requireClubAdmin, runAsClubAdmin } from '../clubs/access';
 import { generateTypedCode } from '../tables/codes';
 import { publishScreenChange } from './presence';
 
-// All screens of a club share one IP address, and may be paired in one go.
+// All screens of a club share one IP address, and may be paired in quick succession.
 const PAIRING_ATTEMPT_LIMIT: RateLimit = { name: 'pairingAttempts', maxCount: 60, windowSeconds: 10 * 60 };
 
 /** Replaces the previous pairing code of `target`. */
@@ -45,7 +45,7 @@ export async function createPairingCode(
   return pairingCode;
 }
 
-/** Uses up `pairingCode`, and revokes the screen that was paired with the same table or hall view. */
+/** Consumes `pairingCode`, and revokes the screen that was paired with the same table or hall view. */
 export async function pairScreen(
   context: ServerContext,
   pairingCode: string,

@@ -4,7 +4,7 @@ import { addMilliseconds } from '../../time';
 import { publishClubUpdate } from '../clubs/publishClubUpdate';
 import { publishTableUpdate } from '../tables/publishTableUpdate';
 
-// Lets the connection lapse by itself if the instance that holds the socket dies.
+// Makes connectedUntil expire if the instance that holds the socket crashes.
 const PRESENCE_DURATION_MS = 3 * HEARTBEAT_INTERVAL_MS;
 
 export async function markScreensConnected(context: ServerContext, screenIds: string[]): Promise<void> {

@@ -14,7 +14,7 @@ type TableAssignment = {
   now: Date;
 };
 
-/** Sets the new match's `tableId` and `tableCode`, and occupies the table as `tableOccupancy` asks. */
+/** Sets the new match's `tableId` and `tableCode`, and occupies the table according to `tableOccupancy`. */
 export async function assignTable(
   transaction: Database,
   { matchId, tableCode, tableOccupancy, now }: TableAssignment,

@@ -25,7 +25,7 @@ export function useOpenConversationMutation(): UseMutationResult<Conversation, E
   return useMutation({ mutationFn: openConversation });
 }
 
-/** Replaces the current screen with the conversation. With `proposalParams`, the proposal form opens in front of it. */
+/** Replaces the current screen with the conversation. With `proposalParams`, the proposal form opens on top of it. */
 export function showConversation({ id }: Conversation, proposalParams: ProposalParams | null): void {
   router.replace(getConversationHref(id));
   if (proposalParams !== null) router.push(getProposalHref(id, proposalParams));
