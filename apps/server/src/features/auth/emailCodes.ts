@@ -1,12 +1,12 @@
 import { randomInt, randomUUID, timingSafeEqual } from 'node:crypto';
 import { EMAIL_CODE_LENGTHS, type EmailCodeKind, type Language } from '@table-tennis/contract';
 import * as v from 'valibot';
-import { RecipientRejectedError } from '../../adapters/mailer';
 import type { ServerContext } from '../../context';
 import type { EmailCodePurpose } from '../../database/schema.generated';
 import { runTransaction } from '../../database/transactions';
 import { createApiError } from '../../errors';
 import { defineJob, enqueueJob } from '../../jobs/job';
+import { sendMailFromJob } from '../../jobs/sendMailFromJob';
 import type { RateLimit } from '../../rateLimiter';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../time';
 import { composeCodeMail } from './codeMail';
@@ -55,7 +55,7 @@ export const sendEmailCodeJob = defineJob(
   'sendEmailCode',
   v.object({ requestId: v.string() }),
   async (context, { requestId }) => {
-    const { db, clock, mailer, logger } = context;
+    const { db, clock } = context;
     const request = await db
       .selectFrom('emailCodes')
       .select(['email', 'purpose', 'kind', 'language'])
@@ -70,12 +70,7 @@ export const sendEmailCodeJob = defineJob(
       .set({ codeHash: hashCode(context, requestId, code) })
       .where('requestId', '=', requestId)
       .execute();
-    try {
-      await mailer.sendMail(composeCodeMail({ ...request, code, lifetimeMs: CODE_LIFETIMES_MS[request.kind] }));
-    } catch (error) {
-      if (!(error instanceof RecipientRejectedError)) throw error;
-      logger.warn({ err: error, requestId }, 'Mail server rejected the recipient');
-    }
+    await sendMailFromJob(context, composeCodeMail({ ...request, code, lifetimeMs: CODE_LIFETIMES_MS[request.kind] }));
   },
 );
 

@@ -3,6 +3,7 @@ import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { runTransaction } from '../../database/transactions';
 import { defineJob, enqueueJob, type ScheduledJob } from '../../jobs/job';
+import { sendMailFromJob } from '../../jobs/sendMailFromJob';
 import { addMilliseconds, DAY_MS } from '../../time';
 import { selectRecipients } from '../notifications/recipients';
 import { composeReminderMail } from './reminderMail';
@@ -31,7 +32,8 @@ export async function scheduleReviewReminders(transaction: Database, matchId: st
     .execute();
 }
 
-async function sendReviewReminder({ db, clock, mailer }: ServerContext, { userId }: { userId: string }): Promise<void> {
+async function sendReviewReminder(context: ServerContext, { userId }: { userId: string }): Promise<void> {
+  const { db, clock } = context;
   const [recipient] = await selectRecipients(db, { userIds: [userId], kind: 'result', actorId: null });
   const oldestLoss = await selectUnconfirmedRatedLosses(db, clock.getNow())
     .innerJoin('users', 'users.id', 'matchResults.userId')
@@ -42,7 +44,7 @@ async function sendReviewReminder({ db, clock, mailer }: ServerContext, { userId
     .executeTakeFirst();
   if (recipient === undefined || !oldestLoss?.email) return;
 
-  await mailer.sendMail({
+  await sendMailFromJob(context, {
     to: oldestLoss.email,
     ...composeReminderMail(recipient, getDisputeDeadline(oldestLoss.endedAt)),
   });
