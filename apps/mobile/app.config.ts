@@ -30,7 +30,7 @@ const apiUrl = readVariable('EXPO_PUBLIC_API_URL');
 // Both platforms verify app links over HTTPS only.
 const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];
 const configuredApplicationId = readVariable('APPLICATION_ID');
-if (readVariable('EAS_BUILD_PROFILE') === 'production' && (linkHosts.length === 0 || !configuredApplicationId))
+if (readVariable('EAS_BUILD_PROFILE')?.startsWith('production') && (linkHosts.length === 0 || !configuredApplicationId))
   throw new Error('The production profile needs APPLICATION_ID and an https URL in EXPO_PUBLIC_API_URL');
 
 const applicationId = configuredApplicationId ?? 'com.example.tabletennis';
