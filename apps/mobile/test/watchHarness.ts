@@ -126,7 +126,7 @@ export function createWatchHarness({ draft = MATCH_DRAFT, watchClockOffsetMs = 0
     /** The phone's score, such as '11–0 2–1'. */
     getScore: () =>
       getView()
-        .state.games.map((game) => formatScore(game, 'A'))
+        .state.games.map((game) => formatScore(game, 'A', 'en'))
         .join(' '),
     deliverMessage: (text: string) => messageListener?.(text),
     /** Plays one rally for each letter of `points`, such as 'AAB', and enters it on the watch. */

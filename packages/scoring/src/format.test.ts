@@ -2,7 +2,11 @@ import { expect, test } from 'vitest';
 import { formatCountdown, formatElapsedTime, formatScore } from './format';
 
 test("a score starts with the given side's figure", () => {
-  expect(formatScore({ a: 7, b: 11 }, 'B')).toBe('11–7');
+  expect(formatScore({ a: 7, b: 11 }, 'B', 'en')).toBe('11–7');
+});
+
+test('a German score is written with a colon', () => {
+  expect(formatScore({ a: 11, b: 7 }, 'A', 'de')).toBe('11:7');
 });
 
 test.each([

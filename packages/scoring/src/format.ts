@@ -1,9 +1,10 @@
 import { getOpposingSide, getSideScore } from './score';
 import type { Score, Side } from './types';
 
-/** '11–7', with `firstSide`'s count first. */
-export function formatScore(score: Score, firstSide: Side): string {
-  return `${getSideScore(score, firstSide)}–${getSideScore(score, getOpposingSide(firstSide))}`;
+/** '11–7', or '11:7' in German, with `firstSide`'s count first. */
+export function formatScore(score: Score, firstSide: Side, language: string): string {
+  const separator = language === 'de' ? ':' : '–';
+  return `${getSideScore(score, firstSide)}${separator}${getSideScore(score, getOpposingSide(firstSide))}`;
 }
 
 /** '07:12', or '1:07:12' from one hour on. */

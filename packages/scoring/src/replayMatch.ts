@@ -5,7 +5,7 @@ import { assignServices, getServeNumber } from './serveOrder';
 import type { MatchEvent, MatchSetup, MatchState, Score } from './types';
 
 /**
- * Derives the state of a match from its log; the event at index i has seq i + 1.
+ * Derives the state of a match from its log. `events[0]` has seq 1, and the others follow without gaps.
  * It is deterministic, ignores events that cannot apply, and takes time linear in `events.length`.
  */
 export function replayMatch(setup: MatchSetup, events: readonly MatchEvent[]): MatchState {

@@ -1,6 +1,7 @@
 import type { Texts } from './en';
 
 export const de: Texts = {
+  language: 'de',
   tableScreen: 'Tischanzeige',
   pairTitle: 'Diese Anzeige koppeln',
   unpairedTitle: 'Diese Anzeige wurde entkoppelt',

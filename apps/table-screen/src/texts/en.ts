@@ -1,4 +1,5 @@
 export const en = {
+  language: 'en',
   tableScreen: 'Table screen',
   pairTitle: 'Pair this screen',
   unpairedTitle: 'This screen was unpaired',

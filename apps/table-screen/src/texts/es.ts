@@ -1,6 +1,7 @@
 import type { Texts } from './en';
 
 export const es: Texts = {
+  language: 'es',
   tableScreen: 'Pantalla de la mesa',
   pairTitle: 'Vincula esta pantalla',
   unpairedTitle: 'Esta pantalla se ha desvinculado',

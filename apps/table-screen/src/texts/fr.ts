@@ -1,6 +1,7 @@
 import type { Texts } from './en';
 
 export const fr: Texts = {
+  language: 'fr',
   tableScreen: 'Écran de table',
   pairTitle: 'Associer cet écran',
   unpairedTitle: 'Cet écran a été dissocié',

@@ -1,6 +1,7 @@
 import type { Texts } from './en';
 
 export const it: Texts = {
+  language: 'it',
   tableScreen: 'Schermo del tavolo',
   pairTitle: 'Abbina questo schermo',
   unpairedTitle: 'Questo schermo è stato dissociato',

@@ -39,11 +39,11 @@ export function LiveView({ table, label, view }: { table: ScreenTable; label: st
         <div className="match-strip">
           <div>
             <h2 className="overline">{texts.games}</h2>
-            <p className="games-score">{formatScore(state.gamesWon, leftSide)}</p>
+            <p className="games-score">{formatScore(state.gamesWon, leftSide, texts.language)}</p>
           </div>
           <ol className="finished-games" data-is-compact={finishedGames.length > MAX_FULL_SIZE_GAME_COUNT}>
             {finishedGames.map((game, index) => (
-              <li key={index}>{formatScore(game, leftSide)}</li>
+              <li key={index}>{formatScore(game, leftSide, texts.language)}</li>
             ))}
           </ol>
           {/* A takeover would discard the replaced score that MatchNotice asks about. */}

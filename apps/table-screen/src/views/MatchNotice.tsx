@@ -19,7 +19,7 @@ export function MatchNotice({ view, leftSide, isTouchScoringEnabled }: MatchNoti
 
   if (ownVersionState !== null && isTouchScoringEnabled) {
     return (
-      <Notice label={texts.ownScore(formatMatchScore(ownVersionState, leftSide))}>
+      <Notice label={texts.ownScore(formatMatchScore(texts, ownVersionState, leftSide))}>
         <DelayedButton
           className="button"
           disabled={!isConnected}

@@ -17,7 +17,7 @@ export function UnsavedScoreNotice({ matchId }: { matchId: string }): ReactNode 
   const sideNames = `${getSideName(texts, match, 'A')} – ${getSideName(texts, match, 'B')}`;
   return (
     <footer>
-      <Notice label={texts.unsavedScore(sideNames, formatMatchScore(ownVersionState ?? state, 'A'))}>
+      <Notice label={texts.unsavedScore(sideNames, formatMatchScore(texts, ownVersionState ?? state, 'A'))}>
         <DelayedButton className="button" onClick={() => discardUnsavedScore(matchId)}>
           {texts.discard}
         </DelayedButton>

@@ -25,8 +25,8 @@ export function getServeLabel(texts: Texts, lineup: Lineup, state: MatchState): 
 }
 
 /** '7–5 (2–1)': the current game, and the games won */
-export function formatMatchScore({ currentGame, gamesWon }: MatchState, firstSide: Side): string {
-  return `${formatScore(currentGame, firstSide)} (${formatScore(gamesWon, firstSide)})`;
+export function formatMatchScore({ language }: Texts, { currentGame, gamesWon }: MatchState, firstSide: Side): string {
+  return `${formatScore(currentGame, firstSide, language)} (${formatScore(gamesWon, firstSide, language)})`;
 }
 
 export function getGamePointLabel(texts: Texts, state: MatchState): string | null {

@@ -30,7 +30,7 @@ function OpenMatchRow({ match, view }: { match: Match; view: MatchView | undefin
   useEffect(() => matchStore.followMatch(match.id), [matchStore, match.id]);
 
   const isComplete = view !== undefined && view.state.winningSide !== null;
-  const gamesWon = formatScore(countGamesWon(match.games), 'A');
+  const gamesWon = formatScore(countGamesWon(match.games), 'A', i18n.locale);
 
   function describeStatus(): { label: string; icon: ReactNode } {
     const alertIcon = <IconTile source={CircleAlert} color="warning" />;
@@ -52,7 +52,7 @@ function OpenMatchRow({ match, view }: { match: Match; view: MatchView | undefin
       trailing={
         <Column align="flex-end">
           <DisplayText size={26}>
-            {isComplete ? gamesWon : formatScore(match.games.at(-1) ?? { a: 0, b: 0 }, 'A')}
+            {isComplete ? gamesWon : formatScore(match.games.at(-1) ?? { a: 0, b: 0 }, 'A', i18n.locale)}
           </DisplayText>
           {!isComplete && <Text variant="caption" color="textMuted">{t`Games ${gamesWon}`}</Text>}
         </Column>

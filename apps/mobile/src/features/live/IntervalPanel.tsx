@@ -30,7 +30,7 @@ export function IntervalPanel({
 
   const gameNumber = state.games.length;
   const winnerName = getShortSideName(i18n, match, lastRally.winningSide);
-  const score = formatScore(lastRally.scoreAfter, lastRally.winningSide);
+  const score = formatScore(lastRally.scoreAfter, lastRally.winningSide, i18n.locale);
   const serverName = getShortPlayerName(i18n, match, state.servingPlayer);
   const receiverName = getShortPlayerName(i18n, match, state.receivingPlayer);
   const serviceText = t`${serverName} serves to ${receiverName}.`;

@@ -21,7 +21,7 @@ export function MatchCompletePanel({
   const { t, i18n } = useLingui();
   const { isLandscape } = useWindowClass();
   const winnerName = getShortSideName(i18n, match, winningSide);
-  const score = formatScore(state.gamesWon, winningSide);
+  const score = formatScore(state.gamesWon, winningSide, i18n.locale);
 
   return (
     <ScoreboardPanel>

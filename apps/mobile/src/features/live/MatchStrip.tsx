@@ -55,7 +55,8 @@ export function MatchStrip({
 
 /** Breaks its lines itself, because automatic wrapping can split a score at its dash. */
 function EarlierGames({ state, firstSide }: { state: MatchState; firstSide: Side }): ReactNode {
-  const scores = state.games.slice(0, -1).map((game) => formatScore(game, firstSide));
+  const { i18n } = useLingui();
+  const scores = state.games.slice(0, -1).map((game) => formatScore(game, firstSide, i18n.locale));
   const lines = [scores.slice(0, GAMES_PER_LINE), scores.slice(GAMES_PER_LINE)].map(joinDetails).filter(Boolean);
   return (
     <DisplayText

@@ -17,12 +17,12 @@ export function ScoreConflictPanel({
   view: MatchView;
   ownVersionState: MatchState;
 }): ReactNode {
-  const { t } = useLingui();
+  const { t, i18n } = useLingui();
   const { matchStore, userId } = useUserRuntime();
   const guardStorageError = useStorageErrorGuard();
   const scorerDescription = useScorerDescription(match);
   const formatGames = ({ games }: MatchState): string =>
-    games.map((game) => formatScore(game, findOwnSide(match, userId) ?? 'A')).join(' · ');
+    games.map((game) => formatScore(game, findOwnSide(match, userId) ?? 'A', i18n.locale)).join(' · ');
 
   return (
     <ScoreboardPanel>

@@ -58,7 +58,7 @@ export function MatchRow({ match }: { match: Match }): ReactNode {
       trailing={
         <View style={isNarrow ? { alignItems: 'center' } : { flexDirection: 'row', alignItems: 'center', gap: 10 }}>
           <DisplayText size={26} color={hasWon ? 'text' : 'textMuted'}>
-            {formatScore(countGamesWon(match.games), ownSide ?? 'A')}
+            {formatScore(countGamesWon(match.games), ownSide ?? 'A', i18n.locale)}
           </DisplayText>
           <Column align="center" style={{ minWidth: 46 }}>
             {isUnsent && <Icon source={syncStatus.icon} color={syncStatus.color} size={20} />}

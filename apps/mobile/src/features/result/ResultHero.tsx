@@ -54,7 +54,7 @@ export function ResultHero({ match }: { match: Match }): ReactNode {
           {getTitle()}
         </DisplayText>
         <DisplayText size={isShortWindow ? 60 : 92} color="onHero" style={styles.score}>
-          {formatScore(countGamesWon(match.games), ownSide ?? winningSide ?? 'A')}
+          {formatScore(countGamesWon(match.games), ownSide ?? winningSide ?? 'A', i18n.locale)}
         </DisplayText>
         {summary !== '' && (
           <Text color="onHeroMuted" align="center">

@@ -26,7 +26,7 @@ export function ResultImage({ match, size }: { match: Match; size: number }): Re
   const winningSide = match.winningSide ?? 'A';
   const winnerName = getShortSideName(i18n, match, winningSide);
   const title = t`Win for ${winnerName}`;
-  const score = formatScore(countGamesWon(match.games), winningSide);
+  const score = formatScore(countGamesWon(match.games), winningSide, i18n.locale);
 
   return (
     <View accessible role="img" aria-label={`${title}, ${score}`} style={[styles.frame, { width: size, height: size }]}>

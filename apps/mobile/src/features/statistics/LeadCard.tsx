@@ -20,14 +20,14 @@ export function LeadCard({ view: { match, state } }: { view: MatchView }): React
   function describeGame(): string {
     const game = playedGames[gameIndex] ?? { a: 0, b: 0 };
     const winningSide = getGameWinner(game);
-    const score = formatScore(game, winningSide ?? 'A');
+    const score = formatScore(game, winningSide ?? 'A', i18n.locale);
     if (winningSide === null) return t`Play stopped at ${score}.`;
 
     const name = getShortSideName(i18n, match, winningSide);
     const comebackScore = findComebackScore(state, gameIndex);
     if (comebackScore === null)
       return winningSide === ownSide ? t`You won this game ${score}.` : t`This game went to ${name}, ${score}.`;
-    const deficit = formatScore(comebackScore, winningSide);
+    const deficit = formatScore(comebackScore, winningSide, i18n.locale);
     return winningSide === ownSide
       ? t`You came back from ${deficit} to win ${score}.`
       : t`A comeback by ${name}, from ${deficit} to ${score}.`;

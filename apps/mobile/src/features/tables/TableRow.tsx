@@ -21,13 +21,13 @@ export function TableRow({ table }: { table: ClubTable }): ReactNode {
     );
   }
 
-  const gamesWon = formatScore(liveMatch.gamesWon, 'A');
+  const gamesWon = formatScore(liveMatch.gamesWon, 'A', i18n.locale);
   return (
     <ListRow
       leading={<TableTile table={table} />}
       title={`${getSideName(i18n, liveMatch, 'A')} – ${getSideName(i18n, liveMatch, 'B')}`}
       subtitle={joinDetails([label, t`Games ${gamesWon}`])}
-      trailing={<DisplayText size={26}>{formatScore(liveMatch.currentGame, 'A')}</DisplayText>}
+      trailing={<DisplayText size={26}>{formatScore(liveMatch.currentGame, 'A', i18n.locale)}</DisplayText>}
     />
   );
 }

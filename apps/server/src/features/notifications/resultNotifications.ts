@@ -1,6 +1,7 @@
 import {
   getShortName,
   getSidePlayers,
+  type Language,
   type Match,
   type MatchPlayer,
   type NotificationContent,
@@ -53,7 +54,7 @@ function describeResult(match: Match, recipient: Recipient): NotificationContent
     subject: { kind: 'result', matchId: match.id },
     title: texts.resultTitles[ownSide === undefined ? 'umpired' : ownOutcome],
     body: joinDetails([
-      formatScoreLine(match, ownSide ?? 'A'),
+      formatScoreLine(match, ownSide ?? 'A', recipient.language),
       match.outcome === 'retired' && texts.retirement,
       ratingChange !== null && `${texts.rating} ${ratingChange.before} → ${ratingChange.after}`,
     ]),
@@ -61,10 +62,10 @@ function describeResult(match: Match, recipient: Recipient): NotificationContent
 }
 
 /** 'Mara 3–1 Jonas' */
-function formatScoreLine(match: Match, firstSide: Side): string {
+function formatScoreLine(match: Match, firstSide: Side, language: Language): string {
   const formatSide = (side: Side): string =>
     getSidePlayers(match, side)
       .map((player) => getShortName(match, player) ?? UNKNOWN_NAME)
       .join(' & ');
-  return `${formatSide(firstSide)} ${formatScore(countGamesWon(match.games), firstSide)} ${formatSide(getOpposingSide(firstSide))}`;
+  return `${formatSide(firstSide)} ${formatScore(countGamesWon(match.games), firstSide, language)} ${formatSide(getOpposingSide(firstSide))}`;
 }

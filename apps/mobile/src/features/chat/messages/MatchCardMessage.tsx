@@ -22,13 +22,13 @@ export function MatchCardMessage(props: { messageKey: MessageKey; card: MatchCar
   const sides = `${getShortSideName(i18n, card, 'A')} – ${getShortSideName(i18n, card, 'B')}`;
 
   function describeCard(): CardDescription {
-    const gamesWon = formatScore(countGamesWon(games), 'A');
+    const gamesWon = formatScore(countGamesWon(games), 'A', i18n.locale);
     if (!hasMatchEnded(card)) {
       return {
         icon: <Icon source={Radio} color="positive" />,
         title: sides,
         subtitle: card.status === 'pending' ? t`About to start` : joinDetails([t`Live`, t`Games ${gamesWon}`]),
-        score: formatScore(games.at(-1) ?? { a: 0, b: 0 }, 'A'),
+        score: formatScore(games.at(-1) ?? { a: 0, b: 0 }, 'A', i18n.locale),
       };
     }
     if (winningSide === null || card.isReversed) {
@@ -39,8 +39,8 @@ export function MatchCardMessage(props: { messageKey: MessageKey; card: MatchCar
     return {
       icon: <Icon source={Trophy} color="textMuted" />,
       title: card.sideA.length === 1 ? t`${winner} won` : t({ message: `${winner} won`, context: 'doubles pair' }),
-      subtitle: joinDetails(games.map((game) => formatScore(game, winningSide))),
-      score: formatScore(countGamesWon(games), winningSide),
+      subtitle: joinDetails(games.map((game) => formatScore(game, winningSide, i18n.locale))),
+      score: formatScore(countGamesWon(games), winningSide, i18n.locale),
     };
   }
 

@@ -1,7 +1,8 @@
 <?xml version="1.0" encoding="utf-8"?>
 <resources>
   <string name="app_name">Tischtennis</string>
-  <string name="games">Sätze %1$d–%2$d</string>
+  <string name="games">Sätze %1$d:%2$d</string>
+  <string name="score">%1$d:%2$d</string>
   <string name="serve">Aufschlag</string>
   <string name="add_point">Punkt zählen</string>
   <string name="undo">Rückgängig</string>

@@ -2,6 +2,7 @@
 <resources>
   <string name="app_name">Tenis de mesa</string>
   <string name="games">Juegos %1$d–%2$d</string>
+  <string name="score">%1$d–%2$d</string>
   <string name="serve">Saque</string>
   <string name="add_point">Sumar un punto</string>
   <string name="undo">Deshacer</string>

@@ -2,6 +2,7 @@
 <resources>
   <string name="app_name">Tennis de table</string>
   <string name="games">Manches %1$d–%2$d</string>
+  <string name="score">%1$d–%2$d</string>
   <string name="serve">Service</string>
   <string name="add_point">Ajouter un point</string>
   <string name="undo">Annuler</string>

@@ -2,6 +2,7 @@
 <resources>
   <string name="app_name">Tennistavolo</string>
   <string name="games">Set %1$d–%2$d</string>
+  <string name="score">%1$d–%2$d</string>
   <string name="serve">Servizio</string>
   <string name="add_point">Aggiungi un punto</string>
   <string name="undo">Annulla</string>

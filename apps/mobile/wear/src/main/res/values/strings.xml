@@ -2,6 +2,7 @@
 <resources>
   <string name="app_name">Table Tennis</string>
   <string name="games">Games %1$d–%2$d</string>
+  <string name="score">%1$d–%2$d</string>
   <string name="serve">Serve</string>
   <string name="add_point">Add a point</string>
   <string name="undo">Undo</string>
