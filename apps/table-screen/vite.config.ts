@@ -29,5 +29,13 @@ export default defineConfig({
     target: ['chrome85', 'firefox90', 'safari14.1', 'ios14.5'],
     // src/updates.ts reads it to detect a new release.
     manifest: 'build.json',
+    rolldownOptions: {
+      input: ['index.html', 'src/pageFonts.css'],
+      output: {
+        // The server's pages link pageFonts.css by name, so it has no content hash.
+        assetFileNames: ({ names }) =>
+          names.includes('pageFonts.css') ? '[name][extname]' : 'assets/[name]-[hash][extname]',
+      },
+    },
   },
 });
