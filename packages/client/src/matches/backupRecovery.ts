@@ -1,32 +1,44 @@
 // A server that was restored from a backup lacks operations that it once acknowledged. They are uploaded again with
 // the same ids and in the same order, so every seq stays valid and several devices can upload them at once.
 import { hasMatchEnded, type Match, type MatchEnding } from '@table-tennis/contract';
-import { getOpposingSide } from '@table-tennis/scoring';
+import { getOpposingSide, type MatchEvent } from '@table-tennis/scoring';
 import { getScoringDeviceId, type MatchRecord } from './matchRecord';
 import type { MatchView } from './matchView';
 import type { MatchStoreOptions } from './syncDependencies';
 
 type DeviceIdentity = Pick<MatchStoreOptions, 'deviceId' | 'userId'>;
 
-/** `record` must have been read before `serverMatch` was requested; otherwise the response may only be outdated. */
-export function hasServerLostOperations(record: MatchRecord, serverMatch: Match): boolean {
-  return (
-    serverMatch.lastSeq < record.serverEvents.length || (hasMatchEnded(record.match) && !hasMatchEnded(serverMatch))
-  );
+/** `events` is the server's log after `afterSeq`. */
+export type MatchDownload = { serverMatch: Match; afterSeq: number; events: MatchEvent[] };
+
+/**
+ * Returns the seq after which the server has lost operations of `record`, or null if it has lost none.
+ * `record` must have been read before `serverMatch` was requested; otherwise the response may only be outdated.
+ */
+export function findBackupSeq(record: MatchRecord, { serverMatch, afterSeq, events }: MatchDownload): number | null {
+  // If another device has scored since the restore, the server has other events at the lost seq values.
+  const knownEvents = record.serverEvents.slice(afterSeq, afterSeq + events.length);
+  const mismatchIndex = knownEvents.findIndex((event, index) => event.id !== events[index]?.id);
+  if (mismatchIndex !== -1) return afterSeq + mismatchIndex;
+
+  const hasLostEvents = serverMatch.lastSeq < record.serverEvents.length;
+  const hasLostEnding = hasMatchEnded(record.match) && !hasMatchEnded(serverMatch);
+  return hasLostEvents || hasLostEnding ? serverMatch.lastSeq : null;
 }
 
 /**
- * Moves the events after `serverMatch.lastSeq` back to `pendingEvents` if this is the scoring device of `record` or of
+ * Moves the events after `backupSeq` back to `pendingEvents` if this is the scoring device of `record` or of
  * `serverMatch`. Any other device only truncates `serverEvents`.
  */
 export function requeueLostOperations(
   record: MatchRecord,
   serverMatch: Match,
+  backupSeq: number,
   { deviceId, userId }: DeviceIdentity,
 ): MatchRecord {
   const isUploader = [getScoringDeviceId(record), serverMatch.scoringDeviceId].includes(deviceId);
-  if (isUploader) return requeueAfterSeq(record, serverMatch.lastSeq, userId);
-  return { ...record, match: serverMatch, serverEvents: record.serverEvents.slice(0, serverMatch.lastSeq) };
+  if (isUploader) return requeueAfterSeq(record, backupSeq, userId);
+  return { ...record, match: serverMatch, serverEvents: record.serverEvents.slice(0, backupSeq) };
 }
 
 /** For a match that the backup lacks altogether. Only its creator can create it again. */

@@ -5,12 +5,17 @@ import {
   type ChannelPayload,
   type MatchProgress,
 } from '@table-tennis/contract';
-import type { MatchEvent } from '@table-tennis/scoring';
 import * as v from 'valibot';
 import { coalesceCalls } from '../coalesceCalls';
 import { isApiError } from '../errors';
-import { hasServerLostOperations, requeueLostOperations, requeueWholeMatch } from './backupRecovery';
-import { applyServerEvents, applyServerMatch, createMatchRecord } from './matchRecord';
+import { findBackupSeq, requeueLostOperations, requeueWholeMatch, type MatchDownload } from './backupRecovery';
+import {
+  applyServerEvents,
+  applyServerMatch,
+  createMatchRecord,
+  getScoringDeviceId,
+  type MatchRecord,
+} from './matchRecord';
 import type { SyncDependencies } from './syncDependencies';
 
 export type MatchDownloader = {
@@ -30,30 +35,36 @@ export function createMatchDownloader(dependencies: SyncDependencies, startUploa
   const refreshByMatchId = new Map<string, () => Promise<void>>();
   let isStopped = false;
 
-  async function fetchEvents(matchId: string, afterSeq: number): Promise<MatchEvent[]> {
+  async function downloadMatch(matchId: string, knownRecord: MatchRecord | undefined): Promise<MatchDownload> {
+    // A stored match that fails the schema would be unreadable at the next start, with its unsent points.
+    const serverMatch = v.parse(MatchSchema, await api.matches.get({ matchId }));
+    // After a takeover the whole log is fetched, so that findBackupSeq can compare it with the stored one.
+    const hasSameScorer = knownRecord !== undefined && getScoringDeviceId(knownRecord) === serverMatch.scoringDeviceId;
+    const afterSeq = hasSameScorer ? knownRecord.serverEvents.length : 0;
+    if (serverMatch.lastSeq <= afterSeq) return { serverMatch, afterSeq, events: [] };
+
+    // Fetched after the match, so that the events reach at least to serverMatch.lastSeq.
     const { events } = await api.matches.listEvents({ matchId, afterSeq });
-    return v.parse(v.array(MatchEventSchema), events);
+    return { serverMatch, afterSeq, events: v.parse(v.array(MatchEventSchema), events) };
   }
 
   async function fetchMatch(matchId: string): Promise<void> {
     const knownRecord = repository.getRecord(matchId);
     if (knownRecord?.isCreationPending) return;
-    const knownSeq = knownRecord?.serverEvents.length ?? 0;
-    // A stored match that fails the schema would be unreadable at the next start, with its unsent points.
-    const match = v.parse(MatchSchema, await api.matches.get({ matchId }));
-    // Fetched after the match, so that the events reach at least to match.lastSeq.
-    const events = match.lastSeq > knownSeq ? await fetchEvents(matchId, knownSeq) : [];
+    const download = await downloadMatch(matchId, knownRecord);
     if (isStopped) return;
 
-    const record = repository.getRecord(matchId);
+    const { serverMatch, afterSeq, events } = download;
+    let record = repository.getRecord(matchId);
     if (record === undefined) {
-      if (knownSeq === 0) repository.saveRecord(createMatchRecord(match, events));
-    } else if (knownRecord !== undefined && hasServerLostOperations(knownRecord, match)) {
-      repository.saveRecord(applyServerMatch(requeueLostOperations(record, match, dependencies), match));
-      startUpload();
-    } else {
-      repository.saveRecord(applyServerMatch(applyServerEvents(record, knownSeq, events, deviceId), match));
+      if (knownRecord === undefined) repository.saveRecord(createMatchRecord(serverMatch, events));
+      return;
     }
+
+    const backupSeq = knownRecord === undefined ? null : findBackupSeq(knownRecord, download);
+    if (backupSeq !== null) record = requeueLostOperations(record, serverMatch, backupSeq, dependencies);
+    repository.saveRecord(applyServerMatch(applyServerEvents(record, afterSeq, events, deviceId), serverMatch));
+    if (backupSeq !== null) startUpload();
   }
 
   async function fetchOrRequeueMatch(matchId: string): Promise<void> {
