@@ -1,4 +1,5 @@
 import { radii } from '@table-tennis/theme';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextButton } from './Button';
@@ -20,13 +21,15 @@ type BannerProps = {
 export function Banner({ message, tone, icon, detail, action }: BannerProps): ReactNode {
   const colors = useColors();
   const { background, foreground } = TONES[tone];
+  // Without an icon, an error would look like a destructive Button.
+  const iconSource = icon ?? (tone === 'negative' ? CircleAlert : undefined);
   useAnnouncement(tone === 'negative' ? message : undefined);
   return (
     <View
       role={tone === 'negative' ? 'alert' : 'status'}
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
-      {icon !== undefined && <Icon source={icon} color={foreground} size={18} />}
+      {iconSource !== undefined && <Icon source={iconSource} color={foreground} size={18} />}
       <Text variant="captionStrong" color={foreground} style={styles.message}>
         {message}
       </Text>

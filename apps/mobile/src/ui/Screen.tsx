@@ -2,7 +2,7 @@ import { sizes } from '@table-tennis/theme';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { createContext, use, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useActiveColorScheme, useColors } from './theme';
@@ -52,6 +52,13 @@ export function Screen({ header, backgroundColor, children }: ScreenProps): Reac
   );
 }
 
+/** Holds a screen's main actions below its scrolling content. */
+export function ScreenFooter({ style, ...props }: ViewProps): ReactNode {
+  const colors = useColors();
+  const paddingBottom = useBottomInset() + sizes.cardGap;
+  return <View {...props} style={[styles.footer, { paddingBottom, borderColor: colors.border }, style]} />;
+}
+
 type ScrollScreenProps = ScreenProps & {
   /** Stays at the bottom, and above the keyboard. */
   footer?: ReactNode;
@@ -79,15 +86,12 @@ export function ScrollScreen({ header, footer, onRefresh, backgroundColor, child
       </KeyboardAwareScrollView>
       {hasFooter && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <View
+          <ScreenFooter
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[
-              styles.footer,
-              { paddingBottom: bottomInset + sizes.cardGap, backgroundColor: backgroundColor ?? colors.background },
-            ]}
+            style={{ backgroundColor: backgroundColor ?? colors.background }}
           >
             {footer}
-          </View>
+          </ScreenFooter>
         </KeyboardStickyView>
       )}
     </Screen>
@@ -96,5 +100,10 @@ export function ScrollScreen({ header, footer, onRefresh, backgroundColor, child
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: sizes.cardGap, paddingHorizontal: sizes.screenMargin, paddingTop: 4 },
-  footer: { gap: sizes.cardGap, paddingHorizontal: sizes.screenMargin, paddingTop: 8 },
+  footer: {
+    gap: sizes.cardGap,
+    paddingHorizontal: sizes.screenMargin,
+    paddingTop: sizes.cardGap,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

@@ -1,6 +1,6 @@
 import { radii, sizes } from '@table-tennis/theme';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { Touchable } from './Touchable';
@@ -8,6 +8,8 @@ import { useWindowClass } from './useWindowClass';
 
 // On a narrow phone, more segments in one row would be smaller than a touch target.
 const MAX_NARROW_ROW_LENGTH = 5;
+// The number of label characters that fit in one row at the default text size.
+const ROW_CHARACTER_COUNTS = { narrow: 22, regular: 34 };
 
 type SegmentOption<Value> = {
   value: Value;
@@ -31,7 +33,11 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const colors = useColors();
-  const isWrapped = useWindowClass().isNarrow && options.length > MAX_NARROW_ROW_LENGTH;
+  const { isNarrow } = useWindowClass();
+  const { fontScale } = useWindowDimensions();
+  const isWrapped = isNarrow && options.length > MAX_NARROW_ROW_LENGTH;
+  const maxLabelLength = ROW_CHARACTER_COUNTS[isNarrow ? 'narrow' : 'regular'] / options.length / fontScale;
+  const hasEqualWidths = options.every((option) => !option.accessory && option.label.length <= maxLabelLength);
   return (
     <View
       role="radiogroup"
@@ -49,6 +55,7 @@ export function SegmentedControl<Value extends string | number>({
             // A label with a space can wrap between words, so it gives up its width first.
             style={[
               styles.target,
+              hasEqualWidths && styles.equalWidthTarget,
               isWrapped && styles.wrappedTarget,
               option.label.includes(' ') && { flexShrink: 10_000 },
             ]}
@@ -78,6 +85,7 @@ export function SegmentedControl<Value extends string | number>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', paddingHorizontal: 3, borderRadius: 14 },
   target: { flexGrow: 1, flexShrink: 1, minWidth: 43, minHeight: sizes.touchTarget + 2, paddingVertical: 3 },
+  equalWidthTarget: { flexBasis: 0 },
   wrappedTrack: { flexWrap: 'wrap' },
   wrappedTarget: { flexBasis: '24%', maxWidth: '25%' },
   segment: {

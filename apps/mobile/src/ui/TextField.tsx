@@ -46,6 +46,7 @@ export function TextField({
       <View
         style={[
           styles.frame,
+          trailing !== undefined && styles.frameWithTrailing,
           {
             backgroundColor: isOnHero ? colors.heroOverlay : colors.surface,
             borderColor: errorMessage === undefined ? focusBorderColor : colors.negative,
@@ -109,11 +110,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingLeft: 16,
-    paddingRight: 6,
+    paddingHorizontal: 16,
     borderWidth: 1.5,
     borderRadius: radii.button,
   },
+  frameWithTrailing: { paddingRight: 6 },
   input: { flex: 1, minHeight: sizes.buttonHeight - 3, fontFamily: FONTS.regular, fontSize: 16 },
   multiline: { minHeight: 112, paddingVertical: 14, textAlignVertical: 'top' },
 });

@@ -6,7 +6,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 import * as v from 'valibot';
 import { useAppRuntime } from '../../runtime/contexts';
-import { Button, DisplayText, FONTS, Text, TextField, useWindowClass } from '../../ui';
+import { Button, DisplayText, FONTS, Text, TextField, useColors, useWindowClass } from '../../ui';
 import { ResendCodeButton } from './ResendCodeButton';
 import { SignInErrorBanner } from './SignInErrorBanner';
 import type { SentCode } from './useSendCodeMutation';
@@ -16,6 +16,7 @@ type CodeStepProps = { sentCode: SentCode; onCodeSent: (sentCode: SentCode) => v
 export function CodeStep({ sentCode, onCodeSent, onBack }: CodeStepProps): ReactNode {
   const { t } = useLingui();
   const { publicApi, signIn } = useAppRuntime();
+  const colors = useColors();
   const { isShort } = useWindowClass();
   const { email, kind, providerCredentials } = sentCode;
   const [code, setCode] = useState('');
@@ -24,6 +25,7 @@ export function CodeStep({ sentCode, onCodeSent, onBack }: CodeStepProps): React
       publicApi.auth.createSession({ ...(providerCredentials ?? { provider: 'email', email }), code: typedCode }),
     onSuccess: signIn,
   });
+  const isCodeIncomplete = !isCompleteCode(code, kind);
   const isCodeInvalid = createSession.isError && getErrorCode(createSession.error) === 'INVALID_CODE';
 
   useEffect(() => {
@@ -75,7 +77,9 @@ export function CodeStep({ sentCode, onCodeSent, onBack }: CodeStepProps): React
       {createSession.isError && !isCodeInvalid && <SignInErrorBanner error={createSession.error} />}
       <Button
         label={t`Sign in`}
-        isDisabled={!isCompleteCode(code, kind)}
+        isDisabled={isCodeIncomplete}
+        // The default fill of a disabled button is invisible on the hero colour.
+        style={isCodeIncomplete && { backgroundColor: colors.heroOverlay, borderColor: colors.onHeroMuted }}
         isLoading={createSession.isPending}
         onPress={() => createSession.mutate(code)}
       />
@@ -91,6 +95,6 @@ function isCompleteCode(code: string, kind: EmailCodeKind): boolean {
 
 const styles = StyleSheet.create({
   codeInput: { minHeight: 68, fontFamily: FONTS.condensedBold, textAlign: 'center' },
-  standardCode: { fontSize: 40, letterSpacing: 12 },
+  standardCode: { fontSize: 40, letterSpacing: 12, paddingLeft: 12 },
   backupCode: { fontSize: 26, letterSpacing: 1 },
 });

@@ -6,7 +6,7 @@ import { useEffect, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUserRuntime } from '../../runtime/contexts';
-import { Button, Column, Row, useColors } from '../../ui';
+import { Button, Column, Row, ScreenFooter, useColors } from '../../ui';
 import { DisputeSection } from '../disputes/DisputeSection';
 import { RatingChanges } from '../matches/RatingChanges';
 import { RematchButton } from '../matches/RematchButton';
@@ -33,18 +33,18 @@ export function ResultScreen({ view }: { view: MatchView }): ReactNode {
       <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
         <ResultHero match={match} />
         <ConnectionBanner />
-        <Column gap={sizes.cardGap} style={{ paddingHorizontal: sizes.screenMargin, paddingBottom: 8 }}>
+        <Column
+          gap={sizes.cardGap}
+          style={{ paddingHorizontal: sizes.screenMargin, paddingBottom: sizes.screenMargin }}
+        >
           <UnsyncedScoreCard view={view} />
           <ScoreTable match={match} />
           <RatingChanges view={view} isAnimated />
-          {view.isUploaded && <ResultHighlights match={match} />}
           {view.isUploaded && <DisputeSection match={match} />}
+          {view.isUploaded && <ResultHighlights match={match} />}
         </Column>
       </ScrollView>
-      <Column
-        gap={sizes.cardGap}
-        style={{ paddingHorizontal: sizes.screenMargin, paddingTop: 8, paddingBottom: insets.bottom + sizes.cardGap }}
-      >
+      <ScreenFooter>
         <Row gap={8}>
           <RematchButton match={match} style={FOOTER_BUTTON_STYLE} />
           <Button
@@ -56,7 +56,7 @@ export function ResultScreen({ view }: { view: MatchView }): ReactNode {
           <ShareResultButton match={match} placement="footer" />
         </Row>
         <Button label={t`Done`} onPress={() => router.dismissTo('/')} />
-      </Column>
+      </ScreenFooter>
     </Column>
   );
 }
