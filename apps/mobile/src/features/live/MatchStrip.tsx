@@ -58,9 +58,10 @@ function EarlierGames({ state, firstSide }: { state: MatchState; firstSide: Side
   const { i18n } = useLingui();
   const scores = state.games.slice(0, -1).map((game) => formatScore(game, firstSide, i18n.locale));
   const lines = [scores.slice(0, GAMES_PER_LINE), scores.slice(GAMES_PER_LINE)].map(joinDetails).filter(Boolean);
+  const { isNarrow } = useWindowClass();
   return (
     <DisplayText
-      size={lines.length > 1 ? 17 : 20}
+      size={isNarrow || lines.length > 1 ? 17 : 20}
       isLight
       color="textMuted"
       align="center"

@@ -3,7 +3,7 @@ import type { MatchView } from '@table-tennis/client';
 import { formatScore, type MatchState } from '@table-tennis/scoring';
 import type { ReactNode } from 'react';
 import { useUserRuntime } from '../../runtime/contexts';
-import { Button, CardList, DisplayText, ListRow, Text } from '../../ui';
+import { Button, CardList, Column, DisplayText, Text } from '../../ui';
 import { useStorageErrorGuard } from '../common/errorMessages';
 import { findOwnSide } from '../matches/matchPlayers';
 import { ScoreboardPanel } from './ScoreboardPanel';
@@ -31,8 +31,8 @@ export function ScoreConflictPanel({
       </DisplayText>
       <Text color="textMuted">{t`This phone had a different score. Which one is right?`}</Text>
       <CardList>
-        <ListRow title={formatGames(state)} subtitle={t`On the other device`} />
-        <ListRow title={formatGames(ownVersionState)} subtitle={t`On this phone`} />
+        <ScoreVersionRow label={t`On the other device`} score={formatGames(state)} />
+        <ScoreVersionRow label={t`On this phone`} score={formatGames(ownVersionState)} />
       </CardList>
       <Button
         label={t`Keep the other score`}
@@ -44,5 +44,16 @@ export function ScoreConflictPanel({
         onPress={() => guardStorageError(() => matchStore.restoreOwnVersion(match.id))}
       />
     </ScoreboardPanel>
+  );
+}
+
+function ScoreVersionRow({ label, score }: { label: string; score: string }): ReactNode {
+  return (
+    <Column accessible style={{ paddingVertical: 8 }}>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+      <DisplayText size={26}>{score}</DisplayText>
+    </Column>
   );
 }

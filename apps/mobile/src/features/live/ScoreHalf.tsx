@@ -21,7 +21,9 @@ type ScoreHalfProps = {
 export function ScoreHalf({ match, state, side, onPress }: ScoreHalfProps): ReactNode {
   const { t, i18n } = useLingui();
   const colors = useColors();
-  const { isNarrow } = useWindowClass();
+  const { isNarrow, isShort, isLandscape } = useWindowClass();
+  // Two stacked halves on a short phone need the height for their numerals.
+  const isCompact = isShort && !isLandscape;
   const name = getSideName(i18n, match, side);
   const pointCount = getSideScore(state.currentGame, side);
   const gameCount = getSideScore(state.gamesWon, side);
@@ -58,7 +60,7 @@ export function ScoreHalf({ match, state, side, onPress }: ScoreHalfProps): Reac
       onPress={onPress}
       style={({ pressed }) => [styles.half, { backgroundColor: colors[`side${side}`] }, pressed && styles.pressed]}
     >
-      <Row gap={12} style={styles.header}>
+      <Row gap={12} style={[styles.header, isCompact && styles.compactHeader]}>
         <DisplayText size={isNarrow ? 24 : 28} color="onSide" numberOfLines={1} style={styles.label}>
           {name}
         </DisplayText>
@@ -73,6 +75,7 @@ export function ScoreHalf({ match, state, side, onPress }: ScoreHalfProps): Reac
         gap={8}
         style={[
           styles.footer,
+          isCompact && styles.compactFooter,
           pointLabel !== null && { backgroundColor: colors.sideOverlay },
           isServing && { backgroundColor: colors.accent },
         ]}
@@ -93,9 +96,11 @@ const styles = StyleSheet.create({
   half: { flex: 1, borderRadius: radii.scoreHalf, overflow: 'hidden' },
   pressed: { opacity: 0.88 },
   header: { paddingTop: 14, paddingLeft: 22, paddingRight: 14 },
+  compactHeader: { paddingTop: 8, paddingRight: 10, marginBottom: -16 },
   label: { flex: 1 },
   gameCount: { width: 46, height: 46, alignItems: 'center', justifyContent: 'center', borderRadius: 14 },
   footer: { height: 46, paddingHorizontal: 20 },
+  compactFooter: { height: 38 },
   ball: { width: 16, height: 16, borderRadius: radii.pill },
   pointLabel: { textTransform: 'uppercase' },
 });
