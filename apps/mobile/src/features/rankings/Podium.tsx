@@ -3,7 +3,7 @@ import { radii } from '@table-tennis/theme';
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar, Column, DisplayText, HeroCard, Row, Text, Touchable } from '../../ui';
+import { Avatar, Column, DisplayText, HeroCard, Row, Text, Touchable, useWindowClass } from '../../ui';
 import { Trend } from './Trend';
 import { useEntryLabel } from './useEntryLabel';
 
@@ -17,7 +17,7 @@ const STEPS_FROM_LEFT: Step[] = [
 
 // Darker than heroOverlay, on which a falling trend has a contrast below 4.5:1.
 const STEP_COLOR = 'rgba(255, 255, 255, 0.09)';
-const MAX_SINGLE_LINE_NAME_LENGTH = 11;
+const MAX_NAME_LINE_LENGTHS = { narrow: 11, regular: 14 };
 
 export const PODIUM_RANK_COUNT = STEPS_FROM_LEFT.length;
 
@@ -40,15 +40,16 @@ export function Podium({ entries }: { entries: RankingEntry[] }): ReactNode {
 }
 
 /** Automatic wrapping would break a long name inside a word. */
-function splitNameIntoLines(displayName: string): string[] {
-  if (displayName.length <= MAX_SINGLE_LINE_NAME_LENGTH) return [displayName];
+function splitNameIntoLines(displayName: string, maxLineLength: number): string[] {
+  if (displayName.length <= maxLineLength) return [displayName];
   const firstName = getFirstName(displayName);
   return [firstName, displayName.slice(firstName.length).trim()].filter(Boolean);
 }
 
 function PodiumPlayer({ step, entry }: { step: Step; entry: RankingEntry }): ReactNode {
   const label = useEntryLabel(entry);
-  const nameLines = splitNameIntoLines(entry.displayName);
+  const { isNarrow } = useWindowClass();
+  const nameLines = splitNameIntoLines(entry.displayName, MAX_NAME_LINE_LENGTHS[isNarrow ? 'narrow' : 'regular']);
   return (
     <Touchable aria-label={label} onPress={() => router.push(`/players/${entry.userId}`)} style={styles.player}>
       <Column align="center">
@@ -76,14 +77,15 @@ function PodiumPlayer({ step, entry }: { step: Step; entry: RankingEntry }): Rea
 }
 
 function PodiumStep({ step, rating, children }: PropsWithChildren<{ step: Step; rating?: number }>): ReactNode {
+  const fontSize = useWindowClass().isNarrow ? 20 : 24;
   return (
     <Column align="center" justify="center" style={[styles.step, { minHeight: step.height }]}>
-      <Row gap={8}>
-        <DisplayText size={24} style={{ color: step.medalColor }}>
+      <Row gap={fontSize / 2}>
+        <DisplayText size={fontSize} style={{ color: step.medalColor }}>
           {step.rank}
         </DisplayText>
         {rating !== undefined && (
-          <DisplayText size={24} color="onHero">
+          <DisplayText size={fontSize} color="onHero">
             {rating}
           </DisplayText>
         )}

@@ -72,7 +72,7 @@ function EmptyRankingMessage(): ReactNode {
       title={t`Nobody is ranked here yet`}
       message={t`Be the first to play ${matchCount} rated matches and take the top spot.`}
     >
-      <Button variant="tonal" isCompact label={t`Play a match`} onPress={() => router.push('/new-match')} />
+      <Button isCompact label={t`Play a match`} onPress={() => router.push('/new-match')} />
     </MessageCard>
   );
 }

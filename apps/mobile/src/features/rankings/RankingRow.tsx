@@ -43,7 +43,7 @@ export function RankingRowContent({ entry, subtitle }: { entry: RankingEntry; su
       </DisplayText>
       {!(isNarrow && isRankLong) && <Avatar userId={entry.userId} name={entry.displayName} size={36} />}
       <Column flex={1}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={2}>
           {entry.displayName}
         </Text>
         <Text variant="caption" color="textMuted" numberOfLines={2}>

@@ -51,7 +51,7 @@ function RankingSummary({ scope }: { scope: RankingScope }): ReactNode {
   };
   return (
     <View accessible style={styles.summary}>
-      <Text variant="captionStrong" align="right" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="captionStrong" align="right" numberOfLines={2} maxFontSizeMultiplier={1.3}>
         {rankingNames[scope]}
       </Text>
       <Text variant="caption" color="textMuted" align="right" numberOfLines={1} maxFontSizeMultiplier={1.3}>
@@ -66,7 +66,7 @@ function NoClubMessage(): ReactNode {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <MessageCard title={t`No club yet`} message={t`Join a club to see where you stand among its members.`}>
-        <Button variant="tonal" isCompact label={t`Find a club`} onPress={() => router.push('/clubs')} />
+        <Button isCompact label={t`Find a club`} onPress={() => router.push('/clubs')} />
         <TextButton label={t`Create a club`} onPress={() => router.push('/clubs/new')} />
       </MessageCard>
     </ScrollView>

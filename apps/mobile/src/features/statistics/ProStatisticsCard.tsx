@@ -5,7 +5,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import Swords from 'lucide-react-native/icons/swords';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
-import { Button, Column, DisplayText, HeroCard, Icon, Row, Text } from '../../ui';
+import { Button, Column, DisplayText, HeroCard, Icon, Row, Text, useWindowClass } from '../../ui';
 
 /** Stands in for a period that the user's tier does not include. */
 export function ProStatisticsCard(): ReactNode {
@@ -16,6 +16,8 @@ export function ProStatisticsCard(): ReactNode {
     { icon: Target, text: t`Serve, receive and close games over the long run` },
     { icon: Flame, text: t`Your longest winning streak ever` },
   ];
+  const { isShort } = useWindowClass();
+  const upgradeButton = <Button label={t`See Pro`} onPress={() => router.push('/subscription?reason=statistics')} />;
 
   return (
     <HeroCard style={{ gap: 20 }}>
@@ -23,6 +25,8 @@ export function ProStatisticsCard(): ReactNode {
         <DisplayText role="heading" size={30} color="onHero">{t`Your whole history, with Pro`}</DisplayText>
         <Text color="onHeroMuted">{t`Every point you have played is already saved. Pro shows you more than the last 30 days.`}</Text>
       </Column>
+      {/* After the benefits, the button would be off screen on a short phone. */}
+      {isShort && upgradeButton}
       <Column gap={14}>
         {benefits.map(({ icon, text }, index) => (
           <Row key={index} gap={12}>
@@ -33,7 +37,7 @@ export function ProStatisticsCard(): ReactNode {
           </Row>
         ))}
       </Column>
-      <Button label={t`See Pro`} onPress={() => router.push('/subscription?reason=statistics')} />
+      {!isShort && upgradeButton}
     </HeroCard>
   );
 }

@@ -34,14 +34,14 @@ function AchievementBanner({ match }: { match: Match }): ReactNode {
   if (data === undefined) return null;
 
   const { isBestRating, winStreakLength, clubRank } = data;
-  const sentences: string[] = [];
-  if (isBestRating) sentences.push(t`Your best rating yet.`);
-  if (winStreakLength >= MIN_SHOWN_STREAK_LENGTH) sentences.push(t`${winStreakLength} wins in a row.`);
+  const highlightTexts: string[] = [];
+  if (isBestRating) highlightTexts.push(t`Your best rating yet.`);
+  if (winStreakLength >= MIN_SHOWN_STREAK_LENGTH) highlightTexts.push(t`${winStreakLength} wins in a row.`);
   if (match.rated && clubRank !== null)
-    sentences.push(
+    highlightTexts.push(
       t`Now ${selectOrdinal(clubRank, { one: '#st', two: '#nd', few: '#rd', other: '#th' })} in your club.`,
     );
-  return sentences.length > 0 && <Banner tone="primary" icon={Award} message={sentences.join(' ')} />;
+  return highlightTexts.length > 0 && <Banner tone="primary" icon={Award} message={highlightTexts.join(' ')} />;
 }
 
 function HeadToHeadBanner({ opponentId }: { opponentId: string }): ReactNode {

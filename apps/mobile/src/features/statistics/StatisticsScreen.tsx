@@ -70,7 +70,7 @@ function PeriodStatistics({ period }: { period: StatisticsPeriod }): ReactNode {
           title={t`No matches in this period`}
           message={t`Play a match to see your win rate, your serve and how your rating moves.`}
         >
-          <Button variant="tonal" isCompact label={t`Play a match`} onPress={() => router.push('/new-match')} />
+          <Button isCompact label={t`Play a match`} onPress={() => router.push('/new-match')} />
         </MessageCard>
       )}
     </>
