@@ -7,7 +7,7 @@ import { captureScreen } from './captureScreen';
 test("the demo player's doubles result to confirm", async ({ openPhone }) => {
   const phone = await openPhone({ player: await createSessionFor('mara@example.com') });
   await phone.setViewportSize({ width: 320, height: 568 });
-  await getButton(phone, 'Dispute').scrollIntoViewIfNeeded();
+  await getButton(phone, 'Dispute').evaluate((button) => button.scrollIntoView({ block: 'center' }));
   await captureScreen(phone, 'disputes/home-doubles');
 });
 
@@ -30,7 +30,7 @@ test('a result to confirm, and its dispute', async ({ openPhone }) => {
   await playMatch(await createPlayer({ displayName: 'Konstantin Papadopoulos' }), player);
   const phone = await openPhone({ player });
   await phone.setViewportSize({ width: 320, height: 568 });
-  await getButton(phone, 'Dispute').scrollIntoViewIfNeeded();
+  await getButton(phone, 'Dispute').evaluate((button) => button.scrollIntoView({ block: 'center' }));
   await captureScreen(phone, 'disputes/home');
 
   await getButton(phone, /^Konstantin/)

@@ -4,6 +4,8 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { useTodayMs } from './time';
 
 const NO_BREAK_SPACE = '\u00A0';
+// Within half a year, a day and a month identify a date.
+const MAX_DAY_OFFSET_WITHOUT_YEAR = 180;
 
 type DateInput = string | number | Date;
 
@@ -33,11 +35,8 @@ export function useFormat(): Format {
       if (dayOffset === -1) return t`Yesterday`;
       if (dayOffset === 1) return t`Tomorrow`;
       if (Math.abs(dayOffset) < 7) return formatDate(date, { weekday: 'long' });
-      return formatDate(date, {
-        day: 'numeric',
-        month: 'short',
-        year: isSameYear(date, todayMs) ? undefined : 'numeric',
-      });
+      const isYearImplied = isSameYear(date, todayMs) || Math.abs(dayOffset) <= MAX_DAY_OFFSET_WITHOUT_YEAR;
+      return formatDate(date, { day: 'numeric', month: 'short', year: isYearImplied ? undefined : 'numeric' });
     },
     formatDuration: (seconds) => {
       const minutes = Math.max(Math.round(seconds / 60), 1);

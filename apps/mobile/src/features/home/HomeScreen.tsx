@@ -24,7 +24,7 @@ import { QueryPlaceholder } from '../common/QueryPlaceholder';
 import { UnconfirmedResultCards } from '../disputes/UnconfirmedResultCards';
 import { MatchRow } from '../matches/MatchRow';
 import { NoMatchesCard } from '../matches/NoMatchesCard';
-import { useMatchHistory } from '../matches/useMatchLists';
+import { useMatchHistory, useOpenMatches } from '../matches/useMatchLists';
 import { useCurrentUserQuery, useOwnDisplayName } from '../me/useCurrentUserQuery';
 import { usePlayerSuggestions } from '../players/usePlayerSuggestions';
 import { OpenMatchCards } from './OpenMatchCards';
@@ -87,9 +87,10 @@ export function HomeScreen(): ReactNode {
 function RecentMatches({ isErrorHidden }: { isErrorHidden: boolean }): ReactNode {
   const { t } = useLingui();
   const { matches, query } = useMatchHistory();
+  const hasOpenMatch = useOpenMatches().length > 0;
   if (matches === undefined && isErrorHidden) return null;
   if (matches === undefined) return <QueryPlaceholder query={query} errorTitle={t`Couldn’t load your matches`} />;
-  if (matches.length === 0) return <NoMatchesCard />;
+  if (matches.length === 0) return hasOpenMatch ? null : <NoMatchesCard buttonVariant="tonal" />;
   return (
     <>
       <SectionTitle title={t`Recent matches`} action={{ label: t`See all`, onPress: () => router.push('/history') }} />

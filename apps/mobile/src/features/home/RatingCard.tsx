@@ -5,7 +5,7 @@ import { radii } from '@table-tennis/theme';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Column, DisplayText, HeroCard, Row, Text, TextButton, useColors } from '../../ui';
+import { Badge, Column, DisplayText, HeroCard, Row, Text, TextButton, useColors, useWindowClass } from '../../ui';
 import { formatSignedNumber } from '../common/useFormat';
 import { useAllowance } from '../me/useAllowance';
 import { getRatingChangeTone } from '../players/RatingChangeBadge';
@@ -14,6 +14,7 @@ import { Sparkline } from './Sparkline';
 export function RatingCard({ user }: { user: CurrentUser }): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
+  const { isNarrow } = useWindowClass();
   const previousRating = user.recentRatings.at(-2);
   const matchCountToRank = RATED_MATCHES_TO_RANK - user.ratedMatchCount;
 
@@ -23,7 +24,7 @@ export function RatingCard({ user }: { user: CurrentUser }): ReactNode {
         <Column accessible>
           <Text variant="label" color="onHeroMuted">{t`Your rating`}</Text>
           <Row gap={8}>
-            <DisplayText size={64} color="onHero">
+            <DisplayText size={isNarrow ? 52 : 64} color="onHero">
               {user.rating}
             </DisplayText>
             {previousRating !== undefined && <LastChangeBadge change={user.rating - previousRating} />}

@@ -8,6 +8,8 @@ const MARKER_RADIUS = 5;
 // More than the radius, because a fractional layout width is rounded.
 const PADDING = MARKER_RADIUS + 2;
 const MIN_WIDTH = 48;
+// Keeps a single rating change from spanning the full height.
+const MIN_VALUE_RANGE = 40;
 
 /** The course of the latest ratings, in the width that is left beside the rating. */
 export function Sparkline({ values }: { values: number[] }): ReactNode {
@@ -16,10 +18,12 @@ export function Sparkline({ values }: { values: number[] }): ReactNode {
   const [width, setWidth] = useState(0);
 
   const minValue = Math.min(...values);
-  const valueRange = Math.max(Math.max(...values) - minValue, 1);
+  const maxValue = Math.max(...values);
+  const centerValue = (minValue + maxValue) / 2;
+  const valueRange = Math.max(maxValue - minValue, MIN_VALUE_RANGE);
   const points = values.map((value, index) => ({
     x: PADDING + (index / (values.length - 1)) * (width - 2 * PADDING),
-    y: PADDING + (1 - (value - minValue) / valueRange) * (HEIGHT - 3 * PADDING),
+    y: PADDING + (0.5 - (value - centerValue) / valueRange) * (HEIGHT - 3 * PADDING),
   }));
   const lastPoint = points.at(-1);
   const line = points.map(({ x, y }) => `${x},${y}`).join(' ');

@@ -19,7 +19,7 @@ export function MatchHistoryScreen(): ReactNode {
           matches === undefined ? (
             <QueryPlaceholder query={query} errorTitle={t`Couldn’t load your matches`} />
           ) : (
-            <NoMatchesCard />
+            <NoMatchesCard buttonVariant="accent" />
           )
         }
         paging={query}

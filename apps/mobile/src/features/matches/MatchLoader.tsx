@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { MatchView } from '@table-tennis/client';
+import { radii } from '@table-tennis/theme';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScreenHeader, ScrollScreen, SkeletonList } from '../../ui';
+import { ScreenHeader, ScrollScreen, SkeletonBlock, SkeletonList } from '../../ui';
 import { isUnknownIdError } from '../common/isUnknownIdError';
 import { QueryPlaceholder } from '../common/QueryPlaceholder';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
@@ -20,7 +21,13 @@ export function MatchLoader({ children }: { children: (view: MatchView) => React
       <QueryPlaceholder
         query={query}
         errorTitle={t`Couldn’t load the match`}
-        skeleton={<SkeletonList rowCount={2} />}
+        skeleton={
+          <>
+            <SkeletonBlock height={116} radius={radii.card} />
+            <SkeletonList rowCount={2} />
+            <SkeletonBlock height={320} radius={radii.card} />
+          </>
+        }
       />
     </ScrollScreen>
   );

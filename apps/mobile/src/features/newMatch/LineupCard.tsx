@@ -12,6 +12,8 @@ import { ProvisionalLabel } from '../players/ProvisionalLabel';
 import { HeadToHeadLine } from '../statistics/HeadToHeadLine';
 import { findEmptyPosition, getChosenLineup, getSlotPlayer, listPositions, type MatchForm } from './matchForm';
 
+const MAX_FULL_NAME_LENGTH = 15;
+
 type LineupCardProps = { form: MatchForm; outcomes: RatingOutcome[]; onPressSlot: (position: PlayerPosition) => void };
 
 export function LineupCard({ form, outcomes, onPressSlot }: LineupCardProps): ReactNode {
@@ -66,7 +68,8 @@ function PlayerSlot({
   const colors = useColors();
   const player = getSlotPlayer(form, position);
   const name = player?.name ?? null;
-  const shownName = useWindowClass().isNarrow && name !== null ? getFirstName(name) : name;
+  const { isNarrow } = useWindowClass();
+  const shownName = name !== null && (isNarrow || name.length > MAX_FULL_NAME_LENGTH) ? getFirstName(name) : name;
   const outcome = outcomes.find(({ userId }) => userId === player?.userId);
   const sideALabel = form.type === 'doubles' ? t`Choose partner` : t`Choose a player`;
   const emptyLabel = position.side === 'A' ? sideALabel : t`Choose opponent`;
@@ -111,16 +114,16 @@ function WinChance({ probabilityOfSideA }: { probabilityOfSideA: number }): Reac
   const colors = useColors();
   const { formatPercent } = useFormat();
   // Rounded first, so that the two figures add up to 100%.
-  const shareOfSideA = Math.round(probabilityOfSideA * 100) / 100;
+  const roundedProbability = Math.round(probabilityOfSideA * 100) / 100;
   return (
     <Column accessible gap={4}>
       <Row gap={8}>
-        <Text variant="captionStrong">{formatPercent(shareOfSideA)}</Text>
+        <Text variant="captionStrong">{formatPercent(roundedProbability)}</Text>
         <Row flex={1} gap={3}>
-          <View style={[styles.bar, { flex: shareOfSideA, backgroundColor: colors.sideA }]} />
-          <View style={[styles.bar, { flex: 1 - shareOfSideA, backgroundColor: colors.sideB }]} />
+          <View style={[styles.bar, { flex: roundedProbability, backgroundColor: colors.sideA }]} />
+          <View style={[styles.bar, { flex: 1 - roundedProbability, backgroundColor: colors.sideB }]} />
         </Row>
-        <Text variant="captionStrong">{formatPercent(1 - shareOfSideA)}</Text>
+        <Text variant="captionStrong">{formatPercent(1 - roundedProbability)}</Text>
       </Row>
       <Text variant="caption" color="textMuted" align="center">{t`Chance to win`}</Text>
     </Column>

@@ -35,7 +35,7 @@ function ShareResultSheet({ match, onClose }: { match: Match; onClose: () => voi
   const { sharing } = useAdapters();
   const imageSize = Math.min(useWindowDimensions().width - 2 * sizes.screenMargin, MAX_IMAGE_SIZE);
   const imageRef = useRef<View>(null);
-  const share = useMutation({ mutationFn: () => sharing.shareViewImage(imageRef) });
+  const shareMutation = useMutation({ mutationFn: () => sharing.shareViewImage(imageRef) });
 
   return (
     <Sheet title={t`Share result`} onClose={onClose}>
@@ -44,8 +44,13 @@ function ShareResultSheet({ match, onClose }: { match: Match; onClose: () => voi
           <ResultImage match={match} size={imageSize} />
         </View>
       </View>
-      {share.isError && <Banner tone="negative" message={t`Couldn’t share the picture. Try again.`} />}
-      <Button icon={Share} label={t`Share picture`} isLoading={share.isPending} onPress={() => share.mutate()} />
+      {shareMutation.isError && <Banner tone="negative" message={t`Couldn’t share the picture. Try again.`} />}
+      <Button
+        icon={Share}
+        label={t`Share picture`}
+        isLoading={shareMutation.isPending}
+        onPress={() => shareMutation.mutate()}
+      />
     </Sheet>
   );
 }
