@@ -8,6 +8,7 @@ import { Button, MessageCard, ScreenHeader, ScrollScreen } from '../../ui';
 import { QueryPlaceholder } from '../common/QueryPlaceholder';
 import { useCurrentUserQuery } from '../me/useCurrentUserQuery';
 import { CoachDetailsCard } from './CoachDetailsCard';
+import { CoachListingIntroduction } from './CoachListingIntroduction';
 import { CoachProfileForm } from './CoachProfileForm';
 
 export function CoachProfileScreen(): ReactNode {
@@ -39,10 +40,7 @@ export function CoachProfileScreen(): ReactNode {
       footer={<Button label={t`Get Pro`} onPress={() => router.push('/subscription?reason=coach')} />}
     >
       {coachProfile === null ? (
-        <MessageCard
-          title={t`Let players find you as a coach`}
-          message={t`With Pro, you are listed in Discover with your specialisations and your rate. Coaching requests arrive in your chats.`}
-        />
+        <CoachListingIntroduction />
       ) : (
         <>
           <MessageCard

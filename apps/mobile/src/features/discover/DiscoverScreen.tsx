@@ -1,14 +1,29 @@
 import { useLingui } from '@lingui/react/macro';
 import { sizes } from '@table-tennis/theme';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Button, MessageCard, Screen, SearchField, SkeletonList, TabHeader } from '../../ui';
+import {
+  Button,
+  Column,
+  Icon,
+  Row,
+  Screen,
+  SearchField,
+  SkeletonList,
+  TabHeader,
+  Text,
+  type IconSource,
+} from '../../ui';
 import { CityResults } from '../geography/CityPicker';
 import { LocateFailureBanner } from '../map/LocateFailureBanner';
 import { useLocateMutation } from '../map/useLocateMutation';
 import { convertCityToOrigin, useSearchOrigin, type SearchOrigin } from '../map/useSearchOrigin';
+import { IntroductionCard } from './IntroductionCard';
 import { NearbyScreen } from './NearbyScreen';
 
 export function DiscoverScreen(): ReactNode {
@@ -26,10 +41,16 @@ function ChooseOriginScreen({ isLocating, onOriginChange }: ChooseOriginScreenPr
   const locate = useLocateMutation((position) => onOriginChange({ position, cityName: null }));
 
   const introduction = (
-    <MessageCard
+    <IntroductionCard
       title={t`Find your next opponent`}
       message={t`Search for a city or use your location to see players, tables and coaches.`}
-    />
+    >
+      <Row align="flex-start" style={styles.icons}>
+        <LabeledIcon icon={Users} label={t`Players`} />
+        <LabeledIcon icon={MapPin} label={t`Clubs & venues`} />
+        <LabeledIcon icon={GraduationCap} label={t`Coaches`} />
+      </Row>
+    </IntroductionCard>
   );
   return (
     <Screen header={<TabHeader title={t`Discover`} />}>
@@ -37,7 +58,7 @@ function ChooseOriginScreen({ isLocating, onOriginChange }: ChooseOriginScreenPr
         <SearchField label={t`Search for a city`} value={searchText} onChangeText={setSearchText} />
       </View>
       {searchText.trim() === '' ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.controls}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.controls, styles.content]}>
           <LocateFailureBanner locate={locate} />
           <Button
             icon={LocateFixed}
@@ -56,7 +77,20 @@ function ChooseOriginScreen({ isLocating, onOriginChange }: ChooseOriginScreenPr
   );
 }
 
+function LabeledIcon({ icon, label }: { icon: IconSource; label: string }): ReactNode {
+  return (
+    <Column flex={1} align="center" gap={6}>
+      <Icon source={icon} color="primary" size={26} />
+      <Text variant="caption" color="onHeroMuted" align="center" maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
   controls: { gap: sizes.cardGap, paddingHorizontal: sizes.screenMargin, paddingTop: 4, paddingBottom: 8 },
+  content: { flexGrow: 1, paddingBottom: sizes.screenMargin },
+  icons: { alignSelf: 'stretch' },
   results: { flex: 1 },
 });
