@@ -71,16 +71,20 @@ export function VenueList({
       )}
     </>
   );
+  // Only the server knows clubs. Without its response, an existing club would seem to be missing.
+  const hasLoadedClubs = query.data !== undefined;
   const footer = venues !== undefined && (
     <>
-      <CardList>
-        <ListRow
-          icon={Shield}
-          title={t`Is your club missing?`}
-          subtitle={t`Create it and register its tables.`}
-          onPress={() => router.push('/clubs/new')}
-        />
-      </CardList>
+      {hasLoadedClubs && (
+        <CardList>
+          <ListRow
+            icon={Shield}
+            title={t`Is your club missing?`}
+            subtitle={t`Create it and register its tables.`}
+            onPress={() => router.push('/clubs/new')}
+          />
+        </CardList>
+      )}
       <OpenStreetMapCredit />
     </>
   );
