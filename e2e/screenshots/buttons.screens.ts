@@ -112,7 +112,7 @@ test('devices', async ({ openPhone }) => {
   await captureScreen(phone, 'devices/settings-rows');
 });
 
-// A toast keeps the language in which it was shown, so every variant has the same text.
+// A toast keeps the language and the safe-area offset that it was shown with, so both are the same in every variant.
 test('button notices on Live scoring', async ({ openPhone }) => {
   const mira = await createPlayer({ displayName: 'Mira Kessler' });
   const jan = await createPlayer({ displayName: 'Jan Winter' });
@@ -124,6 +124,7 @@ test('button notices on Live scoring', async ({ openPhone }) => {
   await openNewMatch(phone, [mira], [jan]);
   await recordPoints(phone, 'AABABBA');
   await holdLongTimers(phone);
+  await captureScreen(phone, 'devices/live-connected');
 
   await setButtonsInRange(phone, false);
   await captureScreen(phone, 'devices/live-disconnected');

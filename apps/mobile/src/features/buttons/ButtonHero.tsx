@@ -1,6 +1,15 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ActivityIndicator, useWindowDimensions } from 'react-native';
-import { DisplayText, HeroCard, Row, Text, useColors, useAnnouncement, type IconSource } from '../../ui';
+import {
+  DisplayText,
+  HeroCard,
+  Row,
+  Text,
+  useAnnouncement,
+  useColors,
+  useWindowClass,
+  type IconSource,
+} from '../../ui';
 import { ButtonIllustration } from './ButtonIllustration';
 
 // The illustration's size, as a share of the window's height.
@@ -10,7 +19,7 @@ const FULL_HEIGHT_ILLUSTRATION_RATIO = 0.25;
 type ButtonHeroProps = PropsWithChildren<{
   title: string;
   message: string;
-  problemIcon?: IconSource;
+  errorIcon?: IconSource;
   isBusy?: boolean;
   /** Fills a screen that has no other content. */
   isFullHeight?: boolean;
@@ -19,21 +28,22 @@ type ButtonHeroProps = PropsWithChildren<{
 export function ButtonHero({
   title,
   message,
-  problemIcon,
+  errorIcon,
   isBusy = false,
   isFullHeight = false,
   children,
 }: ButtonHeroProps): ReactNode {
   const colors = useColors();
+  const { isNarrow } = useWindowClass();
   useAnnouncement(isFullHeight ? title : undefined);
   const illustrationSize =
     useWindowDimensions().height * (isFullHeight ? FULL_HEIGHT_ILLUSTRATION_RATIO : ILLUSTRATION_RATIO);
   return (
     <HeroCard style={{ flexGrow: isFullHeight ? 1 : 0, justifyContent: 'center', gap: 8 }}>
-      <ButtonIllustration size={illustrationSize} problemIcon={problemIcon} />
-      <Row gap={10} justify="center">
+      <ButtonIllustration size={illustrationSize} errorIcon={errorIcon} />
+      <Row gap={10} justify="center" style={{ marginTop: illustrationSize / 20 }}>
         {isBusy && <ActivityIndicator aria-hidden color={colors.onHero} />}
-        <DisplayText role="heading" size={28} color="onHero" align="center" style={{ flexShrink: 1 }}>
+        <DisplayText role="heading" size={isNarrow ? 24 : 28} color="onHero" align="center" style={{ flexShrink: 1 }}>
           {title}
         </DisplayText>
       </Row>

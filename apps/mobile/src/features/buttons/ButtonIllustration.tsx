@@ -5,10 +5,10 @@ import { Icon, useColors, type IconSource } from '../../ui';
 
 const RING_RADII = [79, 66, 53];
 
-/** A scoring button from above, inside rings of radio waves. With `problemIcon` it is grey and shows that icon. */
-export function ButtonIllustration({ size, problemIcon }: { size: number; problemIcon?: IconSource }): ReactNode {
+/** A scoring button from above, inside rings of radio waves. With `errorIcon` it is grey and shows that icon. */
+export function ButtonIllustration({ size, errorIcon }: { size: number; errorIcon?: IconSource }): ReactNode {
   const colors = useColors();
-  const isWorking = problemIcon === undefined;
+  const isWorking = errorIcon === undefined;
   return (
     <View aria-hidden style={styles.frame}>
       <Svg width={size} height={size} viewBox="0 0 160 160">
@@ -31,7 +31,7 @@ export function ButtonIllustration({ size, problemIcon }: { size: number; proble
       </Svg>
       {!isWorking && (
         <View style={styles.icon}>
-          <Icon source={problemIcon} color="hero" size={size / 5.5} />
+          <Icon source={errorIcon} color="hero" size={size / 5.5} />
         </View>
       )}
     </View>

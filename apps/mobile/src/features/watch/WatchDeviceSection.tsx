@@ -44,7 +44,7 @@ export function WatchDeviceSection(): ReactNode {
       )}
       {hasForgottenWatch && (
         <Button
-          variant="outline"
+          variant="tonal"
           label={t`Pair watch again`}
           onPress={() => guardStorageError(watchRelay.restoreForgottenWatches)}
         />

@@ -50,7 +50,7 @@ function SetupSteps(): ReactNode {
       <Divider />
       {steps.map((step, index) => (
         <Row key={step} gap={12}>
-          <StepMarker stepNumber={index + 1} isCompleted={index < completedStepCount} />
+          <StepMarker stepNumber={index + 1} currentStepNumber={completedStepCount + 1} />
           <Text color={index === completedStepCount ? 'text' : 'textMuted'} style={{ flex: 1 }}>
             {step}
           </Text>
@@ -60,10 +60,11 @@ function SetupSteps(): ReactNode {
   );
 }
 
-function StepMarker({ stepNumber, isCompleted }: { stepNumber: number; isCompleted: boolean }): ReactNode {
+function StepMarker({ stepNumber, currentStepNumber }: { stepNumber: number; currentStepNumber: number }): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
-  if (isCompleted) {
+  const isCurrent = stepNumber === currentStepNumber;
+  if (stepNumber < currentStepNumber) {
     return (
       <View
         accessible
@@ -76,8 +77,8 @@ function StepMarker({ stepNumber, isCompleted }: { stepNumber: number; isComplet
     );
   }
   return (
-    <View style={[styles.marker, { backgroundColor: colors.primaryMuted }]}>
-      <Text variant="captionStrong" color="primary" maxFontSizeMultiplier={1.3}>
+    <View style={[styles.marker, { backgroundColor: isCurrent ? colors.sideA : colors.surfaceMuted }]}>
+      <Text variant="captionStrong" color={isCurrent ? 'onSide' : 'textMuted'} maxFontSizeMultiplier={1.3}>
         {stepNumber}
       </Text>
     </View>

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import type { ReactNode } from 'react';
 import { useAdapters } from '../../../runtime/contexts';
-import { Button, TextButton } from '../../../ui';
+import { Button, navigateBack, TextButton } from '../../../ui';
 import { ButtonHero } from '../ButtonHero';
 import { PairingFrame } from './PairingFrame';
 
@@ -25,15 +25,19 @@ export function BluetoothUnavailableStep({ status, onRetry }: BluetoothUnavailab
       message: t`It has no Bluetooth Low Energy. You can still score on its screen.`,
     },
   };
-  const footer = status === 'denied' && (
-    <>
-      <Button label={t`Open settings`} onPress={externalLinks.openSystemSettings} />
-      <TextButton label={t`Try again`} onPress={onRetry} />
-    </>
-  );
+  const footers = {
+    off: null,
+    denied: (
+      <>
+        <Button label={t`Open settings`} onPress={externalLinks.openSystemSettings} />
+        <TextButton label={t`Try again`} onPress={onRetry} />
+      </>
+    ),
+    unsupported: <Button variant="outline" label={t`Close`} onPress={navigateBack} />,
+  };
   return (
-    <PairingFrame stepNumber={1} footer={footer}>
-      <ButtonHero isFullHeight problemIcon={BluetoothOff} {...texts[status]} />
+    <PairingFrame stepNumber={1} footer={footers[status]}>
+      <ButtonHero isFullHeight errorIcon={BluetoothOff} {...texts[status]} />
     </PairingFrame>
   );
 }

@@ -26,7 +26,7 @@ export function ScanStep({ onSelect, onScanAgain }: ScanStepProps): ReactNode {
       <PairingFrame stepNumber={1} footer={footer}>
         <ButtonHero
           isFullHeight
-          problemIcon={SearchX}
+          errorIcon={SearchX}
           title={t`No button found`}
           message={t`Check its battery, and that it isn’t connected to another phone. To switch an iTag on, hold it until it beeps.`}
         />

@@ -26,7 +26,13 @@ export function TestStep({ peripheral, onChooseAnother }: TestStepProps): ReactN
   return (
     <PairingFrame
       stepNumber={2}
-      footer={<Button variant="outline" label={t`Choose another button`} onPress={onChooseAnother} />}
+      footer={
+        <Button
+          variant={connection === 'incompatible' ? 'accent' : 'outline'}
+          label={t`Choose another button`}
+          onPress={onChooseAnother}
+        />
+      }
     >
       {connection === 'connected' && (
         <ButtonHero
@@ -41,7 +47,7 @@ export function TestStep({ peripheral, onChooseAnother }: TestStepProps): ReactN
       {connection === 'connecting' && hasTimedOut && (
         <ButtonHero
           isFullHeight
-          problemIcon={TriangleAlert}
+          errorIcon={TriangleAlert}
           title={t`${name} isn’t responding`}
           message={t`Check that Bluetooth and the button are on, and move it closer. We keep trying.`}
         />
@@ -49,7 +55,7 @@ export function TestStep({ peripheral, onChooseAnother }: TestStepProps): ReactN
       {connection === 'incompatible' && (
         <ButtonHero
           isFullHeight
-          problemIcon={TriangleAlert}
+          errorIcon={TriangleAlert}
           title={t`${name} can’t be used for scoring`}
           message={t`It doesn’t report presses in a way that the app understands.`}
         />
