@@ -5,7 +5,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge, Card, Column, ListRow, Row, Text } from '../../ui';
+import { Badge, Card, Column, Divider, ListRow, Row, Text } from '../../ui';
 import { useVenueName } from '../venues/venueTexts';
 import { SPECIALISATION_NAMES } from './specialisations';
 
@@ -25,10 +25,12 @@ export function CoachDetailsCard({ profile, children }: PropsWithChildren<{ prof
       </Row>
       {profile.bio !== '' && <Text>{profile.bio}</Text>}
       <Column style={styles.rows}>
+        {(venueId !== null || name !== null) && <Divider />}
         {venueId !== null && (
           <ListRow icon={MapPin} title={getVenueName({ name })} onPress={() => router.push(`/venues/${venueId}`)} />
         )}
         {venueId === null && name !== null && <ListRow icon={MapPin} title={name} />}
+        {profile.rateNote !== '' && <Divider />}
         {profile.rateNote !== '' && <ListRow icon={Banknote} title={profile.rateNote} />}
       </Column>
       {children}
@@ -36,4 +38,4 @@ export function CoachDetailsCard({ profile, children }: PropsWithChildren<{ prof
   );
 }
 
-const styles = StyleSheet.create({ badges: { flexWrap: 'wrap' }, rows: { marginVertical: -8 } });
+const styles = StyleSheet.create({ badges: { flexWrap: 'wrap' }, rows: { marginBottom: -12 } });

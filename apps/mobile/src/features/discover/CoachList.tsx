@@ -5,11 +5,11 @@ import { getDistance } from 'geolib';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { Fragment, type ReactNode } from 'react';
 import type { Position } from '../../adapters/location';
-import { Avatar, Button, CardList, Chip, ListRow, MessageCard, PagedList } from '../../ui';
+import { Avatar, Button, CardList, Chip, ListRow, MessageCard, PagedList, useWindowClass } from '../../ui';
 import { SPECIALISATION_NAMES } from '../coaches/specialisations';
 import { QueryPlaceholder } from '../common/QueryPlaceholder';
 import { joinDetails } from '../common/useFormat';
-import { DistanceText } from '../map/DistanceText';
+import { useFormatDistance } from '../map/useFormatDistance';
 import { ChipRow } from './ChipRow';
 import { SelectedRows } from './SelectedRows';
 import type { PinSelection } from './useNearbyPoints';
@@ -19,19 +19,20 @@ type CoachListProps = FilterProps & { query: NearbyResults['coachesQuery']; orig
 
 export function CoachList({ query, origin, selection, filters, onFiltersChange }: CoachListProps): ReactNode {
   const { t } = useLingui();
+  const formatDistance = useFormatDistance();
+  const { isNarrow } = useWindowClass();
 
   function renderCoach({ userId, displayName, specialisations, rateNote, location }: NearbyCoach): ReactNode {
     const topics = joinDetails(specialisations.map((specialisation) => t(SPECIALISATION_NAMES[specialisation])));
     // The distance to a city's centre says little about a coach who works anywhere in it.
     const cityName = location.venueId === null ? location.name : null;
-    const details = joinDetails([cityName, rateNote]);
+    const details = joinDetails([cityName ?? formatDistance(getDistance(origin, location)), rateNote]);
     return (
       <ListRow
         leading={<Avatar userId={userId} name={displayName} />}
         title={displayName}
-        subtitle={details === '' ? topics : `${topics}\n${details}`}
-        trailing={cityName === null && <DistanceText distanceMeters={getDistance(origin, location)} />}
-        hasChevron={false}
+        subtitle={`${topics}\n${details}`}
+        hasChevron={!isNarrow}
         onPress={() => router.push(`/players/${userId}`)}
       />
     );

@@ -31,10 +31,10 @@ export function ListPanel({
 }: ListPanelProps): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
-  const restingTop = isExpanded ? expandedTop : collapsedTop;
-  const top = useSharedValue(restingTop);
+  const targetTop = isExpanded ? expandedTop : collapsedTop;
+  const top = useSharedValue(targetTop);
   const positionStyle = useAnimatedStyle(() => ({ top: top.get() }));
-  useEffect(() => top.set(withTiming(restingTop)), [top, restingTop]);
+  useEffect(() => top.set(withTiming(targetTop)), [top, targetTop]);
 
   function setIsExpanded(shouldExpand: boolean): void {
     if (!shouldExpand) Keyboard.dismiss();

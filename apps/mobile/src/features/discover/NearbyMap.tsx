@@ -90,7 +90,7 @@ export function NearbyMap({ tab, points, origin, viewport, selection, onSearchAr
             icon={RefreshCw}
             label={t`Search this area`}
             onPress={() => onSearchAround(center)}
-            style={styles.searchAreaButton}
+            style={[styles.searchAreaButton, { backgroundColor: colors.surfaceSelected }]}
           />
         </View>
       )}

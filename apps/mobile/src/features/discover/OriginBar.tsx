@@ -27,12 +27,11 @@ export function OriginBar({ origin, onOriginChange }: OriginBarProps): ReactNode
 
   function closeSearch(): void {
     setIsSearchOpen(false);
-
     locate.reset();
   }
 
   return (
-    <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+    <View style={[styles.bar, { backgroundColor: colors.surfaceSelected, borderColor: colors.border }]}>
       <Touchable
         aria-label={t`${originName}. Search for a city`}
         onPress={() => setIsSearchOpen(true)}

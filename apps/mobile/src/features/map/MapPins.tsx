@@ -22,7 +22,7 @@ export function ClusterPin({ count }: { count: number }): ReactNode {
   return (
     <View style={styles.target}>
       <View style={[styles.pin, styles.countPin, { backgroundColor: colors.hero, borderColor: colors.onHero }]}>
-        <Count count={count} />
+        <PinCount count={count} />
       </View>
     </View>
   );
@@ -32,10 +32,10 @@ export function ClusterPin({ count }: { count: number }): ReactNode {
 export function PlayerCountPin({ count }: { count: number }): ReactNode {
   const colors = useColors();
   return (
-    <View style={[styles.halo, { backgroundColor: `${colors.sideA}2E`, borderColor: `${colors.sideA}55` }]}>
+    <View style={[styles.halo, { backgroundColor: `${colors.primary}2E`, borderColor: `${colors.primary}55` }]}>
       <View style={[styles.pin, styles.countPin, { backgroundColor: colors.hero, borderColor: colors.onHero }]}>
         <Icon source={Users} color="onHero" size={14} />
-        <Count count={count} />
+        <PinCount count={count} />
       </View>
     </View>
   );
@@ -46,7 +46,7 @@ export function OwnPositionDot(): ReactNode {
   return <View style={[styles.pin, styles.dot, { backgroundColor: colors.sideA, borderColor: colors.onSide }]} />;
 }
 
-function Count({ count }: { count: number }): ReactNode {
+function PinCount({ count }: { count: number }): ReactNode {
   return (
     <DisplayText size={19} color="onHero" allowFontScaling={false}>
       {count}

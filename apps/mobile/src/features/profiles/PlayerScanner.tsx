@@ -28,17 +28,17 @@ export function PlayerScanner({ onPlayerScanned }: PlayerScannerProps): ReactNod
     if (userId !== null) lookup.mutate({ userId }, { onSuccess: (player) => onPlayerScanned(player) });
   }
 
-  function getProblem(): string | null {
+  function getScanErrorMessage(): string | null {
     if (isOtherCode) return t`That isn’t a player code.`;
     if (!lookup.isError) return null;
     return getErrorCode(lookup.error) === 'NOT_FOUND' ? t`This player isn’t available` : getErrorMessage(lookup.error);
   }
 
-  const problem = getProblem();
+  const errorMessage = getScanErrorMessage();
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <QrScanner onScan={handleScan} />
-      {problem !== null && <Banner tone="negative" message={problem} />}
+      {errorMessage !== null && <Banner tone="negative" message={errorMessage} />}
       {lookup.isPending && <ActivityIndicator aria-label={t`Loading`} color={colors.textMuted} />}
       <Text color="textMuted" align="center">{t`Players find their code in Settings, under “My player code”.`}</Text>
     </ScrollView>

@@ -60,7 +60,7 @@ export function ProfileCodeScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: 16 },
+  card: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly', gap: 10, paddingVertical: 14 },
   name: { maxWidth: '100%' },
   nameText: { flexShrink: 1 },
   code: { padding: 22, borderRadius: radii.card, backgroundColor: lightColors.surface },

@@ -33,14 +33,14 @@ export function ProfileHero({ player }: { player: PlayerProfile }): ReactNode {
       </Column>
       <View style={[styles.divider, { backgroundColor: colors.heroOverlay }]} />
       <Row align="flex-start" gap={12}>
-        <Figure value={player.rating} label={isProvisional ? t`Provisional rating` : t`Rating`} />
-        <Figure value={player.ratedMatchCount} label={t`Rated matches`} />
+        <ProfileStatistic value={player.rating} label={isProvisional ? t`Provisional rating` : t`Rating`} />
+        <ProfileStatistic value={player.ratedMatchCount} label={t`Rated matches`} />
       </Row>
     </HeroCard>
   );
 }
 
-function Figure({ value, label }: { value: number; label: string }): ReactNode {
+function ProfileStatistic({ value, label }: { value: number; label: string }): ReactNode {
   return (
     <Column accessible flex={1}>
       <DisplayText size={40} color="onHero" align="center">

@@ -51,7 +51,7 @@ export function ProfileScreen(): ReactNode {
     </>
   );
   return (
-    <ScrollScreen header={<ScreenHeader />}>
+    <ScrollScreen header={<ScreenHeader title={t`Profile`} />}>
       {isUnavailable ? (
         <MessageCard
           icon={UserX}
@@ -90,7 +90,10 @@ function LoadedProfile({ player, onRefresh }: { player: PlayerProfile; onRefresh
   return (
     <ScrollScreen
       header={
-        <ScreenHeader trailing={!isOwnProfile && <PlayerSafetyButton userId={userId} displayName={displayName} />} />
+        <ScreenHeader
+          title={t`Profile`}
+          trailing={!isOwnProfile && <PlayerSafetyButton userId={userId} displayName={displayName} />}
+        />
       }
       footer={!isOwnProfile && footer}
       onRefresh={onRefresh}

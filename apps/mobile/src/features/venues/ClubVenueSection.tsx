@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { useUserRuntime } from '../../runtime/contexts';
-import { CardList, ListRow } from '../../ui';
+import { CardList, ListRow, SectionTitle } from '../../ui';
 import { getVenueProposalHref } from '../chat/links';
 import { DirectionsRow } from './DirectionsRow';
 import { VenueMap } from './VenueMap';
@@ -20,6 +20,7 @@ export function ClubVenueSection({ clubId }: { clubId: string }): ReactNode {
 
   return (
     <>
+      <SectionTitle title={t`Venue`} />
       <VenueMap venue={venue} height={150} />
       <CardList>
         <DirectionsRow venue={venue} />

@@ -90,15 +90,17 @@ export function NewVenueScreen(): ReactNode {
         returnKeyType="done"
         selectTextOnFocus
       />
-      <SegmentedControl
-        label={t`Indoor or outdoor`}
-        options={[
-          { value: 'outdoor', label: t`Outdoor` },
-          { value: 'indoor', label: t`Indoor` },
-        ]}
-        value={setting.field.value}
-        onChange={setting.field.onChange}
-      />
+      <LabeledGroup label={t`Indoor or outdoor`}>
+        <SegmentedControl
+          label={t`Indoor or outdoor`}
+          options={[
+            { value: 'outdoor', label: t`Outdoor` },
+            { value: 'indoor', label: t`Indoor` },
+          ]}
+          value={setting.field.value}
+          onChange={setting.field.onChange}
+        />
+      </LabeledGroup>
       <FormTextField
         control={control}
         name="address"
@@ -108,7 +110,6 @@ export function NewVenueScreen(): ReactNode {
         autoComplete="off"
         returnKeyType="done"
       />
-
       <UnsavedChangesGuard
         hasChanges={isDirty}
         isSaved={createVenue.isSuccess}

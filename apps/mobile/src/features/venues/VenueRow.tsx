@@ -2,9 +2,9 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, IconTile, Text, Touchable } from '../../ui';
+import { Column, IconTile, Row, Text, Touchable } from '../../ui';
 import { useIsOffline } from '../common/useIsOffline';
-import { DistanceText } from '../map/DistanceText';
+import { useFormatDistance } from '../map/useFormatDistance';
 import { getVenueIcon } from './venueIcon';
 import type { NearbyVenue } from './venueSearch';
 import { useVenueDetails, useVenueName } from './venueTexts';
@@ -13,6 +13,7 @@ export function VenueRow({ venue, onPress }: { venue: NearbyVenue; onPress: () =
   const { t } = useLingui();
   const getVenueName = useVenueName();
   const getVenueDetails = useVenueDetails();
+  const formatDistance = useFormatDistance();
   const isOffline = useIsOffline();
   const details = getVenueDetails(venue) || venue.address;
   // A cached count can be days old.
@@ -22,9 +23,14 @@ export function VenueRow({ venue, onPress }: { venue: NearbyVenue; onPress: () =
     <Touchable onPress={() => onPress()} style={styles.row}>
       <IconTile source={getVenueIcon(venue)} size={40} />
       <Column flex={1}>
-        <Text variant="bodyStrong" numberOfLines={3}>
-          {getVenueName(venue)}
-        </Text>
+        <Row gap={8} align="baseline">
+          <Text variant="bodyStrong" numberOfLines={3} style={styles.name}>
+            {getVenueName(venue)}
+          </Text>
+          <Text variant="captionStrong" color="textMuted" maxFontSizeMultiplier={1.3}>
+            {formatDistance(venue.distanceMeters)}
+          </Text>
+        </Row>
         {details !== null && (
           <Text variant="caption" color="textMuted">
             {details}
@@ -37,11 +43,11 @@ export function VenueRow({ venue, onPress }: { venue: NearbyVenue; onPress: () =
           </Text>
         )}
       </Column>
-      <DistanceText distanceMeters={venue.distanceMeters} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 11 },
+  name: { flex: 1 },
 });

@@ -108,10 +108,17 @@ function VenueFacts({ venue }: { venue: Venue }): ReactNode {
   return (
     <Row align="stretch" gap={12}>
       {tableCount !== null && (
-        <StatTile value={String(tableCount)} label={t`${plural(tableCount, { one: 'Table', other: 'Tables' })}`} />
+        <Column flex={1}>
+          <StatTile value={String(tableCount)} label={t`${plural(tableCount, { one: 'Table', other: 'Tables' })}`} />
+        </Column>
       )}
       {isIndoor !== null && (
-        <StatTile value={isIndoor ? t`Indoor` : t`Outdoor`} label={isIndoor ? t`In any weather` : t`In the open air`} />
+        <Column flex={1}>
+          <StatTile
+            value={isIndoor ? t`Indoor` : t`Outdoor`}
+            label={isIndoor ? t`In any weather` : t`In the open air`}
+          />
+        </Column>
       )}
     </Row>
   );
