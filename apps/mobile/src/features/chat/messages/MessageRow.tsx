@@ -29,6 +29,7 @@ export function MessageRow({ item, conversation, onSelect }: MessageRowProps): R
   const isOwn = item.senderId === useUserRuntime().userId;
   const senderName = isOwn ? t`You` : getSenderName(i18n, conversation, item);
   const hasSenderLine = conversation.isGroup && !isOwn;
+  const hasRecipients = conversation.otherMembers.length > 0;
   const messageKey = { conversationId: conversation.id, messageId: item.id };
   const selectItem = isOwn ? undefined : (): void => onSelect?.(item);
 
@@ -44,7 +45,7 @@ export function MessageRow({ item, conversation, onSelect }: MessageRowProps): R
             messageKey={messageKey}
             proposal={content}
             isOwn={isOwn}
-            canBeAnswered={item.status === 'sent' && conversation.otherMembers.length > 0}
+            canBeAnswered={item.status === 'sent' && hasRecipients}
             onLongPress={selectItem}
           />
         );
@@ -78,7 +79,9 @@ export function MessageRow({ item, conversation, onSelect }: MessageRowProps): R
         </Row>
       )}
       {renderContent()}
-      {isSenderContent(content) && !hasSenderLine && item.endsGroup && <MessageStatus item={item} isOwn={isOwn} />}
+      {isSenderContent(content) && !hasSenderLine && item.endsGroup && (
+        <MessageStatus item={item} isOwn={isOwn} hasRecipients={hasRecipients} />
+      )}
     </Column>
   );
 }

@@ -10,12 +10,14 @@ import { useIsOffline } from '../../common/useIsOffline';
 import { useOutbox } from '../useOutbox';
 import type { TimelineItem } from './timeline';
 
+type MessageStatusProps = { item: TimelineItem; isOwn: boolean; hasRecipients: boolean };
+
 /** The line below a group of messages: its time, or why it has not been sent. */
-export function MessageStatus({ item, isOwn }: { item: TimelineItem; isOwn: boolean }): ReactNode {
+export function MessageStatus({ item, isOwn, hasRecipients }: MessageStatusProps): ReactNode {
   const { t } = useLingui();
   const { formatTime } = useFormat();
   const isOffline = useIsOffline();
-  if (item.status === 'refused') return <Refusal item={item} />;
+  if (item.status === 'refused') return <RefusedMessageStatus item={item} hasRecipients={hasRecipients} />;
 
   const isQueued = item.status === 'queued';
   const queuedLabel = isOffline ? t`Sends when you’re online` : t`Sending…`;
@@ -29,11 +31,12 @@ export function MessageStatus({ item, isOwn }: { item: TimelineItem; isOwn: bool
   );
 }
 
-function Refusal({ item }: { item: TimelineItem }): ReactNode {
+function RefusedMessageStatus({ item, hasRecipients }: Omit<MessageStatusProps, 'isOwn'>): ReactNode {
   const { t } = useLingui();
   const outbox = useOutbox();
-  const guardStorage = useStorageErrorGuard();
+  const guardStorageError = useStorageErrorGuard();
 
+  const canRetry = hasRecipients && item.refusalCode !== 'PROPOSAL_EXPIRED';
   const retryLabel = item.refusalCode === 'PROPOSAL_VENUE_NOT_FOUND' ? t`Send without it` : t`Send again`;
 
   function describeRefusal(): string {
@@ -61,10 +64,10 @@ function Refusal({ item }: { item: TimelineItem }): ReactNode {
         <TextButton
           color="negative"
           label={t`Delete`}
-          onPress={() => guardStorage(() => outbox.discardMessage(item.id))}
+          onPress={() => guardStorageError(() => outbox.discardMessage(item.id))}
         />
-        {item.refusalCode !== 'PROPOSAL_EXPIRED' && (
-          <TextButton label={retryLabel} onPress={() => guardStorage(() => outbox.retryMessage(item.id))} />
+        {canRetry && (
+          <TextButton label={retryLabel} onPress={() => guardStorageError(() => outbox.retryMessage(item.id))} />
         )}
       </Row>
     </Column>
