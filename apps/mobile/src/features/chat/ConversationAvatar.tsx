@@ -5,9 +5,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Icon, useColors } from '../../ui';
 
-/** Two avatars of this fraction of `size` overlap on the diagonal without covering each other's initials. */
-const MEMBER_AVATAR_SCALE = 0.58;
-const RING_WIDTH = 2;
+/** Two avatars of this fraction of `size` fit on the diagonal without touching. */
+const MEMBER_AVATAR_SCALE = 0.57;
 
 export function ConversationAvatar({ conversation, size }: { conversation: Conversation; size: number }): ReactNode {
   const colors = useColors();
@@ -27,7 +26,7 @@ export function ConversationAvatar({ conversation, size }: { conversation: Conve
   return (
     <View style={{ width: size, height: size }}>
       <Avatar userId={firstMember.userId} name={firstMember.displayName} size={memberSize} />
-      <View style={[styles.secondMember, { backgroundColor: colors.surface }]}>
+      <View style={styles.secondMember}>
         <Avatar userId={secondMember.userId} name={secondMember.displayName} size={memberSize} />
       </View>
     </View>
@@ -36,11 +35,5 @@ export function ConversationAvatar({ conversation, size }: { conversation: Conve
 
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
-  secondMember: {
-    position: 'absolute',
-    right: -RING_WIDTH,
-    bottom: -RING_WIDTH,
-    padding: RING_WIDTH,
-    borderRadius: radii.pill,
-  },
+  secondMember: { position: 'absolute', right: 0, bottom: 0 },
 });

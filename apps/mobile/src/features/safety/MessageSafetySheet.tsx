@@ -3,7 +3,9 @@ import type { ChatMessage } from '@table-tennis/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
-import { CardList, ListRow, Sheet, Text } from '../../ui';
+import { View } from 'react-native';
+import { CardList, ListRow, Sheet, Text, useColors } from '../../ui';
+import { bubbleStyles } from '../chat/messages/bubbleStyles';
 import { BlockConfirmation } from './BlockConfirmation';
 import type { SafetyStep } from './PlayerSafetySheet';
 import { ReportForm } from './ReportForm';
@@ -16,6 +18,7 @@ type MessageSafetySheetProps = {
 /** It repeats the message as selectable text, so that it can be copied. */
 export function MessageSafetySheet({ message, onClose }: MessageSafetySheetProps): ReactNode {
   const { t } = useLingui();
+  const colors = useColors();
   const [step, setStep] = useState<SafetyStep>('menu');
   const { id: messageId, senderId, content } = message;
   const text = 'body' in content ? content.body : '';
@@ -24,9 +27,17 @@ export function MessageSafetySheet({ message, onClose }: MessageSafetySheetProps
   return (
     <Sheet title={titles[step]} onClose={onClose}>
       {step === 'menu' && text !== '' && (
-        <Text selectable color="textMuted" numberOfLines={6}>
-          {text}
-        </Text>
+        <View
+          style={[
+            bubbleStyles.bubble,
+            bubbleStyles.received,
+            { alignSelf: 'flex-start', backgroundColor: colors.surfaceMuted, borderColor: colors.surfaceMuted },
+          ]}
+        >
+          <Text selectable numberOfLines={6}>
+            {text}
+          </Text>
+        </View>
       )}
       {step === 'menu' && (
         <CardList>

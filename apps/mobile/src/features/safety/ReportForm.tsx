@@ -47,7 +47,6 @@ export function ReportForm({ subject, subjectId, onClose }: ReportFormProps): Re
 
   return (
     <>
-      <Text color="textMuted">{t`Only our moderators see your report.`}</Text>
       <View role="radiogroup" aria-label={t`Reason`}>
         <CardList>
           {REPORT_REASONS_BY_SUBJECT[subject].map((reason) => (
@@ -74,6 +73,9 @@ export function ReportForm({ subject, subjectId, onClose }: ReportFormProps): Re
       />
       {report.isError && <Banner tone="negative" message={getErrorMessage(report.error)} />}
       <Button label={t`Send report`} isLoading={report.isPending} onPress={() => void submitReport()} />
+      <Text variant="caption" color="textMuted" align="center">
+        {t`Only our moderators see your report.`}
+      </Text>
     </>
   );
 }

@@ -33,7 +33,7 @@ export function Composer({ conversationId, onSend }: { conversationId: string; o
   const colorScheme = useActiveColorScheme();
   const { fontScale } = useWindowDimensions();
   const outbox = useOutbox();
-  const guardStorage = useStorageErrorGuard();
+  const guardStorageError = useStorageErrorGuard();
   const requestPushPermission = usePushPermissionPrompt();
   const [draft, setDraft] = useDraft(`message.${conversationId}`);
   const canSend = v.safeParse(MessageBodySchema, draft).success;
@@ -53,9 +53,11 @@ export function Composer({ conversationId, onSend }: { conversationId: string; o
     return t`This text has hidden characters that can’t be sent. Type it instead of pasting it.`;
   }
 
+  const errorMessage = getErrorMessage();
+  const borderColor = errorMessage === undefined ? colors.border : colors.negative;
   return (
     <Column gap={6}>
-      <FieldError message={getErrorMessage()} />
+      <FieldError message={errorMessage} />
       <Row gap={8} align="flex-end">
         <IconButton
           variant="tonal"
@@ -76,13 +78,13 @@ export function Composer({ conversationId, onSend }: { conversationId: string; o
             styles.input,
             // Returns to one line as soon as a message of several lines is sent.
             draft === '' && { height: singleLineHeight },
-            { color: colors.text, backgroundColor: colors.surface, borderColor: colors.border },
+            { color: colors.text, backgroundColor: colors.surface, borderColor },
           ]}
         />
         <Touchable
           aria-label={t`Send`}
           disabled={!canSend}
-          onPress={() => guardStorage(sendDraft)}
+          onPress={() => guardStorageError(sendDraft)}
           style={[styles.sendButton, { backgroundColor: canSend ? colors.sideA : colors.surfaceMuted }]}
         >
           <Icon source={ArrowUp} color={canSend ? 'onSide' : 'textMuted'} />

@@ -4,28 +4,26 @@ import type { Conversation } from '@table-tennis/contract';
 import { sizes } from '@table-tennis/theme';
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Button, Column, Icon, IconButton, navigateBack, Row, Text, Touchable, useWindowClass } from '../../../ui';
+import { Button, Column, IconButton, navigateBack, Row, Text, Touchable } from '../../../ui';
 import { joinDetails } from '../../common/useFormat';
 import { LEVEL_NAMES } from '../../players/levels';
 import { ConversationAvatar } from '../ConversationAvatar';
 import { getConversationTitle } from '../conversationNames';
 import { useStartMatch } from './useStartMatch';
 
-// With larger text, the label of Start match would leave no room for the name.
-const MAX_FONT_SCALE_FOR_BUTTON_LABEL = 1.15;
+/** At a `fontScale` of 1. In a narrower window, the label of Start match would truncate most names. */
+const MIN_WIDTH_FOR_BUTTON_LABEL = 390;
 
 export function ConversationHeader({ conversation }: { conversation: Conversation }): ReactNode {
   const { t, i18n } = useLingui();
-  const { fontScale } = useWindowDimensions();
-  const { isNarrow } = useWindowClass();
+  const { width, fontScale } = useWindowDimensions();
   const startMatch = useStartMatch(conversation);
   const title = getConversationTitle(i18n, conversation);
   const [member] = conversation.otherMembers;
-  const startButton = { variant: 'tonal', icon: Play, label: t`Start match`, onPress: startMatch } as const;
+  const startButton = { variant: 'tonal', label: t`Start match`, onPress: startMatch } as const;
 
   function getSubtitle(): string | null {
     if (member === undefined) return null;
@@ -36,7 +34,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   }
 
   const subtitle = getSubtitle();
-  const hasRoomForLabel = !isNarrow && fontScale <= MAX_FONT_SCALE_FOR_BUTTON_LABEL;
+  const isButtonLabelVisible = width >= MIN_WIDTH_FOR_BUTTON_LABEL * fontScale;
   return (
     <Row gap={8} style={styles.header}>
       <IconButton label={t`Back`} icon={ChevronLeft} onPress={navigateBack} />
@@ -47,12 +45,9 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
       >
         <ConversationAvatar conversation={conversation} size={40} />
         <Column flex={1}>
-          <Row>
-            <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
-              {title}
-            </Text>
-            <Icon source={ChevronRight} color="textMuted" size={16} />
-          </Row>
+          <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
           {subtitle !== null && (
             <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {subtitle}
@@ -61,7 +56,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
         </Column>
       </Touchable>
       {member !== undefined &&
-        (hasRoomForLabel ? <Button {...startButton} isCompact /> : <IconButton {...startButton} />)}
+        (isButtonLabelVisible ? <Button {...startButton} isCompact /> : <IconButton {...startButton} icon={Play} />)}
     </Row>
   );
 }
@@ -69,5 +64,4 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
 const styles = StyleSheet.create({
   header: { minHeight: 60, paddingHorizontal: sizes.screenMargin, paddingVertical: 8 },
   identity: { flex: 1, minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  title: { flexShrink: 1 },
 });

@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
   text: { flex: 1 },
   coachingBadge: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: 4 },
-  unreadCount: { minWidth: 22, paddingHorizontal: 6, paddingVertical: 2, borderRadius: radii.pill },
+  unreadCount: { minWidth: 22, height: 22, justifyContent: 'center', paddingHorizontal: 6, borderRadius: radii.pill },
 });

@@ -22,7 +22,7 @@ export function UnlistedMessagesCard({ listedConversations }: { listedConversati
 
   const messageCount = entries.length;
   return (
-    <View style={{ paddingHorizontal: sizes.screenMargin, paddingBottom: 8 }}>
+    <View style={{ paddingHorizontal: sizes.screenMargin, paddingTop: 4, paddingBottom: 8 }}>
       <CardList>
         <ListRow
           icon={CircleAlert}

@@ -5,7 +5,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode, type RefObject } from 'react';
 import { ActivityIndicator, FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { useUserRuntime } from '../../../runtime/contexts';
-import { IconButton, TextButton, useColors } from '../../../ui';
+import { Divider, IconButton, TextButton, useColors } from '../../../ui';
 import { QueryPlaceholder } from '../../common/QueryPlaceholder';
 import { MessageSafetySheet } from '../../safety/MessageSafetySheet';
 import { useOutboxEntries } from '../useOutbox';
@@ -51,6 +51,7 @@ export function MessageList({ conversation, listRef }: MessageListProps): ReactN
 
   return (
     <View style={styles.container}>
+      <Divider />
       <FlatList
         ref={listRef}
         inverted
@@ -68,6 +69,7 @@ export function MessageList({ conversation, listRef }: MessageListProps): ReactN
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
+      <Divider />
       {isScrolledBack && (
         <IconButton
           variant="outline"
@@ -84,7 +86,7 @@ export function MessageList({ conversation, listRef }: MessageListProps): ReactN
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingHorizontal: sizes.screenMargin, paddingVertical: 4 },
+  content: { paddingHorizontal: sizes.screenMargin, paddingVertical: 8 },
   emptyContent: { flexGrow: 1, justifyContent: 'center', padding: sizes.screenMargin },
   spinner: { height: sizes.touchTarget },
   latestButton: { position: 'absolute', right: sizes.screenMargin, bottom: 8 },

@@ -49,7 +49,7 @@ export function MemberSelectionScreen(props: MemberSelectionScreenProps): ReactN
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const userIds = [...fixedMembers, ...addedMembers].map((member) => member.userId);
-  const hasRoom = userIds.length + 1 < CHAT_LIMITS.memberCount;
+  const canAddMember = userIds.length + 1 < CHAT_LIMITS.memberCount;
   const suggestions = usePlayerSuggestions()
     .flatMap((player) => player.summary ?? [])
     .filter((player) => !userIds.includes(player.userId))
@@ -103,7 +103,7 @@ export function MemberSelectionScreen(props: MemberSelectionScreenProps): ReactN
             trailing={<IconButton label={t`Remove ${name}`} icon={X} onPress={() => removeMember(userId)} />}
           />
         ))}
-        {hasRoom && (
+        {canAddMember && (
           <ListRow
             leading={<IconTile source={Search} size={40} />}
             title={t`Find a player`}
@@ -112,7 +112,7 @@ export function MemberSelectionScreen(props: MemberSelectionScreenProps): ReactN
           />
         )}
       </CardList>
-      {hasRoom && suggestions.length > 0 && (
+      {canAddMember && suggestions.length > 0 && (
         <LabeledGroup label={t`Players you know`}>
           <CardList>
             {suggestions.map((player) => (

@@ -60,7 +60,7 @@ export function VenueField({ venue, onChange }: VenueFieldProps): ReactNode {
   return (
     <>
       <CardList>
-        <Row gap={8}>
+        <Row gap={8} style={{ paddingVertical: 6 }}>
           <Column flex={1}>
             <ListRow
               icon={MapPin}

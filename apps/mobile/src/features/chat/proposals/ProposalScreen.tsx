@@ -31,7 +31,7 @@ function ProposalEditor({ conversation }: { conversation: Conversation }): React
   const { t, i18n } = useLingui();
   const { clock } = useAdapters();
   const outbox = useOutbox();
-  const guardStorage = useStorageErrorGuard();
+  const guardStorageError = useStorageErrorGuard();
   const requestPushPermission = usePushPermissionPrompt();
   const { intent, venueId, venueName } = useLocalSearchParams<ProposalParams>();
   const isChallenge = intent === 'challenge';
@@ -61,7 +61,7 @@ function ProposalEditor({ conversation }: { conversation: Conversation }): React
     requestPushPermission();
   }
 
-  const submitForm = handleSubmit((form) => guardStorage(() => enqueueProposal(form)));
+  const submitForm = handleSubmit((form) => guardStorageError(() => enqueueProposal(form)));
   const maxLength = CHAT_LIMITS.proposalNoteMaxLength;
   return (
     <ScrollScreen

@@ -19,6 +19,7 @@ export function ProposalSummary({ proposal, isVenueLinked = false }: ProposalSum
   const { t } = useLingui();
   const { formatProposalTime, getVenueName } = useProposalTexts();
   const venueName = getVenueName(proposal);
+  const isActive = proposal.state === 'open' || proposal.state === 'accepted';
   const labels: Record<Proposal['state'], string> = {
     open: proposal.isChallenge ? t({ message: 'Challenge', context: 'noun' }) : t`Proposal`,
     accepted: t`Accepted`,
@@ -37,7 +38,9 @@ export function ProposalSummary({ proposal, isVenueLinked = false }: ProposalSum
         >
           {labels[proposal.state]}
         </Text>
-        <Text variant="heading">{formatProposalTime(proposal.proposalAt)}</Text>
+        <Text variant="heading" color={isActive ? 'text' : 'textMuted'}>
+          {formatProposalTime(proposal.proposalAt)}
+        </Text>
         {venueName !== null && (
           <Text variant="caption" color={isVenueLinked ? 'primary' : 'textMuted'}>
             {venueName}
