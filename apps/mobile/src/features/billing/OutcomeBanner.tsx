@@ -3,12 +3,14 @@ import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useAdapters } from '../../runtime/contexts';
-import { Banner, type Tone } from '../../ui';
+import { Banner, useAnnouncement, type Tone } from '../../ui';
 import { useOpenPage } from '../account/useOpenPage';
 import { MANAGEMENT_URLS } from './managementUrls';
 import type { PurchaseOutcome } from './purchaseSync';
 
-const NOTICES: Record<Exclude<PurchaseOutcome, 'recorded'>, { tone: Tone; message: MessageDescriptor }> = {
+type UnsuccessfulOutcome = Exclude<PurchaseOutcome, 'recorded'>;
+
+const NOTICES: Record<UnsuccessfulOutcome, { tone: Tone; message: MessageDescriptor }> = {
   pending: {
     tone: 'warning',
     message: msg`Your payment is waiting for approval. Your plan starts as soon as it’s approved.`,
@@ -42,13 +44,14 @@ const NOTICES: Record<Exclude<PurchaseOutcome, 'recorded'>, { tone: Tone; messag
   invalid: { tone: 'negative', message: msg`The store didn’t confirm this purchase. If you were charged, contact us.` },
 };
 
-export function OutcomeBanner({ outcome }: { outcome: PurchaseOutcome | undefined }): ReactNode {
+export function OutcomeBanner({ outcome }: { outcome: UnsuccessfulOutcome }): ReactNode {
   const { t } = useLingui();
   const { billing, externalLinks } = useAdapters();
   const openPage = useOpenPage();
-  if (outcome === undefined || outcome === 'recorded') return null;
-
   const { tone, message } = NOTICES[outcome];
+  // Banner announces a negative message itself.
+  useAnnouncement(tone === 'negative' ? undefined : t(message));
+
   const actions: Partial<Record<PurchaseOutcome, { label: string; onPress: () => void }>> = {
     invalid: { label: t`Contact us`, onPress: () => openPage('/contact') },
     suspended: { label: t`Open store`, onPress: () => externalLinks.openUrl(MANAGEMENT_URLS[billing.store]) },

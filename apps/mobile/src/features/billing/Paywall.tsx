@@ -119,7 +119,9 @@ export function Paywall({ reason, onSubscribed }: { reason?: PaywallReason; onSu
   );
   const footer = (
     <>
-      {!hasPurchaseArrived && <OutcomeBanner outcome={storeFlow.data} />}
+      {storeFlow.isSuccess && storeFlow.data !== 'recorded' && !hasPurchaseArrived && (
+        <OutcomeBanner outcome={storeFlow.data} />
+      )}
       {offeringToBuy === undefined ? (
         subscription !== null && <ManageSubscriptionButton subscription={subscription} />
       ) : (

@@ -21,7 +21,7 @@ export function PaywallIntro({ reason, subscription }: PaywallIntroProps): React
   const { formatDate } = useFormat();
   const { tier = 'free', remainingMatchCount } = useAllowance() ?? {};
   const { isNarrow } = useWindowClass();
-  const hasRoomForIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
+  const isIllustrationVisible = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   const { data: user } = useCurrentUserQuery();
 
   function describeRenewal({ plan, renewalPlan, expiresAt }: Subscription): string {
@@ -57,17 +57,20 @@ export function PaywallIntro({ reason, subscription }: PaywallIntroProps): React
   }
 
   const { title, message } = getTexts();
+  const textAlignment = isIllustrationVisible ? 'center' : undefined;
   return (
-    <Column gap={2}>
-      {hasRoomForIllustration && (
+    <Column gap={2} style={{ paddingBottom: 4 }}>
+      {isIllustrationVisible && (
         <Column align="center">
-          <TableIllustration width={200} />
+          <TableIllustration width={170} />
         </Column>
       )}
-      <DisplayText role="heading" size={isNarrow ? 32 : 40}>
+      <DisplayText role="heading" size={isNarrow ? 32 : 40} align={textAlignment}>
         {title}
       </DisplayText>
-      <Text color="textMuted">{message}</Text>
+      <Text color="textMuted" align={textAlignment}>
+        {message}
+      </Text>
     </Column>
   );
 }

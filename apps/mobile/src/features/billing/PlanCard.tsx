@@ -1,10 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { radii } from '@table-tennis/theme';
 import Check from 'lucide-react-native/icons/check';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Offering } from '../../adapters/billing';
 import { Badge, Column, DisplayText, Icon, Row, Text, Touchable, useColors } from '../../ui';
 import { useFormat } from '../common/useFormat';
@@ -23,6 +21,9 @@ export function PlanCard({ offering, isSelected, isCurrent, onSelect }: PlanCard
     tier === 'plus'
       ? [t`Unlimited matches`]
       : [t`Unlimited matches`, t`Your full statistics history`, t`Get listed as a coach`];
+  const markStyle = isSelected
+    ? { backgroundColor: colors.accent, borderColor: colors.accent }
+    : { borderColor: colors.textMuted };
 
   return (
     <Touchable
@@ -31,11 +32,14 @@ export function PlanCard({ offering, isSelected, isCurrent, onSelect }: PlanCard
       onPress={() => onSelect()}
       style={[
         styles.card,
+        isCurrent && styles.currentCard,
         { backgroundColor: colors.surface, borderColor: isSelected ? colors.accent : colors.border },
       ]}
     >
       <Row gap={8}>
-        <Icon source={isSelected ? CircleCheck : Circle} color={isSelected ? 'accent' : 'textMuted'} size={24} />
+        <View style={[styles.radioMark, markStyle]}>
+          {isSelected && <Icon source={Check} color="onAccent" size={16} />}
+        </View>
         <DisplayText size={28}>{PAID_TIER_NAMES[tier]}</DisplayText>
         <Column flex={1}>
           <Text variant="heading" align="right">
@@ -63,5 +67,15 @@ const styles = StyleSheet.create({
   card: { gap: 6, paddingHorizontal: 14, paddingVertical: 13, borderWidth: 2, borderRadius: radii.card },
   benefit: { paddingLeft: 3 },
   benefitText: { flex: 1 },
-  badge: { alignSelf: 'flex-start', marginTop: 4 },
+  radioMark: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderRadius: radii.pill,
+  },
+  // The badge is centred on the card's top border.
+  currentCard: { marginTop: 8, paddingTop: 18 },
+  badge: { position: 'absolute', top: -13, left: 14 },
 });
