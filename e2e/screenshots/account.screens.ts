@@ -113,6 +113,8 @@ test('sign-in providers', async ({ openPhone }) => {
 
 test('help and deletion', async ({ openPhone }) => {
   const phone = await openPhone({ player: await createSessionFor('mara@example.com'), path: '/settings' });
+  // The scroll offset of a larger viewport would not reach the last rows on the small phone.
+  await phone.setViewportSize({ width: 320, height: 568 });
   await getButton(phone, 'Delete account').scrollIntoViewIfNeeded();
   await captureWithText(phone, 'mara@example.com', 'account/settings');
 

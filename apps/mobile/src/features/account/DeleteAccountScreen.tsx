@@ -4,7 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Shield from 'lucide-react-native/icons/shield';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactNode } from 'react';
-import { Banner, Button, CardList, IconTile, ListRow, ScreenHeader, ScrollScreen } from '../../ui';
+import { Banner, Button, CardList, IconTile, ListRow, ScreenHeader, ScrollScreen, Text } from '../../ui';
 import { useBillingStatusQuery } from '../billing/billingQueries';
 import { ManageSubscriptionButton } from '../billing/ManageSubscriptionButton';
 import { useCurrentUserQuery } from '../me/useCurrentUserQuery';
@@ -14,19 +14,16 @@ import { ExportDataRow } from './ExportDataRow';
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useLingui();
   const subscription = useBillingStatusQuery().data?.subscription;
-  const club = useCurrentUserQuery().data?.club;
+  const { club, tier } = useCurrentUserQuery().data ?? {};
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const billingNotice = t`Deleting your account doesn’t cancel a subscription. The store keeps billing you until you cancel it there.`;
 
   return (
     <ScrollScreen
       header={<ScreenHeader title={t`Delete account`} />}
       footer={<Button variant="destructive" label={t`Delete my account`} onPress={() => setIsSheetOpen(true)} />}
     >
-      <Banner
-        tone="warning"
-        icon={CreditCard}
-        message={t`Deleting your account doesn’t cancel a subscription. The store keeps billing you until you cancel it there.`}
-      />
+      {tier !== 'free' && <Banner tone="warning" icon={CreditCard} message={billingNotice} />}
       {subscription && <ManageSubscriptionButton subscription={subscription} />}
       <CardList>
         <ListRow
@@ -50,6 +47,12 @@ export function DeleteAccountScreen(): ReactNode {
       <CardList>
         <ExportDataRow />
       </CardList>
+      {/* On the free tier, the store may still hold a paused or unconfirmed subscription. */}
+      {tier === 'free' && (
+        <Text variant="caption" color="textMuted" align="center">
+          {billingNotice}
+        </Text>
+      )}
       {isSheetOpen && <DeleteAccountSheet onClose={() => setIsSheetOpen(false)} />}
     </ScrollScreen>
   );

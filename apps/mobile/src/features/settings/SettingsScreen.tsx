@@ -71,10 +71,12 @@ export function SettingsScreen(): ReactNode {
           <BlockedPlayersRow />
           <ExportDataRow />
           <HelpAndLegalRow />
-          <ListRow icon={LogOut} title={t`Sign out`} onPress={() => setIsSignOutOpen(true)} />
-          <DeleteAccountRow />
         </CardList>
       </LabeledGroup>
+      <CardList>
+        <ListRow icon={LogOut} title={t`Sign out`} onPress={() => setIsSignOutOpen(true)} />
+        <DeleteAccountRow />
+      </CardList>
       {isSignOutOpen && <SignOutSheet onClose={() => setIsSignOutOpen(false)} />}
     </ScrollScreen>
   );
