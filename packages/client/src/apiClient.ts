@@ -11,7 +11,7 @@ export type ApiClient = ContractRouterClient<typeof apiContract>;
 
 export type Fetch = (request: Request) => Promise<Response>;
 
-export type ApiClientOptions = {
+type ApiClientOptions = {
   baseUrl: string;
   getToken: () => string | null;
   fetch?: Fetch;

@@ -8,7 +8,6 @@ export type { MatchViews } from './matches/matchRepository';
 export type { InputResult } from './matches/matchScoring';
 export * from './matches/matchStore';
 export type { MatchView } from './matches/matchView';
-export type { MatchStoreOptions } from './matches/syncDependencies';
 export type { UploadErrorCode } from './matches/uploadFailure';
 export type * from './readonlyStore';
 export type { WebSocketConstructor } from './realtime/authenticatedSocket';

@@ -14,7 +14,7 @@ export type StoredFormat<Value> = {
   migrations: readonly ((data: unknown) => unknown)[];
 };
 
-export type StoredValue<Value> = {
+type StoredValue<Value> = {
   read: () => Value | null;
   write: (value: Value) => void;
   remove: () => void;

@@ -5,7 +5,7 @@ import { addInput, applySnapshot, createMessage, type WatchState } from './watch
 
 export const RESEND_INTERVAL_MS = 2_000;
 
-export type WatchAppOptions = {
+type WatchAppOptions = {
   /** From `createWatchState`, or the state of a stopped app to restart it. */
   initialState: WatchState;
   clock: Clock;

@@ -19,7 +19,7 @@ export type WatchState = {
   notice: { reason: RejectionReason; inputCount: number } | null;
 };
 
-export type WatchFeedback = 'rejection' | 'gameEnd' | 'scoreChange';
+type WatchFeedback = 'rejection' | 'gameEnd' | 'scoreChange';
 
 export function createWatchState(watchId: string): WatchState {
   return { watchId, nextLocalSeq: 1, pendingInputs: [], snapshot: null, notice: null };

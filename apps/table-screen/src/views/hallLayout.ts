@@ -3,7 +3,7 @@ export type Size = { width: number; height: number };
 /** The size of one table's card with its gap, in multiples of its font size. */
 const CARD_SIZE_EM: Size = { width: 14, height: 7 };
 
-export type HallLayout = { columnCount: number; fontSizePx: number };
+type HallLayout = { columnCount: number; fontSizePx: number };
 
 /** Returns the number of columns at which `tableCount` cards are largest in `area`, which is in pixels. */
 export function computeHallLayout(tableCount: number, area: Size): HallLayout {

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useUserRuntime } from '../../runtime/contexts';
 import type { ButtonPairing } from './buttonPairings';
 
-export type PairedButton = ButtonPairing & { device: PairedDevice; isConnected: boolean };
+type PairedButton = ButtonPairing & { device: PairedDevice; isConnected: boolean };
 
 export function usePairedButtons(): PairedButton[] {
   const { buttonService, deviceRegistry } = useUserRuntime().services;

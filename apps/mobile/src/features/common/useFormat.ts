@@ -9,7 +9,7 @@ const MAX_DAY_OFFSET_WITHOUT_YEAR = 180;
 
 type DateInput = string | number | Date;
 
-export type Format = {
+type Format = {
   formatDate: (date: DateInput, options: Intl.DateTimeFormatOptions) => string;
   formatTime: (date: DateInput) => string;
   /** 'Today', 'Yesterday', 'Tomorrow', a weekday within six days, or a date. */

@@ -21,7 +21,7 @@ export type Cluster<Point> = {
   expandedRegion: MapRegion | null;
 };
 
-export type ClusterIndex<Point> = { listClusters: (region: MapRegion) => Cluster<Point>[] };
+type ClusterIndex<Point> = { listClusters: (region: MapRegion) => Cluster<Point>[] };
 
 export function createClusterIndex<Point extends MapPoint>(points: readonly Point[]): ClusterIndex<Point> {
   const radius = points.length < DENSE_POINT_COUNT ? CLUSTER_RADIUS : DENSE_CLUSTER_RADIUS;

@@ -16,7 +16,7 @@ export type InputDependencies = {
   isWatchForgotten: (watchId: string) => boolean;
 };
 
-export type ReceivedInput = WatchInput & {
+type ReceivedInput = WatchInput & {
   watchId: string;
   /** The time since the capture by the watch's clock, or null if it is unknown. */
   waitMs: number | null;

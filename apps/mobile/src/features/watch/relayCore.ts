@@ -14,7 +14,7 @@ import {
 import { createRelayState } from './relayState';
 import { createWatchTimeEstimator } from './watchClock';
 
-export type RelayCoreOptions = InputDependencies & {
+type RelayCoreOptions = InputDependencies & {
   matchStore: Pick<MatchStore, 'views' | 'uploadErrors'>;
   link: WatchLink;
   storage: KeyValueStorage;
@@ -29,7 +29,7 @@ export type RelayCoreOptions = InputDependencies & {
   onError: (error: unknown) => void;
 };
 
-export type RelayCore = {
+type RelayCore = {
   sendSnapshot: () => void;
   /** Makes the watch show that there is no match, for a sign-out. */
   sendEmptySnapshot: () => void;

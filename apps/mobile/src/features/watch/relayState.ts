@@ -16,7 +16,7 @@ const RelayStateSchema = v.object({
 });
 
 /** The functions that write throw if storage cannot be written, and then change nothing. */
-export type RelayState = {
+type RelayState = {
   /** Has an entry for each watch that has sent a message, the most recent last. */
   listAcknowledgements: () => Acknowledgement[];
   saveAcknowledgement: (acknowledgement: Acknowledgement) => void;
