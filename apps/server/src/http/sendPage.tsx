@@ -4,6 +4,10 @@ import type { FastifyReply } from 'fastify';
 import type { ReactNode } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 
+// Both files are part of the table screen's build.
+const FONTS_CSS_PATH = '/screen/pageFonts.css';
+export const TABLE_ILLUSTRATION_PATH = '/screen/table.svg';
+
 type Page = { language: Language; title: string; body: ReactNode; extraCss?: string };
 
 function formatColorVariables(colors: Colors): string {
@@ -18,7 +22,9 @@ const BASE_CSS = `
   * { box-sizing: border-box; }
   body { margin: 0; background: var(--background); color: var(--text); font: 16px/1.5 Inter, system-ui, sans-serif; }
   main { max-width: 640px; margin: 0 auto; padding: 32px ${sizes.screenMargin}px; overflow-wrap: anywhere; }
-  h1 { margin: 0 0 12px; font-size: 30px; line-height: 1.15; }
+  h1, .display { font-family: 'Barlow Condensed', Inter, system-ui, sans-serif; font-weight: 700; line-height: 1.1; }
+  h1 { margin: 0 0 12px; font-size: 34px; text-wrap: balance; }
+  .overline { font-size: 12px; font-weight: 600; letter-spacing: 0.08em; text-transform: uppercase; }
   a { color: var(--primary); }
   .muted { color: var(--textMuted); }
   .card { padding: 20px; border: 1px solid var(--border); border-radius: ${radii.card}px; background: var(--surface); }
@@ -37,6 +43,7 @@ export function sendPage(reply: FastifyReply, { language, title, body, extraCss 
         <meta charSet="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>{title}</title>
+        <link rel="stylesheet" href={FONTS_CSS_PATH} />
         <style>{BASE_CSS + extraCss}</style>
       </head>
       <body>

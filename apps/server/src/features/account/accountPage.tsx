@@ -14,7 +14,7 @@ const LanguageQuerySchema = v.object({ language: LanguageSchema });
 const PAGE_CSS = `
   header { display: flex; align-items: center; gap: 8px; margin-bottom: 24px; font-weight: 600; }
   header::before { content: ''; width: 16px; height: 16px; border-radius: 50%; background: var(--accent); }
-  h1 { font-size: min(6.8vw, 32px); }
+  h1 { font-size: min(10vw, 40px); }
   h2 { margin: 28px 0 4px; font-size: 19px; }
   p { margin: 0 0 16px; }
   address { display: grid; justify-items: start; gap: 2px; font-style: normal; }
@@ -26,6 +26,7 @@ const PAGE_CSS = `
     width: 100%; min-height: ${sizes.buttonHeight}px; padding: 0 14px; border: 1px solid var(--textMuted);
     border-radius: ${radii.button}px; background: var(--background); color: inherit; font: inherit; font-weight: 400;
   }
+  input[aria-invalid=true] { border-color: var(--negative); outline-color: var(--negative); }
   nav { display: flex; flex-wrap: wrap; gap: 0 20px; margin-top: 32px; border-top: 1px solid var(--border); font-size: 14px; }
   nav a { padding: 12px 0; }
   .error { color: var(--negative); font-weight: 600; }

@@ -6,7 +6,7 @@ import * as v from 'valibot';
 import type { ServerConfig } from '../../config';
 import type { ServerContext } from '../../context';
 import { findAcceptedLanguage } from '../../http/acceptLanguage';
-import { sendPage } from '../../http/sendPage';
+import { sendPage, TABLE_ILLUSTRATION_PATH } from '../../http/sendPage';
 import { registerAppLinkFiles } from './appLinkFiles';
 import { LINK_TEXTS, type LinkKind } from './texts';
 
@@ -25,12 +25,12 @@ const LINK_ROUTES: LinkRoute[] = [
 const LANDING_CSS = `
   main { max-width: 440px; padding-top: 16px; }
   .hero {
-    padding: 32px 20px; border-radius: ${radii.hero}px; background: var(--hero); color: var(--onHero); text-align: center;
+    padding: 20px 20px 28px; border-radius: ${radii.hero}px; background: var(--hero); color: var(--onHero); text-align: center;
   }
   .hero :last-child { margin-bottom: 0; }
   .hero p { margin: 0; color: var(--onHeroMuted); }
-  .hero .code { color: var(--onHero); font-size: 36px; font-weight: 700; letter-spacing: 0.12em; }
-  .ball { width: 44px; height: 44px; margin: 0 auto 20px; border-radius: 50%; background: var(--accent); }
+  .hero .code { color: var(--onHero); font-size: 44px; letter-spacing: 0.08em; }
+  .hero img { display: block; height: 124px; margin: 0 auto 12px; }
   .steps { display: grid; gap: 12px; margin: 12px 0 0; padding: 0; list-style: none; }
   .steps li { counter-increment: step; }
   .steps p { display: flex; align-items: center; gap: 12px; margin: 0; }
@@ -68,12 +68,12 @@ function sendLandingPage(
   const body = (
     <>
       <div className="hero">
-        <div className="ball" />
+        <img src={TABLE_ILLUSTRATION_PATH} alt="" />
         <h1>{texts.titles[kind]}</h1>
         {kind === 'table' && (
           <>
-            <p>{texts.tableCode}</p>
-            <p className="code">{formatTypedCode(id)}</p>
+            <p className="overline">{texts.tableCode}</p>
+            <p className="display code">{formatTypedCode(id)}</p>
           </>
         )}
       </div>
@@ -111,6 +111,7 @@ function sendInvalidLinkPage(reply: FastifyReply, language: Language): FastifyRe
   const { invalidTitle, invalidMessage } = LINK_TEXTS[language];
   const body = (
     <div className="hero">
+      <img src={TABLE_ILLUSTRATION_PATH} alt="" />
       <h1>{invalidTitle}</h1>
       <p>{invalidMessage}</p>
     </div>

@@ -1,11 +1,11 @@
 import { formatTypedCode, getTableUrl } from '@table-tennis/contract';
-import { lightColors } from '@table-tennis/theme';
+import { lightColors, radii } from '@table-tennis/theme';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import QRCode from 'qrcode';
 import * as v from 'valibot';
 import type { ServerContext } from '../../context';
 import { findAcceptedLanguage } from '../../http/acceptLanguage';
-import { sendPage } from '../../http/sendPage';
+import { sendPage, TABLE_ILLUSTRATION_PATH } from '../../http/sendPage';
 import { CODE_SHEET_PATH, findCodeSheetClubId } from './codeSheetLinks';
 import { CODE_SHEET_TEXTS } from './codeSheetTexts';
 import { selectTableRows } from './tableQueries';
@@ -16,13 +16,20 @@ const SHEET_CSS = `
   main { max-width: 760px; }
   .sheet { display: grid; grid-template-columns: repeat(auto-fill, minmax(280px, 1fr)); gap: 16px; }
   .table {
-    padding: 20px; border: 1px dashed ${lightColors.textMuted}; border-radius: 20px; text-align: center;
-    background: ${lightColors.surface}; color: ${lightColors.text}; break-inside: avoid;
+    padding: 10px 10px 16px; border: 1px dashed ${lightColors.textMuted}; border-radius: ${radii.hero}px;
+    background: ${lightColors.surface}; color: ${lightColors.text}; text-align: center; break-inside: avoid;
   }
   .table h2, .table p { margin: 0; }
-  .table h2 { font-size: 32px; line-height: 1.2; }
-  .table img { display: block; width: 240px; max-width: 100%; margin: 0 auto; }
-  .code { font-size: 30px; font-weight: 700; letter-spacing: 0.12em; }
+  .table-title {
+    display: flex; align-items: center; justify-content: space-between; gap: 8px; padding: 12px 16px;
+    border-radius: ${radii.button}px; background: ${lightColors.hero}; color: var(--onHero); text-align: left;
+    -webkit-print-color-adjust: exact; print-color-adjust: exact;
+  }
+  .table-title p { color: var(--onHeroMuted); }
+  .table-title h2 { font-size: 34px; }
+  .table-title img { flex: none; width: 24%; }
+  .qr-code { display: block; width: 240px; max-width: 100%; margin: 0 auto; }
+  .code { font-size: 40px; letter-spacing: 0.08em; }
   @media print {
     body { background: none; }
     main { max-width: none; padding: 0; }
@@ -73,10 +80,15 @@ async function sendCodeSheet(
     const url = getTableUrl(config.publicUrl, code);
     cards.push(
       <section key={id} className="table">
-        <p>{clubName}</p>
-        <h2>{label}</h2>
-        <img src={await renderQrImageUrl(url)} alt={url} />
-        <p className="code">{formatTypedCode(code)}</p>
+        <div className="table-title">
+          <div>
+            <p className="overline">{clubName}</p>
+            <h2 className="display">{label}</h2>
+          </div>
+          <img src={TABLE_ILLUSTRATION_PATH} alt="" />
+        </div>
+        <img className="qr-code" src={await renderQrImageUrl(url)} alt={url} />
+        <p className="display code">{formatTypedCode(code)}</p>
         <p>{texts.scanPrompt}</p>
       </section>,
     );
