@@ -42,7 +42,7 @@
 .hall-grid {
   display: grid;
   flex: 1;
-  grid-auto-rows: minmax(0, 13em);
+  grid-auto-rows: minmax(0, 10em);
   align-content: center;
   gap: 0.45em;
   min-height: 0;
@@ -132,9 +132,10 @@
   align-items: center;
   align-self: stretch;
   justify-content: center;
-  width: 1.3em;
-  border-radius: 0.22em;
-  font-size: 2.3em;
+  width: 1.4em;
+  padding-bottom: 0.1em;
+  border-radius: 0.24em;
+  font-size: 2.1em;
   font-weight: 700;
   line-height: 0;
 }

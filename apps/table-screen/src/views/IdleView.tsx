@@ -16,14 +16,17 @@ export function IdleView({ clubName, topPlayers, table, label }: IdleViewProps):
     <main className="poster">
       <div className="poster-text">
         <header>
-          <p className="overline">{clubName}</p>
+          <p className="overline club-name">{clubName}</p>
           <h1>
             <span style={getFittedStyle(label, FITTING_LABEL_LENGTH)}>{label}</span>
           </h1>
           <p className="poster-highlight">{texts.scanToStart}</p>
         </header>
         {topPlayers.length === 0 ? (
-          <p className="poster-hint">{texts.scanHint}</p>
+          <p className="poster-hint">
+            <img src={`${import.meta.env.BASE_URL}table.svg`} alt="" />
+            {texts.scanHint}
+          </p>
         ) : (
           <section>
             <h2 className="overline">{texts.topThree}</h2>

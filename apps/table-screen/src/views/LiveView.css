@@ -80,6 +80,10 @@
     padding: 0 0.7rem;
   }
 
+  .match-strip .button {
+    padding: 0 0.55rem;
+  }
+
   .games-score {
     font-size: 3.2rem;
   }

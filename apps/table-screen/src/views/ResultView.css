@@ -25,11 +25,16 @@
 .result .games-won {
   width: 2.7rem;
   margin-left: 0.2rem;
+  padding-bottom: 0.2rem;
   border-radius: 0.6rem;
   font-size: 2.3rem;
   font-weight: 700;
-  line-height: 2.7rem;
+  line-height: 2.5rem;
   text-align: center;
+}
+
+.result .qr-card {
+  padding-top: 0.3rem;
 }
 
 .result-buttons {

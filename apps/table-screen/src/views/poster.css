@@ -16,6 +16,10 @@
   min-height: 18.4rem;
 }
 
+.poster .club-name {
+  white-space: normal;
+}
+
 .poster h1 {
   font-size: 5.2rem;
   font-weight: 700;
@@ -32,10 +36,18 @@
 }
 
 .poster-hint {
+  display: flex;
+  align-items: center;
+  gap: 1rem;
   color: var(--onHeroMuted);
   font:
-    500 0.9rem/1.45 Inter,
+    500 0.8rem/1.45 Inter,
     sans-serif;
+}
+
+.poster-hint img {
+  flex: none;
+  width: 7rem;
 }
 
 .poster-rows {
