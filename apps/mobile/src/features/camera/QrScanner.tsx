@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { radii } from '@table-tennis/theme';
+import { radii, sizes } from '@table-tennis/theme';
 import { useIsFocused } from 'expo-router';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useAdapters } from '../../runtime/contexts';
@@ -16,8 +16,8 @@ const RESCAN_GAP_MS = 2_000;
 const CORNER_MARKS_PATH =
   'M2 26V14A12 12 0 0 1 14 2h12M74 2h12a12 12 0 0 1 12 12v12M98 74v12a12 12 0 0 1-12 12H74M26 98H14A12 12 0 0 1 2 86V74';
 
-/** A square viewfinder as wide as its parent, or a card that explains why there is none. */
-export function QrScanner({ onScan }: { onScan: (text: string) => void }): ReactNode {
+/** A viewfinder that fills its parent and has `children` at its bottom edge, or a card that explains why there is none. */
+export function QrScanner({ onScan, children }: PropsWithChildren<{ onScan: (text: string) => void }>): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
   const { camera, clock, externalLinks, haptics } = useAdapters();
@@ -65,34 +65,27 @@ export function QrScanner({ onScan }: { onScan: (text: string) => void }): React
     );
   }
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t`Camera viewfinder`}
-      style={[styles.viewfinder, { backgroundColor: colors.hero }]}
-    >
+    <View style={[styles.viewfinder, { backgroundColor: colors.hero }]}>
       {permission === 'granted' && isFocused && (
         <camera.QrCameraView onDetect={handleDetection} onError={() => setHasFailed(true)} />
       )}
-      <View style={styles.cornerMarks}>
-        <Svg width="100%" height="100%" viewBox="0 0 100 100">
+      <View accessible role="img" aria-label={t`Camera viewfinder`} style={styles.cornerMarks}>
+        <Svg width="100%" height="100%" viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
           <Path d={CORNER_MARKS_PATH} fill="none" stroke={colors.accent} strokeWidth={2.5} strokeLinecap="round" />
         </Svg>
       </View>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   viewfinder: {
-    width: '100%',
-    maxWidth: 420,
-    aspectRatio: 1,
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
+    flexGrow: 1,
+    gap: sizes.cardGap,
+    padding: sizes.cardGap,
     borderRadius: radii.scoreHalf,
     overflow: 'hidden',
   },
-  cornerMarks: { width: '64%', aspectRatio: 1 },
+  cornerMarks: { flexGrow: 1, width: '68%', minHeight: 140, alignSelf: 'center' },
 });

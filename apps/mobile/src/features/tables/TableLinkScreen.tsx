@@ -9,8 +9,8 @@ import { useOpenTable } from './useOpenTable';
 export function TableLinkScreen(): ReactNode {
   const { t } = useLingui();
   const { code } = useLocalSearchParams<{ code: string }>();
-  const opener = useOpenTable();
-  const { openTable, problem } = opener;
+  const tableOpener = useOpenTable();
+  const { openTable, problem } = tableOpener;
   const openLinkedTable = useEffectEvent(openTable);
   useEffect(() => openLinkedTable(code), [code]);
 
@@ -21,7 +21,7 @@ export function TableLinkScreen(): ReactNode {
       ) : (
         <>
           <MessageCard icon={problem.icon} iconColor="warning" title={problem.title} message={problem.message} />
-          <TableProblemButtons opener={opener} onTryAnotherCode={() => router.replace('/scan')} />
+          <TableProblemButtons tableOpener={tableOpener} onTryAnotherCode={() => router.replace('/scan')} />
         </>
       )}
     </ScrollScreen>
