@@ -6,7 +6,7 @@ import Monitor from 'lucide-react-native/icons/monitor';
 import Share from 'lucide-react-native/icons/share';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
-import { Badge, CardList, IconButton, ListRow, Row, ScreenHeader, ScrollScreen, StatTile } from '../../ui';
+import { Badge, Button, CardList, IconButton, ListRow, Row, ScreenHeader, ScrollScreen, StatTile } from '../../ui';
 import { ClubTables } from '../tables/ClubTables';
 import { countFreeTables, useTablesQuery } from '../tables/tableQueries';
 import { ClubVenueSection } from '../venues/ClubVenueSection';
@@ -31,10 +31,16 @@ function ClubPage({ club }: { club: Club }): ReactNode {
   const tableCount = tables?.length ?? 0;
   const { memberCount, role } = club;
 
+  function renderFooter(): ReactNode {
+    if (role === 'visitor' || role === 'applicant') return <JoinControls club={club} />;
+    const needsTables = role === 'admin' && tables?.length === 0;
+    return needsTables && <Button label={t`Set up tables`} onPress={() => router.push(`/clubs/${club.id}/tables`)} />;
+  }
+
   return (
     <ScrollScreen
       header={<ScreenHeader trailing={<IconButton label={t`Share club`} icon={Share} onPress={shareClub} />} />}
-      footer={(role === 'visitor' || role === 'applicant') && <JoinControls club={club} />}
+      footer={renderFooter()}
       onRefresh={refreshClub}
     >
       <ClubHero club={club} />

@@ -4,7 +4,7 @@ import { LIMITS, SearchTextSchema, type ClubSummary } from '@table-tennis/contra
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import Users from 'lucide-react-native/icons/users';
+import Shield from 'lucide-react-native/icons/shield';
 import { useState, type ReactNode } from 'react';
 import { useDebounce } from 'use-debounce';
 import * as v from 'valibot';
@@ -86,7 +86,7 @@ function ClubRow({ club: { id, name, city, memberCount } }: { club: ClubSummary 
   const { t } = useLingui();
   return (
     <ListRow
-      leading={<IconTile source={Users} />}
+      leading={<IconTile source={Shield} />}
       title={name}
       subtitle={joinDetails([city, t`${plural(memberCount, { one: '# member', other: '# members' })}`])}
       onPress={() => router.push(`/clubs/${id}`)}

@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import Users from 'lucide-react-native/icons/users';
+import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
 import { useUserRuntime } from '../../runtime/contexts';
 import { CardList, IconTile, ListRow } from '../../ui';
@@ -31,7 +31,7 @@ function OwnClubRow({ clubId, name }: { clubId: string; name: string }): ReactNo
   ]);
   return (
     <ListRow
-      leading={<IconTile source={Users} />}
+      leading={<IconTile source={Shield} />}
       title={name}
       subtitle={details === '' ? t`Your club` : details}
       onPress={() => router.push(`/clubs/${clubId}`)}
@@ -55,7 +55,7 @@ function NoClubRow(): ReactNode {
   }
   return (
     <ListRow
-      leading={<IconTile source={Users} />}
+      leading={<IconTile source={Shield} />}
       title={t`Find your club`}
       subtitle={t`Join one, or create your own`}
       onPress={() => router.push('/clubs')}

@@ -22,29 +22,29 @@ type MemberAction = {
 function useMemberActions({ id: clubId }: Club, { userId, isAdmin }: ClubMember): MemberAction[] {
   const { t } = useLingui();
   const { api, userId: ownUserId } = useUserRuntime();
-  const appointment: MemberAction = {
+  const addAdminAction: MemberAction = {
     icon: ShieldCheck,
     label: t`Make admin`,
     consequence: t`Admins manage the tables and the members, and can remove other admins.`,
     isDestructive: false,
     sendRequest: () => api.clubs.updateMember({ clubId, userId, isAdmin: true }),
   };
-  const dismissal: MemberAction = {
+  const removeAdminAction: MemberAction = {
     icon: ShieldOff,
     label: t`Remove admin role`,
     consequence: t`The membership stays. Only an admin can give the role back.`,
     isDestructive: true,
     sendRequest: () => api.clubs.updateMember({ clubId, userId, isAdmin: false }),
   };
-  const removal: MemberAction = {
+  const removeMemberAction: MemberAction = {
     icon: UserMinus,
     label: t`Remove from club`,
     consequence: t`They keep their matches and rating, and can ask to join again.`,
     isDestructive: true,
     sendRequest: () => api.clubs.removeMember({ clubId, userId }),
   };
-  const roleChange = isAdmin ? dismissal : appointment;
-  return userId === ownUserId ? [roleChange] : [roleChange, removal];
+  const roleAction = isAdmin ? removeAdminAction : addAdminAction;
+  return userId === ownUserId ? [roleAction] : [roleAction, removeMemberAction];
 }
 
 type MemberSheetProps = { club: Club; member: ClubMember; onClose: () => void };

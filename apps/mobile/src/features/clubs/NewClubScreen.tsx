@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import Users from 'lucide-react-native/icons/users';
+import Shield from 'lucide-react-native/icons/shield';
 import { useState, type ReactNode } from 'react';
 import { useUserRuntime } from '../../runtime/contexts';
 import { Button, MessageCard, ScreenHeader, ScrollScreen } from '../../ui';
@@ -19,7 +19,7 @@ export function NewClubScreen(): ReactNode {
     return (
       <ScrollScreen header={<ScreenHeader title={t`Create a club`} />}>
         <MessageCard
-          icon={Users}
+          icon={Shield}
           title={t`You’re already in a club`}
           message={t`A player can only be in one club at a time.`}
         >

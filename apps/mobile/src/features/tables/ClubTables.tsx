@@ -1,8 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Club } from '@table-tennis/contract';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button, CardList, MessageCard, SectionTitle } from '../../ui';
+import { CardList, MessageCard, SectionTitle } from '../../ui';
 import { QueryPlaceholder } from '../common/QueryPlaceholder';
 import { countFreeTables, type TablesQuery } from './tableQueries';
 import { TableRow } from './TableRow';
@@ -16,9 +15,10 @@ export function ClubTables({ club, query }: { club: Club; query: TablesQuery }):
   if (tables.length === 0) {
     if (club.role !== 'admin') return null;
     return (
-      <MessageCard title={t`No tables yet`} message={t`Each table gets a QR code that players scan to start a match.`}>
-        <Button isCompact label={t`Set up tables`} onPress={() => router.push(`/clubs/${club.id}/tables`)} />
-      </MessageCard>
+      <MessageCard
+        title={t`No tables yet`}
+        message={t`Each table gets a QR code that players scan to start a match.`}
+      />
     );
   }
   return (

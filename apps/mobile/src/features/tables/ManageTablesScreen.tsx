@@ -2,34 +2,26 @@ import { useLingui } from '@lingui/react/macro';
 import type { PairedScreen } from '@table-tennis/contract';
 import { router } from 'expo-router';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
-import { useUserRuntime } from '../../runtime/contexts';
-import { Button, CardList, Icon, IconTile, ListRow, MessageCard } from '../../ui';
+import type { ReactNode } from 'react';
+import { CardList, Icon, IconTile, ListRow, MessageCard } from '../../ui';
 import { joinDetails } from '../common/useFormat';
+import { AddTableButton } from './AddTableButton';
 import { CodeSheetRow } from './CodeSheetRow';
 import { ManagedTablesFrame, type ClubTableData } from './ManagedTablesFrame';
 import { getScreenStatus } from './screenStatus';
-import { TableLabelSheet } from './TableLabelSheet';
-import { findTableNumber } from './tableNumber';
 import { TableTile } from './TableTile';
 
 export function ManageTablesScreen(): ReactNode {
   const { t } = useLingui();
-  return <ManagedTablesFrame title={t`Manage tables`}>{(data) => <TableOverview {...data} />}</ManagedTablesFrame>;
+  return (
+    <ManagedTablesFrame title={t`Manage tables`} renderFooter={(data) => <AddTableButton {...data} />}>
+      {(data) => <TableOverview {...data} />}
+    </ManagedTablesFrame>
+  );
 }
 
 function TableOverview({ clubId, tables, hallScreen }: ClubTableData): ReactNode {
   const { t } = useLingui();
-  const { api } = useUserRuntime();
-  const [isAddingTable, setIsAddingTable] = useState(false);
-
-  function suggestLabel(): string {
-    const labelNumbers = tables.map((table) => findTableNumber(table.label) ?? 0);
-    const tableNumber = Math.max(0, ...labelNumbers) + 1;
-    return t`Table ${tableNumber}`;
-  }
-
   return (
     <>
       {tables.length === 0 ? (
@@ -54,7 +46,6 @@ function TableOverview({ clubId, tables, hallScreen }: ClubTableData): ReactNode
           ))}
         </CardList>
       )}
-      <Button icon={Plus} label={t`Add table`} onPress={() => setIsAddingTable(true)} />
       {tables.length > 0 && (
         <CardList>
           <ListRow
@@ -66,14 +57,6 @@ function TableOverview({ clubId, tables, hallScreen }: ClubTableData): ReactNode
           />
           <CodeSheetRow clubId={clubId} />
         </CardList>
-      )}
-      {isAddingTable && (
-        <TableLabelSheet
-          title={t`Add table`}
-          initialLabel={suggestLabel()}
-          saveLabel={(label) => api.tables.create({ clubId, label })}
-          onClose={() => setIsAddingTable(false)}
-        />
       )}
     </>
   );

@@ -4,7 +4,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactNode } from 'react';
 import { useUserRuntime } from '../../runtime/contexts';
-import { Button, CardList, IconTile, ListRow } from '../../ui';
+import { Button, CardList, Icon, ListRow } from '../../ui';
 import { ConfirmedActionRow } from '../clubs/ConfirmedActionRow';
 import { PairingSheet } from './PairingSheet';
 import { getScreenStatus } from './screenStatus';
@@ -21,7 +21,7 @@ export function ScreenCard({ target, screen }: { target: PairingTarget; screen: 
     return t`It stops showing scores until you pair it again. Points that it hasn’t sent yet are lost.`;
   }
 
-  function getAdvice(): string | undefined {
+  function getStatusHint(): string | undefined {
     if (screen === null) return t`Any tablet or TV with a browser will do.`;
     return screen.isConnected ? undefined : t`Check its power and Wi-Fi. It reconnects by itself.`;
   }
@@ -30,9 +30,9 @@ export function ScreenCard({ target, screen }: { target: PairingTarget; screen: 
     <>
       <CardList>
         <ListRow
-          leading={<IconTile source={status.icon} color={status.color} />}
+          leading={<Icon source={status.icon} color={status.color} />}
           title={t(status.label)}
-          subtitle={getAdvice()}
+          subtitle={getStatusHint()}
         />
         {screen !== null && (
           <ListRow
