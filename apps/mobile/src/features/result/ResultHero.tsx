@@ -41,7 +41,7 @@ export function ResultHero({ match }: { match: Match }): ReactNode {
   }
 
   return (
-    <View style={[styles.hero, { backgroundColor: colors.hero }]}>
+    <View style={[styles.hero, isShortWindow && styles.compactHero, { backgroundColor: colors.hero }]}>
       <ColorSchemeScope scheme="dark">
         <ScreenStatusBar />
         {isCelebrating && <Confetti />}
@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 32,
     borderBottomRightRadius: 32,
   },
+  compactHero: { marginBottom: sizes.cardGap, paddingTop: 4, paddingBottom: sizes.cardGap },
   emblem: {
     width: 56,
     height: 56,
