@@ -28,7 +28,7 @@ test.beforeEach(async ({ openPage, openPhone }) => {
   await expectScreenScore(tableScreen, ['Mara Keller 0', 'Jonas Weber 0']);
 });
 
-test('acceptance check 5: a single press is a point for the assigned side on the phone and the table screen', async () => {
+test('acceptance check 5: one press scores for the button’s side on the phone and the table screen', async () => {
   await getButton(phone, 'Fake devices').click();
 
   await phone.getByRole('group', { name: 'Score Button 4f2a' }).getByRole('button', { name: '1×' }).click();

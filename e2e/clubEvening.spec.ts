@@ -6,7 +6,14 @@ import { expect, test } from './support/fixtures';
 import { advancePhoneClock, getButton } from './support/phoneActions';
 import { decodeQrCode, expectScreenScore, pairTableScreen, scanQrCode } from './support/tableScreen';
 
-test("a newcomer's first club evening, from the invitation to a subscription", async ({ openPhone, openPage }) => {
+// Also covers a month that begins during the test.
+const EXHAUST_QUOTA_SQL = `
+  INSERT INTO quota_months (user_id, month, used_match_count)
+  SELECT DISTINCT id, get_quota_month(instant, time_zone), 10
+  FROM users, unnest(ARRAY[now(), now() + interval '1 hour']) AS instant WHERE id = $1
+  ON CONFLICT (user_id, month) DO UPDATE SET used_match_count = 10`;
+
+test("a new player's first club evening, from the invitation to a subscription", async ({ openPhone, openPage }) => {
   const email = 'nina@example.com';
   const olga = await createPlayer({ displayName: 'Olga Petrova' });
   const club = await createTestClub(olga, { name: 'TTV Abendrot' });
@@ -81,7 +88,7 @@ test("a newcomer's first club evening, from the invitation to a subscription", a
   });
 
   await test.step('she runs out of free matches and subscribes', async () => {
-    await runSql('UPDATE quota_months SET used_match_count = 10 WHERE user_id = $1', [nina.id]);
+    await runSql(EXHAUST_QUOTA_SQL, [nina.id]);
     await phone.reload();
     await phone.getByText('0 of 10 matches left').waitFor();
     await pressButtons('New match', /^Get Plus/);

@@ -6,5 +6,8 @@ const server = await setUpTestServer();
 const seeds = Array.from({ length: 36 }, (_value, index) => index + 1);
 
 test.each(seeds)('with seed %i, no input is lost or counted twice', async (seed) => {
-  await expect(simulateMatch(server, seed)).resolves.toHaveProperty('inputCount');
+  // simulateMatch throws if the stored match differs from the inputs.
+  const { inputCount } = await simulateMatch(server, seed);
+
+  expect(inputCount).toBeGreaterThan(0);
 });

@@ -116,7 +116,7 @@ describe('another phone', () => {
     });
   });
 
-  test('after its takeover, the first phone can take over again with its own score', async () => {
+  test('after its takeover, the first phone restores its score with a second takeover', async () => {
     await takeOverWhileMaraScoresOffline();
     await maraPhone.reconnect();
 

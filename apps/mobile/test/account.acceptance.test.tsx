@@ -7,6 +7,7 @@ import { createPlayer } from '../../server/test/backend/backendClient';
 import { playMatch, startMatch } from '../../server/test/matches';
 import { createI18n } from '../src/i18n/createI18n';
 import { pressButton, renderApp, selectOption } from './renderApp';
+import { createAdaptersInTimeZone } from './testAdapters';
 
 /** Finds English text that is in no catalog. */
 const ENGLISH_WORD_PATTERN = /\b(the|you|your|and|with|this|for|yet|of|matches)\b/i;
@@ -36,10 +37,12 @@ function listRenderedTexts(node = screen.toJSON()) {
 }
 
 test('acceptance check 7: at 0 matches left New match shows the paywall, and after buying Plus the quota is unlimited', async () => {
-  const player = await createPlayer();
+  // Midnight is hours away in this time zone, so the quota's month cannot end during the test.
+  const timeZone = new Date().getUTCHours() < 12 ? 'Europe/Berlin' : 'America/Mexico_City';
+  const player = await createPlayer({ timeZone });
   const opponent = await createPlayer();
   for (let matchIndex = 0; matchIndex < 10; matchIndex += 1) await playMatch(player, opponent);
-  renderApp({ player });
+  renderApp({ player, adapters: createAdaptersInTimeZone(timeZone) });
   await screen.findByText('0 of 10 matches left');
 
   await pressButton('New match');

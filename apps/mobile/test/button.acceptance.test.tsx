@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { systemClock } from '@table-tennis/client';
 import { createMemoryStorage } from '@table-tennis/client/test';
-import { createEvent } from '@table-tennis/scoring/test';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { WebSocket } from 'ws';
 import { createPlayer, getBackendUrl } from '../../server/test/backend/backendClient';
-import { CLUB_FIELDS } from '../../server/test/clubs';
+import { CLUB_FIELDS, createTestClub } from '../../server/test/clubs';
 import { createScreenSession } from '../../table-screen/src/runtime/screenSession';
 import { getScoreHalf, openLiveMatch } from './liveMatch';
 
@@ -16,9 +15,7 @@ afterEach(() => {
 
 /** Pairs the table screen's own runtime, without its views, with a table of a new club. */
 async function startTableScreen() {
-  const { api } = await createPlayer();
-  const club = await api.clubs.create(CLUB_FIELDS);
-  const { id, code, label } = await api.tables.create({ clubId: club.id, label: 'Table 1' });
+  const { clubId, tableId, tableCode, createPairingCode } = await createTestClub(await createPlayer());
   const session = createScreenSession({
     baseUrl: getBackendUrl(),
     fetch: (request) => fetch(request),
@@ -28,9 +25,9 @@ async function startTableScreen() {
     generateEventId: randomUUID,
   });
   screenSessions.push(session);
-  await session.pairScreen((await api.screens.createPairingCode({ clubId: club.id, tableId: id })).pairingCode);
+  await session.pairScreen(await createPairingCode());
   return {
-    table: { id, code, label, clubId: club.id, clubName: club.name },
+    table: { id: tableId, code: tableCode, label: 'Table 1', clubId, clubName: CLUB_FIELDS.name },
     matchStore: session.state.getState().runtime.matchStore,
   };
 }
@@ -57,8 +54,7 @@ async function openMatchWithButton(draft = {}) {
   }
 
   async function takeOverOnOtherPhone() {
-    const events = [createEvent({ type: 'takeover', afterSeq: 0 }, { deviceId: 'phone-of-jonas' })];
-    await app.jonas.api.matches.appendEvents({ matchId: app.matchId, expectedSeq: 0, events });
+    await app.sendOpponentTakeover();
     await screen.findByText('Jonas is keeping score');
   }
 

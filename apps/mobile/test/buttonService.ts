@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { createMatchStore } from '@table-tennis/client';
-import { createManualClock, createMemoryStorage } from '@table-tennis/client/test';
+import { buildMatchDraft, createManualClock, createMemoryStorage } from '@table-tennis/client/test';
 import { createStore } from 'zustand/vanilla';
 import { createFakeBluetooth } from '../dev/fakes/bluetooth';
 import { startButtonService } from '../src/features/buttons/buttonService';
@@ -40,17 +40,7 @@ export function setUpButtonService() {
   }
 
   function startMatch(overrides = {}) {
-    return matchStore.createMatch({
-      type: 'singles',
-      bestOf: 3,
-      firstServingSide: 'A',
-      rated: true,
-      sideA: [OWN_PLAYER],
-      sideB: [OTHER_PLAYER],
-      table: null,
-      conversationId: null,
-      ...overrides,
-    });
+    return matchStore.createMatch(buildMatchDraft({ sideA: [OWN_PLAYER], sideB: [OTHER_PLAYER], ...overrides }));
   }
 
   /** Sends each press, one rally apart. */

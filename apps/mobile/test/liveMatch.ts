@@ -1,9 +1,12 @@
 import type { MatchDraft } from '@table-tennis/client';
+import { buildMatchDraft } from '@table-tennis/client/test';
+import { createTakeoverEvent } from '@table-tennis/scoring/test';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createPlayer } from '../../server/test/backend/backendClient';
 import { renderApp } from './renderApp';
 
+export const OPPONENT_DEVICE_ID = 'phone-2';
 const RALLY_DURATION_MS = 5_000;
 
 export function getScoreHalf(side: string) {
@@ -18,17 +21,13 @@ export async function openLiveMatch(draft: Partial<MatchDraft> = {}) {
   await screen.findByText('Your rating');
 
   const { matchStore } = app.getUser();
-  const matchId = matchStore.createMatch({
-    type: 'singles',
-    bestOf: 3,
-    firstServingSide: 'A',
-    rated: true,
-    sideA: [{ userId: mara.id, name: mara.displayName }],
-    sideB: [{ userId: jonas.id, name: jonas.displayName }],
-    table: null,
-    conversationId: null,
-    ...draft,
-  });
+  const matchId = matchStore.createMatch(
+    buildMatchDraft({
+      sideA: [{ userId: mara.id, name: mara.displayName }],
+      sideB: [{ userId: jonas.id, name: jonas.displayName }],
+      ...draft,
+    }),
+  );
   act(() => router.push(`/matches/${matchId}/live`));
   await screen.findByText('Game 1');
 
@@ -44,7 +43,13 @@ export async function openLiveMatch(draft: Partial<MatchDraft> = {}) {
     return waitFor(() => expect(matchStore.getMatch(matchId)?.isUploaded).toBe(true));
   }
 
-  return { ...app, mara, jonas, matchId, matchStore, tapPoints, waitForUpload };
+  /** Jonas's phone takes over the uploaded match at 0–0. */
+  function sendOpponentTakeover() {
+    const events = [createTakeoverEvent(0, { deviceId: OPPONENT_DEVICE_ID })];
+    return jonas.api.matches.appendEvents({ matchId, expectedSeq: 0, events });
+  }
+
+  return { ...app, mara, jonas, matchId, matchStore, tapPoints, waitForUpload, sendOpponentTakeover };
 }
 
 /** Presses a button of a scoreboard panel, once the panel accepts taps. The press closes the panel. */

@@ -1,5 +1,5 @@
 import { createManualClock } from '@table-tennis/client/test';
-import { createEvent, GAME_TO_A } from '@table-tennis/scoring/test';
+import { GAME_TO_A } from '@table-tennis/scoring/test';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getScoreHalf, openLiveMatch, pressPanelButton } from './liveMatch';
 import { pressButton, renderApp, selectOption } from './renderApp';
@@ -166,14 +166,10 @@ test('after the app is killed offline, Home leads back to the match at its score
 });
 
 test('when the opponent takes over, the screen says who is scoring', async () => {
-  const { jonas, matchId, waitForUpload } = await openLiveMatch();
+  const { sendOpponentTakeover, waitForUpload } = await openLiveMatch();
   await waitForUpload();
 
-  await jonas.api.matches.appendEvents({
-    matchId,
-    expectedSeq: 0,
-    events: [createEvent({ type: 'takeover', afterSeq: 0 })],
-  });
+  await sendOpponentTakeover();
 
   expect(await screen.findByText('Jonas is keeping score')).toBeOnTheScreen();
 });

@@ -30,6 +30,10 @@ export function createTestAdapters(hostOverrides: Partial<HostAdapters> = {}): T
   };
 }
 
+export function createAdaptersInTimeZone(timeZone: string): TestAdapters {
+  return createTestAdapters({ getDeviceLocale: () => ({ languageCodes: ['en'], countryCode: 'DE', timeZone }) });
+}
+
 export function storeSession(adapters: FakeAdapters, { id: userId, displayName, token }: SignedInPlayer) {
   createStoredValue(adapters.secureStorage, SESSION_KEY, sessionFormat).write({
     userId,

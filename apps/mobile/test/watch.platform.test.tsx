@@ -1,12 +1,10 @@
-import { createEvent, createPointEvents, GAME_TO_A } from '@table-tennis/scoring/test';
+import { createPointEvents, GAME_TO_A } from '@table-tennis/scoring/test';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { openLiveMatch } from './liveMatch';
+import { openLiveMatch, OPPONENT_DEVICE_ID } from './liveMatch';
 import { pressButton } from './renderApp';
 import type { TestAdapters } from './testAdapters';
 import { startTestRuntime } from './testRuntime';
-
-const OPPONENT_DEVICE_ID = 'phone-2';
 
 function scoreOnWatch({ watch }: TestAdapters, points: string) {
   act(() => {
@@ -25,9 +23,8 @@ async function openMatchWithWatch() {
   return { ...app, watch, getWatchState: watch.app.state.getState };
 }
 
-async function takeOverAsOpponent({ jonas, matchId }: Awaited<ReturnType<typeof openLiveMatch>>) {
-  const events = [{ ...createEvent({ type: 'takeover', afterSeq: 0 }), deviceId: OPPONENT_DEVICE_ID }];
-  await jonas.api.matches.appendEvents({ matchId, expectedSeq: 0, events });
+async function takeOverAsOpponent({ sendOpponentTakeover }) {
+  await sendOpponentTakeover();
   await screen.findByRole('button', { name: 'Score on this phone' });
 }
 

@@ -1,5 +1,5 @@
-import { createApiClient, createMatchStore, createRealtimeConnection, type MatchDraft } from '@table-tennis/client';
-import { createManualClock, createMemoryStorage } from '@table-tennis/client/test';
+import { createApiClient, createMatchStore, createRealtimeConnection } from '@table-tennis/client';
+import { buildMatchDraft, createManualClock, createMemoryStorage } from '@table-tennis/client/test';
 import { formatScore } from '@table-tennis/scoring';
 import { WebSocket } from 'ws';
 import { createWatchApp } from '../dev/fakes/watchApp';
@@ -11,16 +11,11 @@ const START_MS = 1_800_000_000_000;
 export const RALLY_DURATION_MS = 8_000;
 const USER_ID = '11111111-1111-4111-8111-111111111111';
 
-export const MATCH_DRAFT: MatchDraft = {
-  type: 'singles',
-  bestOf: 3,
-  firstServingSide: 'A',
+export const MATCH_DRAFT = buildMatchDraft({
   rated: false,
   sideA: [{ userId: USER_ID, name: 'Mara Keller' }],
   sideB: [{ userId: null, name: 'Théo Martin' }],
-  table: null,
-  conversationId: null,
-};
+});
 
 /** The real relay and match store of an offline phone, and a watch that shows its new match. */
 export function createWatchHarness({ draft = MATCH_DRAFT, watchClockOffsetMs = 0 } = {}) {

@@ -1,13 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { sendMessageTo, sendText } from './chat';
 import { CLUB_FIELDS } from './clubs';
 import { playMatch } from './matches';
+import { createPushToken } from './notifications';
 import type { TestServer } from './testServer';
+
+let activePlayerCount = 0;
 
 /** Creates a player who has used every feature. `privateValues` and `tokens` occur in nobody else's data. */
 export async function createActivePlayer(server: TestServer) {
-  const uniqueText = randomUUID().slice(0, 8).replaceAll(/[ae]/g, 'z');
-  const nameWord = `quirin${uniqueText}`;
-  const geohash = `u${uniqueText.slice(0, 3)}y`;
+  activePlayerCount += 1;
+  const uniqueDigits = String(activePlayerCount).padStart(3, '0');
+  const nameWord = `quirin${uniqueDigits}`;
+  const geohash = `u${uniqueDigits}y`;
   const cityName = `City ${randomUUID()}`;
   const guestName = `Guest of ${nameWord}`;
   const player = await server.createPlayer({ displayName: `Dr ${nameWord}`, ratedMatchCount: 5 });
@@ -21,22 +26,16 @@ export async function createActivePlayer(server: TestServer) {
   await opponent.api.clubs.requestToJoin({ clubId });
   await api.clubs.answerJoinRequest({ clubId, userId: opponent.id, isApproved: true });
 
-  const { id: conversationId } = await api.chat.openConversation({ userIds: [opponent.id] });
-  const messageId = randomUUID();
-  await api.chat.sendMessage({ conversationId, messageId, content: { kind: 'text', body: 'Rematch on Friday?' } });
+  const { conversationId, messageId } = await sendMessageTo(player, [opponent], { body: 'Rematch on Friday?' });
   await opponent.api.reports.create({ subject: 'message', subjectId: messageId, reason: 'spam' });
   await opponent.api.reports.create({ subject: 'user', subjectId: userId, reason: 'spam' });
   await api.reports.create({ subject: 'user', subjectId: opponent.id, reason: 'other' });
   await api.blocks.create({ userId: (await server.createPlayer()).id });
 
-  const pushToken = `ExponentPushToken[${randomUUID()}]`;
+  const pushToken = createPushToken();
   await api.notifications.savePushToken({ token: pushToken });
   await api.notifications.saveSetting({ kind: 'result', isMuted: true });
-  await opponent.api.chat.sendMessage({
-    conversationId,
-    messageId: randomUUID(),
-    content: { kind: 'text', body: 'Yes' },
-  });
+  await sendText(opponent, conversationId, 'Yes');
   await api.devices.save({
     id: 'watch-1',
     kind: 'watch',

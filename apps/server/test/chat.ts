@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { MessageInput } from '@table-tennis/contract';
 import type { TestPlayer } from './testServer';
 
 /** Returns the id of the conversation of `player` and `others`. */
@@ -19,6 +20,13 @@ export async function sendProposal(
 ) {
   const key = { conversationId, messageId: randomUUID() };
   await sender.api.chat.sendMessage({ ...key, content: { kind: 'proposal', ...proposal } });
+  return key;
+}
+
+/** Opens the conversation, sends one message and returns its key. */
+export async function sendMessageTo(sender: TestPlayer, recipients: TestPlayer[], content: Partial<MessageInput> = {}) {
+  const key = { conversationId: await openChat(sender, ...recipients), messageId: randomUUID() };
+  await sender.api.chat.sendMessage({ ...key, content: { kind: 'text', body: 'Hello', ...content } });
   return key;
 }
 

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { MessageInput } from '@table-tennis/contract';
-import type { PlayerOptions, TestPlayer, TestServer } from './testServer';
+import type { PlayerOptions, TestServer } from './testServer';
 
 export function createPushToken() {
   return `ExponentPushToken[${randomUUID()}]`;
@@ -17,11 +16,4 @@ export async function createPlayerWithPushToken(server: TestServer, options: Pla
   const pushToken = createPushToken();
   await player.api.notifications.savePushToken({ token: pushToken });
   return { ...player, pushToken, getPushes: () => getPushesTo(server, pushToken) };
-}
-
-export async function sendMessageTo(sender: TestPlayer, recipients: TestPlayer[], content: Partial<MessageInput> = {}) {
-  const { id: conversationId } = await sender.api.chat.openConversation({ userIds: recipients.map(({ id }) => id) });
-  const messageKey = { conversationId, messageId: randomUUID() };
-  await sender.api.chat.sendMessage({ ...messageKey, content: { kind: 'text', body: 'Hello', ...content } });
-  return messageKey;
 }

@@ -1,4 +1,4 @@
-import { createPointEvents } from '@table-tennis/scoring/test';
+import { createTakeoverEvent } from '@table-tennis/scoring/test';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { createTestClub } from './clubs';
@@ -25,15 +25,16 @@ test('a screen does not occupy its table with a match that is being abandoned', 
   await admin.api.tables.update({ tableId, isTouchScoringEnabled: true });
   const screenApi = createApi((await pairScreen()).screenToken);
   const { matchId } = await startMatch(admin, await createPlayer(), { tableCode });
-  const takeover = { ...createPointEvents('A')[0], type: 'takeover', afterSeq: 0 };
-  await screenApi.matches.appendEvents({ matchId, expectedSeq: 0, events: [takeover] });
+  await screenApi.matches.appendEvents({ matchId, expectedSeq: 0, events: [createTakeoverEvent(0)] });
   await admin.api.tables.release({ tableId });
 
-  await raceBehindLock(db, sql`SELECT FROM club_tables WHERE id = ${tableId} FOR NO KEY UPDATE`, [
+  const tableLock = sql`SELECT FROM club_tables WHERE id = ${tableId} FOR NO KEY UPDATE`;
+  const [, finishOutcome] = await raceBehindLock(db, tableLock, [
     () => screenApi.screens.resumeMatch({ matchId }),
     () => admin.api.matches.finish({ matchId, expectedSeq: 1, outcome: 'abandoned' }),
   ]);
 
+  expect(finishOutcome).toMatchObject({ value: { status: 'abandoned' } });
   expect(await getCurrentMatchId()).toBeNull();
 });
 

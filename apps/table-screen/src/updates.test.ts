@@ -1,3 +1,4 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { createManualClock } from '@table-tennis/client/test';
 import { expect, test } from 'vitest';
 import { CRASH_RELOAD_DELAY_MS, scheduleCrashReload, startUpdateChecks, UPDATE_CHECK_INTERVAL_MS } from './updates';
@@ -11,7 +12,13 @@ function startScreen(initialState: { isIdle: boolean; isUpdateAvailable: boolean
     fetchIsUpdateAvailable: () => Promise.resolve(screen.isUpdateAvailable),
     reloadPage: () => void (screen.hasReloaded = true),
   });
-  return { screen, runNextCheck: async () => clock.advanceBy(UPDATE_CHECK_INTERVAL_MS) };
+
+  async function runNextCheck() {
+    clock.advanceBy(UPDATE_CHECK_INTERVAL_MS);
+    await flushPromises();
+  }
+
+  return { screen, runNextCheck };
 }
 
 test.each([
@@ -39,7 +46,7 @@ test('after a crash, the reload waits until the server answers', async () => {
 
   for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {
     clock.advanceBy(CRASH_RELOAD_DELAY_MS);
-    await new Promise(setImmediate);
+    await flushPromises();
   }
 
   expect(reloadTimesMs).toEqual([outageEndMs]);

@@ -1,4 +1,19 @@
-import type { Clock, KeyValueStorage } from '../src';
+import type { Clock, KeyValueStorage, MatchDraft } from '../src';
+
+const DEFAULT_START_MS = Date.parse('2027-01-15T20:00:00Z');
+
+/** By default, a rated best-of-3 singles match in which side A serves first. */
+export function buildMatchDraft(fields: Pick<MatchDraft, 'sideA' | 'sideB'> & Partial<MatchDraft>): MatchDraft {
+  return {
+    type: 'singles',
+    bestOf: 3,
+    firstServingSide: 'A',
+    rated: true,
+    table: null,
+    conversationId: null,
+    ...fields,
+  };
+}
 
 export function createMemoryStorage(): KeyValueStorage {
   const items = new Map<string, string>();
@@ -13,7 +28,7 @@ export function createMemoryStorage(): KeyValueStorage {
 export type ManualClock = Clock & { advanceBy: (durationMs: number) => void };
 
 /** A clock whose time and timers move only in `advanceBy`. */
-export function createManualClock(startMs = Date.now()): ManualClock {
+export function createManualClock(startMs = DEFAULT_START_MS): ManualClock {
   const timers = new Set<{ dueAtMs: number; callback: () => void }>();
   let nowMs = startMs;
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
 import { createApiClient, createMatchStore } from '../src';
-import { createManualClock, createMemoryStorage } from '.';
+import { buildMatchDraft, createManualClock, createMemoryStorage } from '.';
 
 /** A match store without a socket. `getResponse` answers each of its HTTP requests. */
 export function createStubbedStore(getResponse: () => Response) {
@@ -33,16 +33,13 @@ export function createStubbedStore(getResponse: () => Response) {
   });
 
   function createMatch() {
-    return store.createMatch({
-      type: 'singles',
-      bestOf: 3,
-      firstServingSide: 'A',
-      rated: false,
-      sideA: [{ userId: null, name: 'Mara' }],
-      sideB: [{ userId: null, name: 'Bob' }],
-      table: null,
-      conversationId: null,
-    });
+    return store.createMatch(
+      buildMatchDraft({
+        rated: false,
+        sideA: [{ userId: null, name: 'Mara' }],
+        sideB: [{ userId: null, name: 'Bob' }],
+      }),
+    );
   }
 
   return {

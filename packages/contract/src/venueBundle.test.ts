@@ -2,16 +2,16 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { decodeVenueBundle, encodeVenueBundle, findBundledVenue, IMPORTED_VENUE_ID_PREFIX } from './venueBundle';
 
-const generateDegrees = (limit: number) =>
+const createDegreesArbitrary = (limit: number) =>
   fc.integer({ min: -limit * 100_000, max: limit * 100_000 }).map((units) => units / 100_000);
 
-const venues = fc.record(
+const venueArbitrary = fc.record(
   {
     id: fc.stringMatching(/^[0-9a-f]{12}$/).map((digits) => IMPORTED_VENUE_ID_PREFIX + digits),
     name: fc.constantFrom(null, null, 'Stadtpark'),
     address: fc.constantFrom(null, null, 'Graz'),
-    latitude: generateDegrees(90),
-    longitude: generateDegrees(180),
+    latitude: createDegreesArbitrary(90),
+    longitude: createDegreesArbitrary(180),
     tableCount: fc.option(fc.integer({ min: 1, max: 100 })),
     isIndoor: fc.option(fc.boolean()),
     clubId: fc.constant(null),
@@ -22,7 +22,7 @@ const venues = fc.record(
 
 test('a venue is the same after encoding and decoding', () => {
   fc.assert(
-    fc.property(venues, (venue) => {
+    fc.property(venueArbitrary, (venue) => {
       expect(decodeVenueBundle(encodeVenueBundle([venue]))).toEqual([venue]);
     }),
     { seed: 1, numRuns: 300 },
@@ -35,7 +35,7 @@ test('a malformed id finds no venue', () => {
 
 test('each venue of a bundle is found by its id', () => {
   fc.assert(
-    fc.property(fc.uniqueArray(venues, { minLength: 1, selector: ({ id }) => id }), (bundledVenues) => {
+    fc.property(fc.uniqueArray(venueArbitrary, { minLength: 1, selector: ({ id }) => id }), (bundledVenues) => {
       const bundle = encodeVenueBundle(bundledVenues);
 
       expect(bundledVenues.map(({ id }) => findBundledVenue(bundle, id))).toEqual(bundledVenues);

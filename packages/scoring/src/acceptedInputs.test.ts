@@ -12,13 +12,13 @@ function createPress(side: Side, offsetMs: number, deviceId = 'button-1') {
 
 describe('double press', () => {
   test.each([
-    { gapMs: 0, expectedPoints: 1 },
-    { gapMs: 300, expectedPoints: 1 },
-    { gapMs: 301, expectedPoints: 2 },
-    { gapMs: -1, expectedPoints: 2 },
-  ])('two presses $gapMs ms apart give $expectedPoints', ({ gapMs, expectedPoints }) => {
+    { gapMs: 0, expectedPointCount: 1 },
+    { gapMs: 300, expectedPointCount: 1 },
+    { gapMs: 301, expectedPointCount: 2 },
+    { gapMs: -1, expectedPointCount: 2 },
+  ])('two presses $gapMs ms apart score $expectedPointCount points', ({ gapMs, expectedPointCount }) => {
     expect(replayMatch(singlesSetup, [createPress('A', 0), createPress('A', gapMs)]).currentGame.a).toBe(
-      expectedPoints,
+      expectedPointCount,
     );
   });
 

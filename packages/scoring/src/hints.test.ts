@@ -4,12 +4,12 @@ import { getRemainingBreakMs } from './hints';
 import { replayMatch } from './replayMatch';
 
 test.each([
-  { points: 'AAAAA', expectedHint: undefined },
-  { points: GAME_TO_A, expectedHint: 'interval' },
-  { points: GAME_TO_A + 'B', expectedHint: undefined },
-  { points: GAME_TO_A + GAME_TO_A, expectedHint: undefined },
-  { points: GAME_TO_A + GAME_TO_B + 'AAAAA', expectedHint: 'changeEnds' },
-])('case %#: the hint is $expectedHint', ({ points, expectedHint }) => {
+  { situation: 'at 5–0 in game 1', points: 'AAAAA', expectedHint: undefined },
+  { situation: 'after a game', points: GAME_TO_A, expectedHint: 'interval' },
+  { situation: 'after the first point of game 2', points: GAME_TO_A + 'B', expectedHint: undefined },
+  { situation: 'after the match', points: GAME_TO_A + GAME_TO_A, expectedHint: undefined },
+  { situation: 'at 5–0 in the last game', points: GAME_TO_A + GAME_TO_B + 'AAAAA', expectedHint: 'changeEnds' },
+])('$situation the hint is $expectedHint', ({ points, expectedHint }) => {
   expect(replayMatch(singlesSetup, createPointEvents(points)).hint?.type).toBe(expectedHint);
 });
 

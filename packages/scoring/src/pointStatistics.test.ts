@@ -1,10 +1,14 @@
 import { expect, test } from 'vitest';
-import { createEvent, createPointEvents, GAME_TO_A, GAME_TO_B, getPointsForScore, singlesSetup } from '../test';
+import {
+  createEvent,
+  createPointEvents,
+  GAME_TO_A,
+  GAME_TO_B,
+  getPointsForScore,
+  replayPoints,
+  singlesSetup,
+} from '../test';
 import { calculateSideStatistics, findComebackScore, getGameLeads, getWinRate, replayMatch } from '.';
-
-function replayPoints(points: string) {
-  return replayMatch(singlesSetup, createPointEvents(points));
-}
 
 function getStatisticsOfSideA(points: string) {
   return calculateSideStatistics(singlesSetup, replayPoints(points), 'A');

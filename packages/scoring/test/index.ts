@@ -1,4 +1,12 @@
-import type { EventOrigin, MatchEvent, MatchSetup, MatchState, Score, ScoringInput } from '../src';
+import {
+  replayMatch,
+  type EventOrigin,
+  type MatchEvent,
+  type MatchSetup,
+  type MatchState,
+  type Score,
+  type ScoringInput,
+} from '../src';
 
 export const singlesSetup: MatchSetup = { type: 'singles', bestOf: 3, firstServingSide: 'A' };
 export const doublesSetup: MatchSetup = { type: 'doubles', bestOf: 3, firstServingSide: 'A' };
@@ -28,6 +36,10 @@ export function createEvent(
   };
 }
 
+export function createTakeoverEvent(afterSeq: number, origin: Partial<EventOrigin> = {}): MatchEvent {
+  return createEvent({ type: 'takeover', afterSeq }, origin);
+}
+
 /** Creates one point event for each letter of `points`, such as 'AABA'. */
 export function createPointEvents(
   points: string,
@@ -39,6 +51,10 @@ export function createPointEvents(
       { deviceId, capturedAt: new Date(startMs + index * RALLY_DURATION_MS).toISOString() },
     ),
   );
+}
+
+export function replayPoints(points: string, setup = singlesSetup): MatchState {
+  return replayMatch(setup, createPointEvents(points));
 }
 
 /** Returns point notation that reaches `score` within one game. */

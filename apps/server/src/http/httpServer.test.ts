@@ -12,6 +12,12 @@ const server = await setUpTestServer({
   environment: { REQUESTS_PER_MINUTE: String(REQUESTS_PER_MINUTE), METRICS_PORT: String(metricsPort) },
 });
 
+async function createPlayerAtRequestLimit() {
+  const player = await server.createPlayer();
+  await Promise.all(Array.from({ length: REQUESTS_PER_MINUTE }, () => player.api.me.get()));
+  return player;
+}
+
 test('the health check answers without a token', async () => {
   expect((await fetch(`${server.url}/health`)).status).toBe(200);
 });
@@ -54,15 +60,20 @@ test('an unknown route answers in the error format of the API', async () => {
   expect(await (await fetch(`${server.url}/v1/unknown`)).json()).toMatchObject({ status: 404, code: 'NOT_FOUND' });
 });
 
-test('requests past REQUESTS_PER_MINUTE are refused, and do not count against another caller', async () => {
-  const [player, otherPlayer] = await Promise.all([server.createPlayer(), server.createPlayer()]);
-  await Promise.all(Array.from({ length: REQUESTS_PER_MINUTE }, () => player.api.me.get()));
+test('a request past REQUESTS_PER_MINUTE is refused', async () => {
+  const player = await createPlayerAtRequestLimit();
 
   await expect(player.api.me.get()).rejects.toMatchObject({
     status: 429,
     data: { retryAfterSeconds: expect.any(Number) },
   });
-  await expect(otherPlayer.api.me.get()).resolves.toMatchObject({ id: otherPlayer.id });
+});
+
+test("one caller's requests do not count against another caller", async () => {
+  await createPlayerAtRequestLimit();
+  const otherPlayer = await server.createPlayer();
+
+  expect(await otherPlayer.api.me.get()).toMatchObject({ id: otherPlayer.id });
 });
 
 test('closing the server drops a request whose body never arrives', async () => {

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { setUpTestServer } from '../../test/setUpTestServer';
 import { revokeAppleRefreshTokenJob } from '../features/auth/appleRefreshTokens';
 import { addMilliseconds, HOUR_MS } from '../time';
@@ -8,12 +8,17 @@ import { enqueueJob } from './job';
 
 const server = await setUpTestServer({ environment: { LOG_LEVEL: 'silent' } });
 
+beforeEach(async () => {
+  await sql`SELECT graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))`.execute(server.db);
+});
+
 test.each([
   { ageMs: FAILED_JOB_RETENTION_MS + HOUR_MS, expectedJobCount: 0 },
   { ageMs: FAILED_JOB_RETENTION_MS - HOUR_MS, expectedJobCount: 1 },
 ])('$expectedJobCount failed jobs remain after $ageMs ms', async ({ ageMs, expectedJobCount }) => {
   await enqueueJob(server.db, revokeAppleRefreshTokenJob, { encryptedRefreshToken: 'invalid' }, { maxAttempts: 1 });
   await server.waitForJobs();
+  // PostgreSQL dates a job with the real time.
   server.clock.setTime(addMilliseconds(new Date(), ageMs));
 
   await deleteFailedJobsJob.run(server.context);

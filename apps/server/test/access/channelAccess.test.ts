@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { CHANNEL_KINDS } from '@table-tennis/contract';
 import { createPointEvents } from '@table-tennis/scoring/test';
 import { expect, test } from 'vitest';
+import { openChat, sendText } from '../chat';
 import { setUpTestServer } from '../setUpTestServer';
 import { openTestSocket } from '../testSocket';
 import { createFixture, GEOHASH, ROLES, type Role } from './fixture';
@@ -47,16 +47,12 @@ test.each(ROLES.filter((role) => role !== 'participant'))('%s cannot append over
 
 test('a member who has left a conversation receives nothing more on its channel', async () => {
   const [formerMember, sender] = [await server.createPlayer(), await server.createPlayer()];
-  const { id } = await sender.api.chat.openConversation({ userIds: [formerMember.id, opponent.id] });
+  const groupId = await openChat(sender, formerMember, opponent);
   const socket = await openTestSocket(server, formerMember.token);
-  await socket.subscribeTo(`conversation:${id}`);
+  await socket.subscribeTo(`conversation:${groupId}`);
 
-  await formerMember.api.chat.leaveConversation({ conversationId: id });
-  await sender.api.chat.sendMessage({
-    conversationId: id,
-    messageId: randomUUID(),
-    content: { kind: 'text', body: 'Hi' },
-  });
+  await formerMember.api.chat.leaveConversation({ conversationId: groupId });
+  await sendText(sender, groupId, 'Hi');
 
   // The answer to this subscription arrives after every earlier publication.
   await socket.subscribeTo(`user:${formerMember.id}`);
@@ -68,11 +64,7 @@ test("no realtime message holds another user's email address or geohash", async 
   for (const { kind, id } of CHANNEL_TABLE) await socket.subscribeTo(`${kind}:${id}`);
 
   await opponent.api.discover.shareLocation({ geohash: GEOHASH });
-  await opponent.api.chat.sendMessage({
-    conversationId,
-    messageId: randomUUID(),
-    content: { kind: 'text', body: 'Hi' },
-  });
+  await sendText(opponent, conversationId, 'Hi');
   await opponent.api.matches.finish({ matchId, expectedSeq: 1, outcome: 'retired', retiringSide: 'B' });
   await server.waitForJobs();
   await socket.waitForPayload('notification');

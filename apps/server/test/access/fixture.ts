@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { CLUB_FIELDS } from '../clubs';
+import { sendMessageTo } from '../chat';
+import { createTestClub } from '../clubs';
 import { playMatch, startMatch } from '../matches';
-import type { TestPlayer, TestServer } from '../testServer';
+import type { TestServer } from '../testServer';
 
 export const ROLES = ['anonymous', 'screen', 'nonParticipant', 'blocked', 'admin', 'participant'] as const;
 export type Role = (typeof ROLES)[number];
@@ -19,7 +20,7 @@ export const COACH_PROFILE = {
 export const PROPOSAL = { kind: 'proposal', body: 'Bring balls', proposalAt: '2027-02-01T18:00:00Z' } as const;
 
 /** A ranked coach who shares their location, and so can appear in every list of players. */
-async function createListedPlayer(server: TestServer) {
+export async function createListedPlayer(server: TestServer) {
   const player = await server.createPlayer({
     displayName: `Player ${randomUUID().slice(0, 13)}`,
     tier: 'pro',
@@ -28,13 +29,6 @@ async function createListedPlayer(server: TestServer) {
   await player.api.discover.shareLocation({ geohash: GEOHASH });
   await player.api.coaches.saveProfile(COACH_PROFILE);
   return player;
-}
-
-async function sendProposal(sender: TestPlayer, recipients: TestPlayer[]) {
-  const { id: conversationId } = await sender.api.chat.openConversation({ userIds: recipients.map(({ id }) => id) });
-  const messageKey = { conversationId, messageId: randomUUID() };
-  await sender.api.chat.sendMessage({ ...messageKey, content: PROPOSAL });
-  return messageKey;
 }
 
 /**
@@ -49,20 +43,22 @@ export async function createFixture(server: TestServer) {
     server.createPlayer(),
   ]);
 
-  const { id: clubId } = await admin.api.clubs.create(CLUB_FIELDS);
-  for (const player of [participant, blocked, opponent]) await player.api.clubs.requestToJoin({ clubId });
-  for (const { id: userId } of [participant, blocked])
-    await admin.api.clubs.answerJoinRequest({ clubId, userId, isApproved: true });
-  const { id: tableId, code: tableCode } = await admin.api.tables.create({ clubId, label: 'Table 1' });
-  const screen = await server.anonymousApi.screens.pair(await admin.api.screens.createPairingCode({ clubId, tableId }));
+  const { clubId, tableId, tableCode, addMember, pairScreen } = await createTestClub(admin);
+  await addMember(participant);
+  await addMember(blocked);
+  await opponent.api.clubs.requestToJoin({ clubId });
+  const screen = await pairScreen();
 
   const { id: finishedMatchId } = await playMatch(opponent, participant);
   const { matchId } = await startMatch(participant, opponent, { points: 'A', tableCode });
-  const { conversationId, messageId } = await sendProposal(opponent, [participant]);
+  const { conversationId, messageId } = await sendMessageTo(opponent, [participant], PROPOSAL);
 
   await playMatch(blocked, participant);
-  await participant.api.chat.answerProposal({ ...(await sendProposal(blocked, [participant])), answer: 'accepted' });
-  await sendProposal(blocked, [participant, opponent]);
+  await participant.api.chat.answerProposal({
+    ...(await sendMessageTo(blocked, [participant], PROPOSAL)),
+    answer: 'accepted',
+  });
+  await sendMessageTo(blocked, [participant, opponent], PROPOSAL);
   await participant.api.blocks.create({ userId: blocked.id });
 
   const players = { participant, blocked, opponent, admin, nonParticipant };

@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { APIError, AppStoreServerAPIClient, Status } from '@apple/app-store-server-library';
 import { jwtVerify } from 'jose';
 import { createAppStoreVerifier } from '../../src/adapters/stores/appStoreVerifier';
@@ -7,6 +6,7 @@ import { APPLICATION_ID, generateTestKeys, startLoopbackServer } from './loopbac
 import { createSubscriptionState, type SubscriptionState } from './subscriptionState';
 
 const APP_ID = 1234;
+const FIRST_TRANSACTION_ID = 2_000_000_000;
 const STATUSES = {
   active: Status.ACTIVE,
   expired: Status.EXPIRED,
@@ -57,7 +57,7 @@ export async function startAppStore() {
 
   /** The store reports later changes to the returned `state`. */
   async function sellSubscription(overrides: Partial<SubscriptionState>) {
-    const id = String(randomInt(1e12));
+    const id = String(FIRST_TRANSACTION_ID + stateById.size);
     const state = createSubscriptionState(overrides);
     stateById.set(id, state);
     const purchaseToken = await signPayload(buildTransaction(id, state));

@@ -2,6 +2,8 @@ import { ERROR_STATUSES, type ErrorCode } from '@table-tennis/contract';
 import { describe, expect, test } from 'vitest';
 import { createStubbedStore } from '../../test/stubbedStore';
 
+const POLL_OPTIONS = { timeout: 20_000, interval: 5 };
+
 /** Returns a store with one match whose creation has failed with `code`. */
 async function createFailedUpload(code: ErrorCode, data?: unknown) {
   const status = ERROR_STATUSES[code];
@@ -31,7 +33,7 @@ describe('a rate-limited match', () => {
 
     clock.advanceBy(600_000);
 
-    await expect.poll(countRetries).toBe(1);
+    await expect.poll(countRetries, POLL_OPTIONS).toBe(1);
   });
 
   test('does not delay another match', async () => {
@@ -51,7 +53,7 @@ describe('a rejected match', () => {
     clock.advanceBy(600_000);
     const laterMatchId = createMatch();
 
-    await expect.poll(() => store.uploadErrors.getState().has(laterMatchId)).toBe(true);
+    await expect.poll(() => store.uploadErrors.getState().has(laterMatchId), POLL_OPTIONS).toBe(true);
     expect(countRetries()).toBe(0);
   });
 

@@ -75,11 +75,14 @@ test.each([
   { descriptors: [{ uuid: '2902' }], hasClientConfiguration: true },
   { descriptors: [{ uuid: '2901' }], hasClientConfiguration: false },
   { descriptors: undefined, hasClientConfiguration: false },
-])('descriptors $descriptors give $hasClientConfiguration', async ({ descriptors, hasClientConfiguration }) => {
-  const characteristics = [{ service: 'FFE0', characteristic: '0000ffe1-0000-1000-8000-00805f9b34fb', descriptors }];
-  const { bluetooth } = setUpAdapter({ retrieveServices: async () => ({ characteristics }) });
+])(
+  'descriptors $descriptors set hasClientConfiguration to $hasClientConfiguration',
+  async ({ descriptors, hasClientConfiguration }) => {
+    const characteristics = [{ service: 'FFE0', characteristic: '0000ffe1-0000-1000-8000-00805f9b34fb', descriptors }];
+    const { bluetooth } = setUpAdapter({ retrieveServices: async () => ({ characteristics }) });
 
-  expect(await bluetooth.discoverCharacteristics('button-1')).toEqual([
-    { serviceUuid: 'ffe0', uuid: 'ffe1', hasClientConfiguration },
-  ]);
-});
+    expect(await bluetooth.discoverCharacteristics('button-1')).toEqual([
+      { serviceUuid: 'ffe0', uuid: 'ffe1', hasClientConfiguration },
+    ]);
+  },
+);

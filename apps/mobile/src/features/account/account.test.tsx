@@ -3,11 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createPlayer, getLatestMail, runSql } from '../../../../server/test/backend/backendClient';
 import { createInMemoryAdapters } from '../../../test/inMemoryBackend';
 import { enterText, pressButton, renderApp } from '../../../test/renderApp';
-import { createTestAdapters } from '../../../test/testAdapters';
-
-function createAdaptersInTimeZone(timeZone: string) {
-  return createTestAdapters({ getDeviceLocale: () => ({ languageCodes: ['en'], countryCode: 'DE', timeZone }) });
-}
+import { createAdaptersInTimeZone } from '../../../test/testAdapters';
 
 describe('sign-in with a provider', () => {
   test('Apple opens the account that has the same address', async () => {

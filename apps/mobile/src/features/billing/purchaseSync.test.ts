@@ -1,3 +1,4 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { createManualClock } from '@table-tennis/client/test';
 import { QueryClient } from '@tanstack/react-query';
 import { expect, test, vi } from 'vitest';
@@ -5,9 +6,6 @@ import { createFakeBilling } from '../../../dev/fakes/billing';
 import { RETRY_DELAY_MS, startPurchaseSync } from './purchaseSync';
 
 const PLUS_ANNUAL = { tier: 'plus', period: 'annual' } as const;
-
-/** The fakes need no timers, so every request has settled by the next turn of the event loop. */
-const waitForRequests = () => new Promise(setImmediate);
 
 function setUpPurchaseSync() {
   const billing = createFakeBilling();
@@ -34,7 +32,7 @@ test('a purchase is sent to the server once', async () => {
   const { server, purchaseSync } = setUpPurchaseSync();
 
   await purchaseSync.purchasePlan(PLUS_ANNUAL);
-  await waitForRequests();
+  await flushPromises();
 
   expect(server.purchaseTokens).toEqual(['fake:plus_annual:mara']);
 });
@@ -46,7 +44,7 @@ test('a payment that is approved during a cancelled purchase reaches the server'
   const purchase = purchaseSync.purchasePlan(PLUS_ANNUAL);
   billing.completeExternalPurchase(PLUS_ANNUAL);
   await purchase;
-  await waitForRequests();
+  await flushPromises();
 
   expect(server.purchaseTokens).toEqual(['fake:plus_annual:mara']);
 });
@@ -58,7 +56,7 @@ test('a purchase that the store reports only to its listener reaches the server'
   const purchase = purchaseSync.purchasePlan(PLUS_ANNUAL);
   billing.completeExternalPurchase(PLUS_ANNUAL);
   await purchase;
-  await waitForRequests();
+  await flushPromises();
 
   expect(server.purchaseTokens).toEqual(['fake:plus_annual:mara']);
 });
@@ -79,7 +77,7 @@ test('the retries of an unconfirmed purchase continue after the store has failed
 
   for (let retryIndex = 0; retryIndex < 2; retryIndex += 1) {
     clock.advanceBy(RETRY_DELAY_MS);
-    await waitForRequests();
+    await flushPromises();
   }
 
   expect(server.purchaseTokens).toEqual(['fake:plus_annual:mara']);

@@ -40,7 +40,7 @@ test('the own button scores for side B when the user plays there', () => {
   expect(phone.getGames()).toEqual([{ a: 0, b: 1 }]);
 });
 
-test('a button stays with its side when ends change', () => {
+test('a change of ends does not change the side that a button scores for', () => {
   phone.startMatch();
 
   phone.sendPresses(button, Array(12).fill('single'));

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createPointEvents } from '@table-tennis/scoring/test';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 import { router } from 'expo-router';
 import * as backend from '../../../../server/test/backend/backendClient';
 import {
@@ -13,6 +14,7 @@ import {
 } from '../../../../server/test/chat';
 import { MATCH_TO_A, playMatch, startMatch } from '../../../../server/test/matches';
 import { enterText, pressButton, renderApp, selectOption } from '../../../test/renderApp';
+import { createTestAdapters } from '../../../test/testAdapters';
 
 const HOUR_MS = 3_600_000;
 
@@ -103,9 +105,11 @@ test('a draft survives a restart', async () => {
 
 test('Challenge opens the proposal form, which sends a challenge and closes onto the conversation', async () => {
   const { mara, lena, conversationId } = await createDirectChat(backend);
-  const { getPathname } = renderApp({ player: mara, url: `/chats/with/${lena.id}?intent=challenge` });
-  const expectedTime = new Date();
-  expectedTime.setDate(expectedTime.getDate() + 2);
+  const adapters = createTestAdapters();
+  const nowMs = adapters.clock.getNowMs();
+  adapters.clock.getNowMs = () => nowMs;
+  const { getPathname } = renderApp({ player: mara, adapters, url: `/chats/with/${lena.id}?intent=challenge` });
+  const expectedTime = addDays(nowMs, 2);
   expectedTime.setHours(19, 30, 0, 0);
 
   await pressButton('Date: later');
@@ -263,7 +267,7 @@ test('a member who does not play sees the live score', async () => {
   renderApp({ player: mara, url: `/chats/${conversationId}` });
   await screen.findByText('1–0');
 
-  const events = createPointEvents('AB').slice(1);
+  const events = createPointEvents('B');
   await lena.api.matches.appendEvents({ ...match, events });
 
   expect(await screen.findByText('1–1')).toBeOnTheScreen();

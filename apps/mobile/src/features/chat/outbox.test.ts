@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { createRequestError } from '@table-tennis/client';
 import { createManualClock, createMemoryStorage } from '@table-tennis/client/test';
 import fc from 'fast-check';
@@ -41,9 +42,6 @@ function setUpOutbox(failures: (string | null)[] = []) {
   return phone;
 }
 
-/** The fake server needs no timers, so every request has settled by the next turn of the event loop. */
-const waitForRequests = () => new Promise(setImmediate);
-
 test('under any failures and restarts, each message arrives once and in order', async () => {
   const failure = fc.constantFrom(
     null,
@@ -64,7 +62,7 @@ test('under any failures and restarts, each message arrives once and in order', 
         const expectedTexts = { first: [], second: [] };
         for (const [index, name] of steps.entries()) {
           if (name === 'restart') phone.restartApp();
-          else if (name === 'wait') await waitForRequests();
+          else if (name === 'wait') await flushPromises();
           else {
             phone.enqueueText(`Message ${index}`, name);
             expectedTexts[name].push(`Message ${index}`);
@@ -85,10 +83,10 @@ test('under any failures and restarts, each message arrives once and in order', 
 test('a failed message is retried by a timer', async () => {
   const phone = setUpOutbox(['lostRequest']);
   phone.enqueueText('Hi');
-  await waitForRequests();
+  await flushPromises();
 
   phone.clock.advanceBy(MAX_RETRY_DELAY_MS);
-  await waitForRequests();
+  await flushPromises();
 
   expect(phone.listStoredTexts()).toEqual(['Hi']);
 });
@@ -96,7 +94,7 @@ test('a failed message is retried by a timer', async () => {
 test('a refused message keeps its cause across a restart', async () => {
   const phone = setUpOutbox(['CONVERSATION_CLOSED']);
   phone.enqueueText('Hi');
-  await waitForRequests();
+  await flushPromises();
 
   phone.restartApp();
   await phone.outbox.sendPendingMessages();
@@ -111,7 +109,7 @@ test('a refused message does not block later ones', async () => {
 
   phone.enqueueText('Refused');
   phone.enqueueText('Later');
-  await waitForRequests();
+  await flushPromises();
 
   expect(phone.listStoredTexts()).toEqual(['Later']);
 });
@@ -120,10 +118,10 @@ test('retryMessage sends a refused message after the later ones', async () => {
   const phone = setUpOutbox(['NOT_FOUND']);
   phone.enqueueText('Refused');
   phone.enqueueText('Later');
-  await waitForRequests();
+  await flushPromises();
 
   phone.outbox.retryMessage(phone.outbox.entries.getState()[0].messageId);
-  await waitForRequests();
+  await flushPromises();
 
   expect(phone.listStoredTexts()).toEqual(['Later', 'Refused']);
 });

@@ -28,7 +28,7 @@ const HANDLERS: RouteHandlers = {
   venues: { listNearby: () => ({ venues: [BUNDLED_VENUE, HALL], removedVenueIds: [] }), get: () => HALL },
 };
 
-function renderLocated(url: string, { handlers = {}, mapCondition = 'working', isOnline = true } = {}) {
+function renderWithLocation(url: string, { handlers = {}, mapCondition = 'working', isOnline = true } = {}) {
   const adapters = createInMemoryAdapters({ ...HANDLERS, ...handlers });
   adapters.location.setResult({ status: 'found', position: POSITION });
   adapters.map.setCondition(mapCondition);
@@ -45,7 +45,7 @@ async function reopenAppWithLocation(adapters, locationResult) {
 test('the map follows the phone to another city', async () => {
   const graz = { latitude: 47.07, longitude: 15.44 };
   const discover = { ...HANDLERS.discover, countPlayers: () => ({ cells: [{ ...graz, playerCount: 7 }] }) };
-  const { adapters } = renderLocated('/discover', { handlers: { discover } });
+  const { adapters } = renderWithLocation('/discover', { handlers: { discover } });
   await screen.findByText('Jonas Weber');
 
   await reopenAppWithLocation(adapters, { status: 'found', position: graz });
@@ -54,7 +54,7 @@ test('the map follows the phone to another city', async () => {
 });
 
 test('the search keeps its origin when a later position fix fails', async () => {
-  const { adapters } = renderLocated('/discover');
+  const { adapters } = renderWithLocation('/discover');
   await screen.findByText('Jonas Weber');
 
   await reopenAppWithLocation(adapters, { status: 'unavailable' });
@@ -64,7 +64,7 @@ test('the search keeps its origin when a later position fix fails', async () => 
 });
 
 test('a denied position request is repeated once the permission is granted in the settings', async () => {
-  const { adapters } = renderLocated('/venues/new');
+  const { adapters } = renderWithLocation('/venues/new');
   adapters.location.setResult({ status: 'denied' });
   await pressButton('Use my location');
   await pressButton('Allow');
@@ -77,7 +77,7 @@ test('a denied position request is repeated once the permission is granted in th
 test('the count of free tables is hidden offline', async () => {
   const club = { ...HALL, clubId: HALL.id, freeTableCount: 2 };
   const venues = { listNearby: () => ({ venues: [club], removedVenueIds: [] }) };
-  const { adapters } = renderLocated('/discover', { handlers: { venues } });
+  const { adapters } = renderWithLocation('/discover', { handlers: { venues } });
   await selectOption('Clubs & venues');
   await screen.findByText('2 free now');
 
@@ -87,19 +87,19 @@ test('the count of free tables is hidden offline', async () => {
 });
 
 test.each(['unavailable', 'failing'])('the list remains when the map is %s', async (mapCondition) => {
-  renderLocated('/discover', { mapCondition });
+  renderWithLocation('/discover', { mapCondition });
 
   expect(await screen.findByText('Jonas Weber')).toBeOnTheScreen();
 });
 
 test('a failed request for players offers a retry', async () => {
-  renderLocated('/discover', { handlers: { discover: { listPlayers: respondWithServerError } } });
+  renderWithLocation('/discover', { handlers: { discover: { listPlayers: respondWithServerError } } });
 
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
 
 test('a venue that the server and the bundle both have is listed once', async () => {
-  renderLocated('/discover');
+  renderWithLocation('/discover');
 
   await selectOption('Clubs & venues');
 
@@ -108,7 +108,7 @@ test('a venue that the server and the bundle both have is listed once', async ()
 });
 
 test('pressing a pin narrows the list to its venue', async () => {
-  renderLocated('/discover');
+  renderWithLocation('/discover');
   await selectOption('Clubs & venues');
 
   fireEvent.press(await screen.findByLabelText('East Hall'));
@@ -118,7 +118,7 @@ test('pressing a pin narrows the list to its venue', async () => {
 });
 
 test('a bundled venue gives directions offline', async () => {
-  const { adapters } = renderLocated('/discover', { isOnline: false });
+  const { adapters } = renderWithLocation('/discover', { isOnline: false });
   await selectOption('Clubs & venues');
 
   fireEvent.press(await screen.findByText('Maßmannpark'));
@@ -128,7 +128,7 @@ test('a bundled venue gives directions offline', async () => {
 });
 
 test('an unnamed venue has a label in the language of the app', async () => {
-  const { runtime } = renderLocated(`/venues/${HALL.id}`, {
+  const { runtime } = renderWithLocation(`/venues/${HALL.id}`, {
     handlers: { venues: { get: () => ({ ...HALL, name: null }) } },
   });
 
@@ -138,13 +138,13 @@ test('an unnamed venue has a label in the language of the app', async () => {
 });
 
 test('the link to a hidden profile says that the player is not available', async () => {
-  renderLocated(`/p/${OPPONENT_ID}`);
+  renderWithLocation(`/p/${OPPONENT_ID}`);
 
   expect(await screen.findByText('This player isn’t available')).toBeOnTheScreen();
 });
 
 test('the coach profile leads a free user to the paywall', async () => {
-  const { getPathname } = renderLocated('/settings/coach', {
+  const { getPathname } = renderWithLocation('/settings/coach', {
     handlers: { coaches: { getOwnProfile: () => ({ coachProfile: null }) } },
   });
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPlayer, runSql } from '../../../../server/test/backend/backendClient';
+import { sendMessageTo } from '../../../../server/test/chat';
 import { playMatch } from '../../../../server/test/matches';
 import { renderWithFixtures, respondWithServerError } from '../../../test/inMemoryBackend';
 import { pressButton, renderApp } from '../../../test/renderApp';
@@ -100,13 +101,8 @@ test('a message that arrives while the app is open is a notice that opens its co
   const { getPathname } = renderApp({ player, adapters });
   // The token is registered once the realtime channel is subscribed.
   await waitForTokenOwner(adapters.push.token, player.id);
-  const { id: conversationId } = await sender.api.chat.openConversation({ userIds: [player.id] });
 
-  await sender.api.chat.sendMessage({
-    conversationId,
-    messageId: randomUUID(),
-    content: { kind: 'text', body: 'Thursday?' },
-  });
+  const { conversationId } = await sendMessageTo(sender, [player], { body: 'Thursday?' });
   await pressButton('Thursday?');
 
   expect(getPathname()).toBe(`/chats/${conversationId}`);

@@ -34,8 +34,7 @@ test.each([
   ['5 in the deciding game', GAME_TO_A + GAME_TO_B + 'AAAAA', 'points 5 0, changeEnds'],
   ['match point', GAME_TO_A + getPointsForScore({ a: 10, b: 1 }), 'points 10 1, matchPoint'],
   ['a won match', GAME_TO_A + GAME_TO_A, 'points 11 0, matchWon A, games 2 0'],
-  ['a point after the last one', GAME_TO_A + GAME_TO_A + 'B', ''],
-])('the call for %s', (_description, points, expectedCalls) => {
+])('the umpire announces %s', (_description, points, expectedCalls) => {
   expect(getCallsForLastEvent(createPointEvents(points))).toBe(expectedCalls);
 });
 
@@ -44,11 +43,15 @@ test.each([
   [{ type: 'timeOutCall', side: 'B' }, 'timeOut B'],
   [{ type: 'serveOrder', gameIndex: 0, servingPlayer: { side: 'B', playerIndex: 0 } }, 'serve A'],
   [{ type: 'endsSwap' }, ''],
-])('the call for %j at 2–1', (input, expectedCalls) => {
+])('the call for %j at 2–1 is %j', (input, expectedCalls) => {
   expect(getCallsForLastEvent([...createPointEvents('AAB'), createEvent(input)])).toBe(expectedCalls);
 });
 
-test('a rally that two devices entered is queried', () => {
+test('a point after the last one is not announced', () => {
+  expect(getCallsForLastEvent(createPointEvents(GAME_TO_A + GAME_TO_A + 'B'))).toBe('');
+});
+
+test('a rally that two devices entered is announced as a suspected duplicate', () => {
   const events = [...createPointEvents('A'), ...createPointEvents('A', { deviceId: 'button-1' })];
 
   expect(getCallsForLastEvent(events)).toBe('points 0 2, serve B, suspectedDuplicate');

@@ -4,9 +4,9 @@ import { mergeVenues, searchVenueBundle } from './venueSearch';
 
 const ORIGIN = { latitude: 47.01, longitude: 179.99 };
 
-function createVenue(number: number, overrides = {}) {
+function createVenue(idSuffix: number, overrides = {}) {
   return {
-    id: IMPORTED_VENUE_ID_PREFIX + String(number).padStart(12, '0'),
+    id: IMPORTED_VENUE_ID_PREFIX + String(idSuffix).padStart(12, '0'),
     name: null,
     address: null,
     tableCount: 1,

@@ -126,7 +126,7 @@ test.each([0, 1, 2, 3, 4, 5, 6, 7, 8])('a burst counts once if the app restarts 
 });
 
 describe.each([0, 1, 2])('if the app restarts after %i storage writes and the watch resends', (writeCount) => {
-  function enterAcrossRestart(action: 'confirm' | 'rematch') {
+  function enterInputAcrossRestart(action: 'confirm' | 'rematch') {
     harness.conditions.remainingWriteCount = writeCount;
     harness.getWatch().enterInput(action);
     harness.restartPhoneApp();
@@ -136,7 +136,7 @@ describe.each([0, 1, 2])('if the app restarts after %i storage writes and the wa
   test('a confirmation succeeds without a notice', () => {
     harness.scoreOnWatch(GAME_TO_A + GAME_TO_A);
 
-    enterAcrossRestart('confirm');
+    enterInputAcrossRestart('confirm');
 
     expect(harness.getWatchState()).toMatchObject({ notice: null, snapshot: { match: { status: 'ended' } } });
   });
@@ -144,7 +144,7 @@ describe.each([0, 1, 2])('if the app restarts after %i storage writes and the wa
   test('a rematch creates one match', () => {
     finishMatch();
 
-    enterAcrossRestart('rematch');
+    enterInputAcrossRestart('rematch');
 
     expect(harness.getMatchStore().views.getState().size).toBe(2);
   });

@@ -9,7 +9,7 @@ const MAX_DELAY_MS = 20_000;
 const SEEDS = Array.from({ length: 25 }, (_value, index) => index + 1);
 
 /** Returns a function that draws a whole number from 0 to `count - 1`. */
-function createRandom(seed: number) {
+function createNumberGenerator(seed: number) {
   const [values] = fc.sample(fc.infiniteStream(fc.noBias(fc.nat())), { seed, numRuns: 1 });
   return (count: number) => Number(values?.next().value) % count;
 }
@@ -30,7 +30,7 @@ function injectFault(harness: WatchHarness, drawNumber: (count: number) => numbe
   if (drawNumber(conditions.isLinkUp ? 20 : 5) === 0) conditions.isLinkUp = !conditions.isLinkUp;
 }
 
-/** The player knows when the match may be over, and then waits for the watch to catch up. */
+/** Returns null while the pending inputs may have ended a game, because a point after the last one is dropped. */
 function chooseAction(harness: WatchHarness, drawNumber: (count: number) => number): WatchAction | null {
   const { snapshot, pendingInputs } = harness.getWatchState();
   const match = snapshot?.match;
@@ -57,7 +57,7 @@ function listStoredActions(harness: WatchHarness) {
 
 test.each(SEEDS)('each input of whole matches counts once and in order over an unreliable link (seed %i)', (seed) => {
   const harness = createWatchHarness();
-  const drawNumber = createRandom(seed);
+  const drawNumber = createNumberGenerator(seed);
   degradeLink(harness, drawNumber);
   const enteredActions: WatchAction[] = [];
   const isPlaying = () => enteredActions.filter((action) => action === 'confirm').length < MATCH_COUNT;

@@ -41,6 +41,12 @@ async function requestBackupCode(email: string) {
   return { provider: 'email', email, code } as const;
 }
 
+/** Signs in, and returns the address of the session's account. */
+async function getSignedInEmail(credentials) {
+  const { token } = await auth.createSession(credentials);
+  return (await server.createApi(token).me.get()).email;
+}
+
 describe('sign-in', () => {
   test('a mailed code opens a new free account', async () => {
     const { token } = await auth.createSession(await requestCode());
@@ -137,7 +143,7 @@ describe('a code', () => {
     const credentials = await requestCode();
     await submitWrongCodes(credentials, 4);
 
-    await expect(auth.createSession(credentials)).resolves.toHaveProperty('token');
+    expect(await getSignedInEmail(credentials)).toBe(credentials.email);
   });
 
   test('no longer works after five wrong attempts', async () => {
@@ -169,7 +175,7 @@ describe('the backup code of an address at its limit', () => {
   test('signs its owner in', async () => {
     const credentials = await requestBackupCode(await createAddressAtHourlyLimit());
 
-    await expect(auth.createSession(credentials)).resolves.toHaveProperty('token');
+    expect(await getSignedInEmail(credentials)).toBe(credentials.email);
   });
 
   test('is not mailed again for a further request', async () => {
@@ -183,7 +189,7 @@ describe('the backup code of an address at its limit', () => {
     const credentials = await requestBackupCode(await createAddressAtHourlyLimit());
     await submitWrongCodes(credentials, 6);
 
-    await expect(auth.createSession(credentials)).resolves.toHaveProperty('token');
+    expect(await getSignedInEmail(credentials)).toBe(credentials.email);
   });
 
   test('still works after a later standard code', async () => {
@@ -191,7 +197,7 @@ describe('the backup code of an address at its limit', () => {
     await server.db.deleteFrom('rateLimits').execute();
     await requestCode(credentials.email);
 
-    await expect(auth.createSession(credentials)).resolves.toHaveProperty('token');
+    expect(await getSignedInEmail(credentials)).toBe(credentials.email);
   });
 
   test('works once', async () => {
@@ -212,7 +218,7 @@ describe('the backup code of an address at its limit', () => {
     const { email } = await requestBackupCode(await createAddressAtHourlyLimit());
     server.clock.advanceBy(6 * HOUR_MS);
 
-    await expect(auth.createSession(await requestBackupCode(email))).resolves.toHaveProperty('token');
+    expect(await getSignedInEmail(await requestBackupCode(email))).toBe(email);
   });
 });
 

@@ -1,5 +1,6 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { createPlayerWithPushToken, sendMessageTo } from '../../../test/notifications';
+import { sendMessageTo } from '../../../test/chat';
+import { createPlayerWithPushToken } from '../../../test/notifications';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { enqueueJob } from '../../jobs/job';
 import { JOB_CONCURRENCY } from '../../jobs/jobRunner';

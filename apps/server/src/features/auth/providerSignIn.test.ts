@@ -124,7 +124,7 @@ test('a Gmail address is linked without an email code', async () => {
   expect(session.userId).toBe(id);
 });
 
-describe('a Google account with an address that Google does not host', () => {
+describe('a Google account with an address hosted outside Google', () => {
   const issueGoogleCredentials = (email: string) => issueCredentials('google', { email, sub: email, hd: undefined });
 
   async function signInWithCode(email: string) {

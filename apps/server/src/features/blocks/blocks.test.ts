@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { COACH_PROFILE, GEOHASH, POSITION } from '../../../test/access/fixture';
+import { createListedPlayer, GEOHASH, POSITION } from '../../../test/access/fixture';
 import { createDirectChat, createGroupChat, listTexts, openChat, sendText } from '../../../test/chat';
 import { buildMatchInput } from '../../../test/matches';
 import { createPlayerWithPushToken } from '../../../test/notifications';
@@ -9,20 +9,12 @@ import { openTestSocket } from '../../../test/testSocket';
 
 const server = await setUpTestServer();
 
-/** A coach who shares their location, and so can appear in every list of players. */
-async function createListedPlayer() {
-  const player = await createPlayerWithPushToken(server, { displayName: `P${randomUUID().slice(0, 8)}`, tier: 'pro' });
-  await player.api.discover.shareLocation({ geohash: GEOHASH });
-  await player.api.coaches.saveProfile(COACH_PROFILE);
-  return player;
-}
-
 describe.each([
   ['the blocker', 'mara', 'lena'],
   ['the blocked player', 'lena', 'mara'],
 ])('%s', (_role, viewerKey, otherKey) => {
   /** The other player has sent a message, then Mara blocks Lena. */
-  async function arrangeBlock(createChat) {
+  async function createChatWithBlock(createChat) {
     const chat = await createChat(server);
     await sendText(chat[otherKey], chat.conversationId, 'Before the block');
     await chat.mara.api.blocks.create({ userId: chat.lena.id });
@@ -36,7 +28,7 @@ describe.each([
     ['a profile', (viewer, other) => viewer.api.profiles.get({ userId: other.id }).catch((error) => error.code)],
     ['a new match', (viewer, other) => viewer.api.matches.create(buildMatchInput(viewer, other))],
   ])('no longer sees the other in %s', async (_feature, fetchResponse) => {
-    const players = { mara: await createListedPlayer(), lena: await createListedPlayer() };
+    const players = { mara: await createListedPlayer(server), lena: await createListedPlayer(server) };
     const [viewer, other] = [players[viewerKey], players[otherKey]];
     const responseBefore = await fetchResponse(viewer, other);
 
@@ -59,38 +51,38 @@ describe.each([
   });
 
   test('no longer has the conversation in the list', async () => {
-    const { viewer } = await arrangeBlock(createDirectChat);
+    const { viewer } = await createChatWithBlock(createDirectChat);
 
     expect((await viewer.api.chat.listConversations({})).conversations).toEqual([]);
   });
 
   test('has no unread message from the other', async () => {
-    const { viewer } = await arrangeBlock(createGroupChat);
+    const { viewer } = await createChatWithBlock(createGroupChat);
 
     expect(await viewer.api.chat.getUnreadCount()).toEqual({ unreadCount: 0 });
   });
 
   test('cannot write to the other', async () => {
-    const { viewer, conversationId } = await arrangeBlock(createDirectChat);
+    const { viewer, conversationId } = await createChatWithBlock(createDirectChat);
 
     await expect(sendText(viewer, conversationId, 'Hi')).rejects.toMatchObject({ code: 'NOT_FOUND' });
   });
 
   test('cannot start a group with the other', async () => {
-    const { viewer, other } = await arrangeBlock(createDirectChat);
+    const { viewer, other } = await createChatWithBlock(createDirectChat);
 
     await expect(openChat(viewer, other, await server.createPlayer())).rejects.toMatchObject({ code: 'NOT_FOUND' });
   });
 
-  async function arrangeGroupMessagesAfterBlock() {
-    const chat = await arrangeBlock(createGroupChat);
+  async function createGroupWithMessagesAfterBlock() {
+    const chat = await createChatWithBlock(createGroupChat);
     await sendText(chat.jonas, chat.conversationId, 'From Jonas');
     await sendText(chat.other, chat.conversationId, 'After the block');
     return chat;
   }
 
   test('has a shared group listed without the other', async () => {
-    const { viewer, jonas } = await arrangeGroupMessagesAfterBlock();
+    const { viewer, jonas } = await createGroupWithMessagesAfterBlock();
 
     const { conversations } = await viewer.api.chat.listConversations({});
 
@@ -100,7 +92,7 @@ describe.each([
   });
 
   test("does not see the other's messages in a shared group", async () => {
-    const { viewer, conversationId } = await arrangeGroupMessagesAfterBlock();
+    const { viewer, conversationId } = await createGroupWithMessagesAfterBlock();
 
     expect(await listTexts(viewer, conversationId)).toEqual(['From Jonas']);
   });

@@ -80,7 +80,7 @@ describe('sending', () => {
 
 test('a message that arrives between two pages shifts neither', async () => {
   const { mara, conversationId } = await createDirectChat(server);
-  for (let count = 0; count < LIMITS.pageSize + 2; count++) await sendText(mara, conversationId, 'Hi');
+  for (let index = 0; index < LIMITS.pageSize + 2; index += 1) await sendText(mara, conversationId, 'Hi');
   const { nextCursor } = await mara.api.chat.listMessages({ conversationId });
   await sendText(mara, conversationId, 'Hi');
 
@@ -95,9 +95,9 @@ describe('a player outside the conversation', () => {
     async (route) => {
       const { mara, conversationId } = await createDirectChat(server);
       const { id: messageId } = await sendText(mara, conversationId, 'Hi');
-      const outsider = await server.createPlayer();
+      const nonMember = await server.createPlayer();
 
-      const request = outsider.api.chat[route]({ conversationId, messageId, seq: 1, answer: 'accepted' });
+      const request = nonMember.api.chat[route]({ conversationId, messageId, seq: 1, answer: 'accepted' });
 
       await expect(request).rejects.toMatchObject({ code: 'NOT_FOUND' });
     },
@@ -105,9 +105,9 @@ describe('a player outside the conversation', () => {
 
   test('cannot send to it', async () => {
     const { conversationId } = await createDirectChat(server);
-    const outsider = await server.createPlayer();
+    const nonMember = await server.createPlayer();
 
-    await expect(sendText(outsider, conversationId, 'Hi')).rejects.toMatchObject({ code: 'NOT_FOUND' });
+    await expect(sendText(nonMember, conversationId, 'Hi')).rejects.toMatchObject({ code: 'NOT_FOUND' });
   });
 
   test('cannot subscribe to it', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { UNAUTHORIZED_CLOSE_CODE } from '@table-tennis/contract';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { CLUB_FIELDS, createTestClub } from '../../../test/clubs';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { openTestSocket } from '../../../test/testSocket';
@@ -9,9 +9,9 @@ const server = await setUpTestServer();
 const { createPlayer } = server;
 
 test('the creator of a club is its member and its only admin', async () => {
-  const founder = await createPlayer();
+  const creator = await createPlayer();
 
-  const club = await founder.api.clubs.create(CLUB_FIELDS);
+  const club = await creator.api.clubs.create(CLUB_FIELDS);
 
   expect(club).toMatchObject({ ...CLUB_FIELDS, role: 'admin', isOnlyAdmin: true, memberCount: 1 });
 });
@@ -25,9 +25,9 @@ test('a member of a club cannot create a second one', async () => {
 test.each([{ name: ' x ' }, { name: 'x'.repeat(51) }, { city: '' }, { latitude: 91 }, { regionCode: 'Bavaria' }])(
   'a club with %j is rejected',
   async (fields) => {
-    const founder = await createPlayer();
+    const creator = await createPlayer();
 
-    await expect(founder.api.clubs.create({ ...CLUB_FIELDS, ...fields })).rejects.toMatchObject({ status: 400 });
+    await expect(creator.api.clubs.create({ ...CLUB_FIELDS, ...fields })).rejects.toMatchObject({ status: 400 });
   },
 );
 
@@ -106,26 +106,28 @@ test('a club with two admins cannot be deleted', async () => {
   await expect(admin.api.clubs.delete({ clubId })).rejects.toMatchObject({ code: 'OTHER_ADMINS_REMAIN' });
 });
 
-const { admin, clubId, tableId, addMember, pairScreen } = await createTestClub(await createPlayer());
-const { api, id: memberId } = await addMember(await createPlayer());
-const { screenId } = await pairScreen();
+describe('a member who is not an admin', async () => {
+  const { admin, clubId, tableId, addMember, pairScreen } = await createTestClub(await createPlayer());
+  const { api, id: memberId } = await addMember(await createPlayer());
+  const { screenId } = await pairScreen();
 
-test.each([
-  ['edit the club', () => api.clubs.update({ ...CLUB_FIELDS, clubId })],
-  ['delete the club', () => api.clubs.delete({ clubId })],
-  ['appoint an admin', () => api.clubs.updateMember({ clubId, userId: memberId, isAdmin: true })],
-  ['remove another member', () => api.clubs.removeMember({ clubId, userId: admin.id })],
-  ['list join requests', () => api.clubs.listJoinRequests({ clubId })],
-  ['answer a join request', () => api.clubs.answerJoinRequest({ clubId, userId: memberId, isApproved: true })],
-  ['list table codes', () => api.tables.listManaged({ clubId })],
-  ['add a table', () => api.tables.create({ clubId, label: 'Mine' })],
-  ['rename a table', () => api.tables.update({ tableId, label: 'Mine' })],
-  ['remove a table', () => api.tables.delete({ tableId })],
-  ['regenerate a code', () => api.tables.regenerateCode({ tableId })],
-  ['release a table', () => api.tables.release({ tableId })],
-  ['print the codes', () => api.tables.createCodeSheetLink({ clubId })],
-  ['create a pairing code', () => api.screens.createPairingCode({ clubId, tableId })],
-  ['unpair a screen', () => api.screens.unpair({ screenId })],
-])('a member who is not an admin cannot %s', async (_action, sendRequest) => {
-  await expect(sendRequest()).rejects.toMatchObject({ code: 'ADMIN_REQUIRED' });
+  test.each([
+    ['edit the club', () => api.clubs.update({ ...CLUB_FIELDS, clubId })],
+    ['delete the club', () => api.clubs.delete({ clubId })],
+    ['appoint an admin', () => api.clubs.updateMember({ clubId, userId: memberId, isAdmin: true })],
+    ['remove another member', () => api.clubs.removeMember({ clubId, userId: admin.id })],
+    ['list join requests', () => api.clubs.listJoinRequests({ clubId })],
+    ['answer a join request', () => api.clubs.answerJoinRequest({ clubId, userId: memberId, isApproved: true })],
+    ['list table codes', () => api.tables.listManaged({ clubId })],
+    ['add a table', () => api.tables.create({ clubId, label: 'Mine' })],
+    ['rename a table', () => api.tables.update({ tableId, label: 'Mine' })],
+    ['remove a table', () => api.tables.delete({ tableId })],
+    ['regenerate a code', () => api.tables.regenerateCode({ tableId })],
+    ['release a table', () => api.tables.release({ tableId })],
+    ['print the codes', () => api.tables.createCodeSheetLink({ clubId })],
+    ['create a pairing code', () => api.screens.createPairingCode({ clubId, tableId })],
+    ['unpair a screen', () => api.screens.unpair({ screenId })],
+  ])('cannot %s', async (_action, sendRequest) => {
+    await expect(sendRequest()).rejects.toMatchObject({ code: 'ADMIN_REQUIRED' });
+  });
 });

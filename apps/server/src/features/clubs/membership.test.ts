@@ -55,9 +55,9 @@ test('a withdrawn request cannot be approved', async () => {
   const { admin, clubId, applicant } = await createClubWithApplicant();
   await applicant.api.clubs.withdrawJoinRequest();
 
-  const approval = admin.api.clubs.answerJoinRequest({ clubId, userId: applicant.id, isApproved: true });
+  const request = admin.api.clubs.answerJoinRequest({ clubId, userId: applicant.id, isApproved: true });
 
-  await expect(approval).rejects.toMatchObject({ code: 'NOT_FOUND' });
+  await expect(request).rejects.toMatchObject({ code: 'NOT_FOUND' });
 });
 
 test('a member cannot ask to join a second club', async () => {
@@ -109,9 +109,9 @@ test('the last admin cannot leave', async () => {
 test('the last admin cannot give up the role', async () => {
   const { admin, clubId } = await createClubWithMember();
 
-  const dismissal = admin.api.clubs.updateMember({ clubId, userId: admin.id, isAdmin: false });
+  const request = admin.api.clubs.updateMember({ clubId, userId: admin.id, isAdmin: false });
 
-  await expect(dismissal).rejects.toMatchObject({ code: 'LAST_ADMIN' });
+  await expect(request).rejects.toMatchObject({ code: 'LAST_ADMIN' });
 });
 
 test('of two admins who leave at once, one stays', async () => {

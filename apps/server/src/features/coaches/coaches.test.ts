@@ -28,7 +28,7 @@ async function listCoachIds(input = {}) {
   return coaches.map(({ userId }) => userId);
 }
 
-function expirePro(userId: string) {
+function expireTier(userId: string) {
   return server.db
     .updateTable('users')
     .set({ tierExpiresAt: server.clock.getNow() })
@@ -45,11 +45,11 @@ describe('the coach list', () => {
   });
 
   test('lists coaches within 100 km, nearest first', async () => {
-    const [far, near] = await Promise.all(
+    const [farCoach, nearCoach] = await Promise.all(
       [47.9, 47.1, 48.1].map((latitude) => createCoach({ location: { ...PROFILE.location, latitude } })),
     );
 
-    expect(await listCoachIds()).toEqual([near.id, far.id]);
+    expect(await listCoachIds()).toEqual([nearCoach.id, farCoach.id]);
   });
 
   test('paging lists each coach of one city once', async () => {
@@ -73,10 +73,7 @@ describe('the coach list', () => {
   test('omits a coach who blocked the viewer', async () => {
     const coach = await createCoach();
 
-    await server.db
-      .insertInto('blocks')
-      .values({ blockerId: coach.id, blockedId: viewer.id, createdAt: new Date() })
-      .execute();
+    await coach.api.blocks.create({ userId: viewer.id });
 
     expect(await listCoachIds()).toEqual([]);
   });
@@ -84,7 +81,7 @@ describe('the coach list', () => {
 
 describe('when Pro lapses', () => {
   test('the coach is unlisted', async () => {
-    await expirePro((await createCoach()).id);
+    await expireTier((await createCoach()).id);
 
     expect(await listCoachIds()).toEqual([]);
   });
@@ -92,7 +89,7 @@ describe('when Pro lapses', () => {
   test('the public profile has no coach details', async () => {
     const coach = await createCoach();
 
-    await expirePro(coach.id);
+    await expireTier(coach.id);
 
     expect(await viewer.api.profiles.get({ userId: coach.id })).toMatchObject({ coachProfile: null });
   });
@@ -100,7 +97,7 @@ describe('when Pro lapses', () => {
   test('the coach keeps the profile', async () => {
     const coach = await createCoach();
 
-    await expirePro(coach.id);
+    await expireTier(coach.id);
 
     expect(await coach.api.coaches.getOwnProfile()).toMatchObject({ coachProfile: { bio: PROFILE.bio } });
   });

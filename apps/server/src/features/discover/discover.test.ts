@@ -31,13 +31,11 @@ async function listCounts() {
   return cells.map((cell) => cell.playerCount);
 }
 
-function insertBlock(blockerId: string, blockedId: string) {
-  return server.db.insertInto('blocks').values({ blockerId, blockedId, createdAt: new Date() }).execute();
-}
-
 describe('location sharing', () => {
   test('is off by default', async () => {
-    expect(await viewer.api.discover.getSharedLocation()).toEqual({ cellCenter: null });
+    const { api } = await server.createPlayer();
+
+    expect(await api.discover.getSharedLocation()).toEqual({ cellCenter: null });
   });
 
   test.each(['u281z7', 'u281', 'U281Z', 'u28a1', ''])('refuses the geohash %j', async (geohash) => {
@@ -194,8 +192,8 @@ describe.each(['listPlayers', 'countPlayers'])('a scan with %s', (routeName) => 
   });
 });
 
-describe('neither listed nor counted', () => {
-  test('the viewer', async () => {
+describe('hidden players', () => {
+  test('the viewer is neither listed nor counted', async () => {
     await createSharingPlayers(HOME_CELL, 2);
 
     await viewer.api.discover.shareLocation({ geohash: HOME_CELL });
@@ -205,17 +203,17 @@ describe('neither listed nor counted', () => {
   });
 
   test.each([
-    ['a player whom the viewer blocked', (id) => insertBlock(viewer.id, id)],
-    ['a player who blocked the viewer', (id) => insertBlock(id, viewer.id)],
+    ['a player whom the viewer blocked', ({ id }) => viewer.api.blocks.create({ userId: id })],
+    ['a player who blocked the viewer', ({ api }) => api.blocks.create({ userId: viewer.id })],
     [
       'a suspended player',
-      (id) => server.db.updateTable('players').set({ suspendedAt: new Date() }).where('id', '=', id).execute(),
+      ({ id }) => server.db.updateTable('players').set({ suspendedAt: new Date() }).where('id', '=', id).execute(),
     ],
-    ['a deleted user', (id) => server.db.deleteFrom('users').where('id', '=', id).execute()],
-  ])('%s', async (_description, hidePlayer) => {
+    ['a deleted user', ({ api }) => api.account.delete()],
+  ])('%s is neither listed nor counted', async (_description, hidePlayer) => {
     const [player] = await createSharingPlayers(HOME_CELL, 3);
 
-    await hidePlayer(player.id);
+    await hidePlayer(player);
 
     expect(await listPlayers()).toHaveLength(2);
     expect(await listCounts()).toEqual([2]);
@@ -234,7 +232,7 @@ describe('profiles', () => {
   test('a block hides both profiles', async () => {
     const player = await server.createPlayer();
 
-    await insertBlock(player.id, viewer.id);
+    await player.api.blocks.create({ userId: viewer.id });
 
     await expect(viewer.api.profiles.get({ userId: player.id })).rejects.toMatchObject({ code: 'NOT_FOUND' });
     await expect(player.api.profiles.get({ userId: viewer.id })).rejects.toMatchObject({ code: 'NOT_FOUND' });

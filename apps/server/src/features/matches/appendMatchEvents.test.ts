@@ -1,5 +1,5 @@
 import { LIMITS } from '@table-tennis/contract';
-import { createEvent, createPointEvents } from '@table-tennis/scoring/test';
+import { createEvent, createPointEvents, createTakeoverEvent } from '@table-tennis/scoring/test';
 import { describe, expect, test } from 'vitest';
 import { playMatch, startMatch } from '../../../test/matches';
 import { setUpTestServer } from '../../../test/setUpTestServer';
@@ -8,9 +8,7 @@ const server = await setUpTestServer();
 const mara = await server.createPlayer({ tier: 'plus' });
 const jonas = await server.createPlayer();
 
-function createTakeover(afterSeq: number, deviceId = 'phone-2') {
-  return createEvent({ type: 'takeover', afterSeq }, { deviceId });
-}
+const SECOND_PHONE = { deviceId: 'phone-2' };
 
 describe('append', () => {
   test('events are listed in order after a seq', async () => {
@@ -92,7 +90,7 @@ describe('takeover', () => {
     await jonas.api.matches.appendEvents({
       matchId,
       expectedSeq: 2,
-      events: [createTakeover(2), ...createPointEvents('B')],
+      events: [createTakeoverEvent(2, SECOND_PHONE), ...createPointEvents('B')],
     });
 
     expect(await mara.api.matches.get({ matchId })).toMatchObject({
@@ -104,7 +102,7 @@ describe('takeover', () => {
 
   test('its retry with more events continues after the stored takeover', async () => {
     const { matchId } = await startMatch(mara, jonas, { points: 'AAAA' });
-    const takeover = createTakeover(2);
+    const takeover = createTakeoverEvent(2, SECOND_PHONE);
     await jonas.api.matches.appendEvents({ matchId, expectedSeq: 2, events: [takeover] });
 
     expect(
@@ -114,9 +112,9 @@ describe('takeover', () => {
 
   test('its retry does not win over a later takeover', async () => {
     const { matchId } = await startMatch(mara, jonas, { points: 'AA' });
-    const takeover = createTakeover(2);
+    const takeover = createTakeoverEvent(2, SECOND_PHONE);
     await jonas.api.matches.appendEvents({ matchId, expectedSeq: 2, events: [takeover] });
-    await mara.api.matches.appendEvents({ matchId, expectedSeq: 3, events: [createTakeover(3, 'phone-1')] });
+    await mara.api.matches.appendEvents({ matchId, expectedSeq: 3, events: [createTakeoverEvent(3)] });
 
     await expect(
       jonas.api.matches.appendEvents({ matchId, expectedSeq: 2, events: [takeover, ...createPointEvents('B')] }),
@@ -126,7 +124,9 @@ describe('takeover', () => {
   test('cannot name a seq that does not exist', async () => {
     const position = await startMatch(mara, jonas, { points: 'A' });
 
-    await expect(jonas.api.matches.appendEvents({ ...position, events: [createTakeover(2)] })).rejects.toMatchObject({
+    await expect(
+      jonas.api.matches.appendEvents({ ...position, events: [createTakeoverEvent(2, SECOND_PHONE)] }),
+    ).rejects.toMatchObject({
       code: 'SEQ_CONFLICT',
     });
   });
@@ -135,7 +135,10 @@ describe('takeover', () => {
     const position = await startMatch(mara, jonas);
 
     await expect(
-      mara.api.matches.appendEvents({ ...position, events: [...createPointEvents('A'), createTakeover(0)] }),
+      mara.api.matches.appendEvents({
+        ...position,
+        events: [...createPointEvents('A'), createTakeoverEvent(0, SECOND_PHONE)],
+      }),
     ).rejects.toMatchObject({ status: 400 });
   });
 });

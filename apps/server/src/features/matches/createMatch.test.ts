@@ -24,9 +24,9 @@ test('a repeated creation leaves the stored match unchanged', async () => {
 
 test("another user's match id answers 404", async () => {
   const { id: matchId } = await mara.api.matches.create(buildMatchInput(mara, jonas));
-  const stranger = await server.createPlayer();
+  const otherUser = await server.createPlayer();
 
-  await expect(stranger.api.matches.create(buildMatchInput(stranger, jonas, { matchId }))).rejects.toMatchObject({
+  await expect(otherUser.api.matches.create(buildMatchInput(otherUser, jonas, { matchId }))).rejects.toMatchObject({
     status: 404,
   });
 });
@@ -38,10 +38,7 @@ test('a guest makes the match unrated', async () => {
 });
 
 test('a player who has blocked the creator is stored as an anonymous guest', async () => {
-  await server.db
-    .insertInto('blocks')
-    .values({ blockerId: jonas.id, blockedId: mara.id, createdAt: new Date() })
-    .execute();
+  await jonas.api.blocks.create({ userId: mara.id });
 
   const match = await mara.api.matches.create(buildMatchInput(mara, jonas));
 
@@ -84,7 +81,8 @@ function insertMatchesUpToDailyLimit() {
     INSERT INTO matches (
       id, creator_id, scorer_id, type, best_of, first_serving_side, rated, scoring_device_id, created_at, received_at
     )
-    SELECT gen_random_uuid(), ${mara.id}, ${mara.id}, 'singles', 3, 'A', false, 'phone-1', now(), ${TEST_START_TIME}
+    SELECT gen_random_uuid(), ${mara.id}, ${mara.id}, 'singles', 3, 'A', false, 'phone-1',
+      ${TEST_START_TIME}, ${TEST_START_TIME}
     FROM generate_series(1, ${LIMITS.newMatchesPerDay})`.execute(server.db);
 }
 
@@ -103,7 +101,7 @@ describe('the daily limit of new matches', () => {
 
     server.clock.advanceBy(DAY_MS);
 
-    await expect(startMatch(mara, jonas)).resolves.toBeDefined();
+    expect(await mara.api.matches.create(buildMatchInput(mara, jonas))).toMatchObject({ status: 'pending' });
   });
 
   test('accepts a repeat of a stored match', async () => {

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createDirectChat, listContents, listTexts, sendText } from '../../../test/chat';
+import { CLUB_FIELDS } from '../../../test/clubs';
 import { playMatch, startMatch } from '../../../test/matches';
 import { setUpTestServer, TEST_START_TIME } from '../../../test/setUpTestServer';
 import { REPORT_LIMIT } from '../reports/createReport';
@@ -60,9 +61,9 @@ describe('reporting', () => {
 
   test('a player outside the conversation cannot report its message', async () => {
     const { messageId } = await reportMessage();
-    const outsider = await server.createPlayer();
+    const nonMember = await server.createPlayer();
 
-    await expect(sendReport(outsider, 'message', messageId)).rejects.toMatchObject({ code: 'NOT_FOUND' });
+    await expect(sendReport(nonMember, 'message', messageId)).rejects.toMatchObject({ code: 'NOT_FOUND' });
   });
 
   test('a user who has blocked the reporter can be reported', async () => {
@@ -83,7 +84,7 @@ describe('reporting', () => {
 
   test('a report past the rate limit is refused', async () => {
     const { mara, lena } = await createDirectChat(server);
-    for (let count = 0; count < REPORT_LIMIT.maxCount; count++)
+    for (let index = 0; index < REPORT_LIMIT.maxCount; index += 1)
       await server.context.rateLimiter.consume(REPORT_LIMIT, mara.id);
 
     await expect(sendReport(mara, 'user', lena.id)).rejects.toMatchObject({ code: 'TOO_MANY_REQUESTS' });
@@ -130,12 +131,7 @@ describe('resolving', () => {
   });
 
   test('remove deletes a club', async () => {
-    const fields = { name: 'Spam', city: 'Munich', regionCode: 'DE-BY', language: 'en', createdAt: TEST_START_TIME };
-    const club = await server.db
-      .insertInto('clubs')
-      .values({ ...fields, ...position })
-      .returning('id')
-      .executeTakeFirstOrThrow();
+    const club = await (await server.createPlayer()).api.clubs.create(CLUB_FIELDS);
     await sendReport(await server.createPlayer(), 'club', club.id);
 
     await resolveFirstRecord('remove');

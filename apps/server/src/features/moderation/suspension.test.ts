@@ -58,7 +58,7 @@ describe('after a suspended account is deleted', () => {
     return auth.createSession({ provider: 'google', identityToken: `fake.${randomUUID()}.${email}` });
   }
 
-  async function deleteWhileSuspended(player) {
+  async function suspendAndDeletePlayer(player) {
     await runCommand('suspend', player.id);
     await deleteAccount(server.context, player.id);
     return player;
@@ -68,7 +68,7 @@ describe('after a suspended account is deleted', () => {
     ['a mailed code', signInWithEmail],
     ['Google', signInWithGoogle],
   ])('its address cannot register with %s', async (_method, signIn) => {
-    const { email } = await deleteWhileSuspended(await server.createPlayer());
+    const { email } = await suspendAndDeletePlayer(await server.createPlayer());
 
     await expect(signIn(email)).rejects.toMatchObject({ code: 'ACCOUNT_SUSPENDED' });
   });
@@ -78,13 +78,13 @@ describe('after a suspended account is deleted', () => {
     await signInWithGoogle(player.email);
     await server.db.updateTable('users').set({ email: null }).where('id', '=', player.id).execute();
 
-    await deleteWhileSuspended(player);
+    await suspendAndDeletePlayer(player);
 
     await expect(signInWithGoogle(player.email)).rejects.toMatchObject({ code: 'ACCOUNT_SUSPENDED' });
   });
 
   test('the ban does not hold the address', async () => {
-    const { id, email } = await deleteWhileSuspended(await server.createPlayer());
+    const { id, email } = await suspendAndDeletePlayer(await server.createPlayer());
 
     const ban = await server.db.selectFrom('signInBans').selectAll().where('userId', '=', id).executeTakeFirstOrThrow();
 
@@ -92,7 +92,7 @@ describe('after a suspended account is deleted', () => {
   });
 
   test('unsuspend lets the address register', async () => {
-    const { id, email } = await deleteWhileSuspended(await server.createPlayer());
+    const { id, email } = await suspendAndDeletePlayer(await server.createPlayer());
 
     await runCommand('unsuspend', id);
 
@@ -103,7 +103,7 @@ describe('after a suspended account is deleted', () => {
     [SIGN_IN_BAN_DURATION_MS - 1, 'rejected'],
     [SIGN_IN_BAN_DURATION_MS, 'fulfilled'],
   ])('a registration %i ms later is %s', async (elapsedMs, expectedStatus) => {
-    const { email } = await deleteWhileSuspended(await server.createPlayer());
+    const { email } = await suspendAndDeletePlayer(await server.createPlayer());
 
     server.clock.advanceBy(elapsedMs);
     await deleteExpiredSignInBansJob.run(server.context);

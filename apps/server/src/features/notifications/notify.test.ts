@@ -1,8 +1,9 @@
 import { beforeEach, expect, test } from 'vitest';
+import { openChat, sendMessageTo, sendText } from '../../../test/chat';
 import { CLUB_FIELDS } from '../../../test/clubs';
 import { MATCH_TO_A, playMatch, startMatch } from '../../../test/matches';
-import { createPlayerWithPushToken, sendMessageTo } from '../../../test/notifications';
-import { setUpTestServer, TEST_START_TIME } from '../../../test/setUpTestServer';
+import { createPlayerWithPushToken } from '../../../test/notifications';
+import { setUpTestServer } from '../../../test/setUpTestServer';
 import { openTestSocket } from '../../../test/testSocket';
 import { sendPushesJob } from './jobs';
 
@@ -16,13 +17,6 @@ beforeEach(async () => {
   mara = await createPlayerWithPushToken(server, { displayName: 'Mara Keller' });
   jonas = await createPlayerWithPushToken(server, { displayName: 'Jonas Weber' });
 });
-
-function insertBlock(blocker, blocked) {
-  return server.db
-    .insertInto('blocks')
-    .values({ blockerId: blocker.id, blockedId: blocked.id, createdAt: TEST_START_TIME })
-    .execute();
-}
 
 test('a message is pushed to its recipient and not to its sender', async () => {
   const { conversationId } = await sendMessageTo(mara, [jonas], { body: 'Thursday?' });
@@ -60,7 +54,7 @@ test.each([
   ['fr', 'Mara Keller te lance un défi'],
   ['it', 'Mara Keller ti sfida'],
   ['es', 'Mara Keller te reta'],
-])('a challenge says that it is one in language %s', async (language, expectedTitle) => {
+])('a challenge in language %s has the title %j', async (language, expectedTitle) => {
   const recipient = await createPlayerWithPushToken(server, { language });
 
   await sendMessageTo(mara, [recipient], { ...PROPOSAL, isChallenge: true });
@@ -142,14 +136,10 @@ test('a retried push of a join request is dropped once the request is withdrawn'
 
 test('a group message is not pushed to a member who has blocked its sender', async () => {
   const lena = await createPlayerWithPushToken(server);
-  const { id: conversationId } = await mara.api.chat.openConversation({ userIds: [jonas.id, lena.id] });
-  await insertBlock(jonas, mara);
+  const conversationId = await openChat(mara, jonas, lena);
+  await jonas.api.blocks.create({ userId: mara.id });
 
-  await mara.api.chat.sendMessage({
-    conversationId,
-    messageId: crypto.randomUUID(),
-    content: { kind: 'text', body: 'Hi' },
-  });
+  await sendText(mara, conversationId, 'Hi');
 
   expect(await jonas.getPushes()).toEqual([]);
   expect(await lena.getPushes()).toHaveLength(1);
@@ -157,7 +147,7 @@ test('a group message is not pushed to a member who has blocked its sender', asy
 
 test('a result is not pushed to a player whom the scorer has blocked', async () => {
   const position = await startMatch(mara, jonas, { points: MATCH_TO_A });
-  await insertBlock(mara, jonas);
+  await mara.api.blocks.create({ userId: jonas.id });
 
   await mara.api.matches.finish({ ...position, outcome: 'completed' });
 
@@ -167,7 +157,7 @@ test('a result is not pushed to a player whom the scorer has blocked', async () 
 test('a result from an umpire does not name a blocked opponent', async () => {
   const umpire = await server.createPlayer();
   const position = await startMatch(umpire, jonas, { points: MATCH_TO_A, sideA: [{ userId: mara.id }], rated: false });
-  await insertBlock(jonas, mara);
+  await jonas.api.blocks.create({ userId: mara.id });
 
   await umpire.api.matches.finish({ ...position, outcome: 'completed' });
 

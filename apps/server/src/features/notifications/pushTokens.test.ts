@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
-import { createPlayerWithPushToken, createPushToken, getPushesTo, sendMessageTo } from '../../../test/notifications';
+import { sendMessageTo } from '../../../test/chat';
+import { createPlayerWithPushToken, createPushToken, getPushesTo } from '../../../test/notifications';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { DAY_MS } from '../../time';
 import { createSession } from '../auth/sessions';
@@ -67,12 +68,15 @@ test('a token moves to the next user who signs in on the phone', async () => {
   expect(await recipient.getPushes()).toMatchObject([{ body: 'For the next user' }]);
 });
 
-test.each(['', 'abc', 'ExponentPushToken[]', 'ExponentPushToken[\u0000]', `ExponentPushToken[${'a'.repeat(201)}]`])(
-  'malformed token %# is refused',
-  async (token) => {
-    await expect(recipient.api.notifications.savePushToken({ token })).rejects.toMatchObject({ code: 'BAD_REQUEST' });
-  },
-);
+test.each([
+  ['no characters', ''],
+  ['no prefix', 'abc'],
+  ['an empty id', 'ExponentPushToken[]'],
+  ['a null character', 'ExponentPushToken[\u0000]'],
+  ['an id of 201 characters', `ExponentPushToken[${'a'.repeat(201)}]`],
+])('a token with %s is refused', async (_description, token) => {
+  await expect(recipient.api.notifications.savePushToken({ token })).rejects.toMatchObject({ code: 'BAD_REQUEST' });
+});
 
 test('a token that a ticket reports as unregistered is deleted', async () => {
   server.fakes.pushSender.unregisterToken(recipient.pushToken, 'ticket');

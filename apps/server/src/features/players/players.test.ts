@@ -54,19 +54,19 @@ describe('search', () => {
 
 describe('suggestions', () => {
   test('recent opponents are listed once, latest first', async () => {
-    const [player, first, second] = await Promise.all([
+    const [player, firstOpponent, secondOpponent] = await Promise.all([
       server.createPlayer(),
       server.createPlayer(),
       server.createPlayer(),
     ]);
-    for (const opponent of [second, first, second]) {
+    for (const opponent of [secondOpponent, firstOpponent, secondOpponent]) {
       await playMatch(player, opponent);
       server.clock.advanceBy(1_000);
     }
 
     const { recentPlayers } = await player.api.players.listSuggestions();
 
-    expect(recentPlayers.map(({ userId }) => userId)).toEqual([second.id, first.id]);
+    expect(recentPlayers.map(({ userId }) => userId)).toEqual([secondOpponent.id, firstOpponent.id]);
   });
 
   test('recent guest names are listed', async () => {

@@ -148,10 +148,7 @@ test('a suspended player leaves the ranking', async () => {
 test('a blocked player is left out, and the others keep their ranks', async () => {
   const [blocker, player] = await createRankedPlayers(1400, 1300);
 
-  await db
-    .insertInto('blocks')
-    .values({ blockerId: blocker.id, blockedId: player.id, createdAt: TEST_START_TIME })
-    .execute();
+  await blocker.api.blocks.create({ userId: player.id });
 
   expect(await listRanks(player)).toEqual([[2, player.id]]);
 });

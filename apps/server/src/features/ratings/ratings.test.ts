@@ -49,7 +49,7 @@ test.each([
     expectedRatings: [1208, 1184],
   },
   { situation: 'the floor is 100', winner: { rating: 105 }, loser: { rating: 105 }, expectedRatings: [121, 100] },
-])('singles: $situation', async ({ winner, loser, expectedRatings }) => {
+])('singles, $situation: the new ratings are $expectedRatings', async ({ winner, loser, expectedRatings }) => {
   const players = await createPlayers(winner, loser);
 
   await playMatch(players[0], players[1]);

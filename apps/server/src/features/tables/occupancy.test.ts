@@ -80,7 +80,7 @@ test('an event restarts the 15 minutes, whatever its capturedAt', async () => {
   expect(await getCurrentMatchId()).toBe(matchId);
 });
 
-test('a complete but unconfirmed match does not block the table', async () => {
+test('a table is free after the last point, before the confirmation', async () => {
   const { tableCode, getCurrentMatchId } = await createOccupiedTable(MATCH_TO_A);
 
   const { matchId } = await startMatchAt(tableCode);
@@ -97,7 +97,7 @@ test('confirming the previous match leaves the next one on the table', async () 
   expect(await getCurrentMatchId()).toBe(matchId);
 });
 
-test('a match that uploads after its table was taken is stored without occupying it', async () => {
+test('a late upload stores the match and leaves an occupied table unchanged', async () => {
   const { tableCode, tableId, matchId, getCurrentMatchId } = await createOccupiedTable();
 
   const lateMatch = await startMatchAt(tableCode, { tableOccupancy: 'ifFree' });

@@ -33,10 +33,10 @@ test("yesterday's unsent message goes last, without a day label", () => {
 });
 
 test.each([
-  ['the same sender a minute later', '2027-01-15T12:01', 'lena', false],
-  ['the same sender an hour later', '2027-01-15T13:00', 'lena', true],
-  ['another sender', '2027-01-15T12:01', 'jonas', true],
-])('grouping of a message from %s', (_description, sentAt, senderId, startsGroup) => {
+  ['the same sender a minute later', false, '2027-01-15T12:01', 'lena'],
+  ['the same sender an hour later', true, '2027-01-15T13:00', 'lena'],
+  ['another sender', true, '2027-01-15T12:01', 'jonas'],
+])('a message from %s starts a group: %s', (_description, startsGroup, sentAt, senderId) => {
   const timeline = buildTimeline([createMessage(1), createMessage(2, sentAt, senderId)], [], 'mara');
 
   expect(timeline.at(-1)).toMatchObject({ startsGroup });
