@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { afterAll, beforeEach, inject } from 'vitest';
-import { cloneDatabase, dropDatabase } from '../dev/databases';
+import { cloneDatabase, dropDatabase, runAdminQuery } from '../dev/databases';
+import type { Environment } from '../src/config';
 import { startTestServer, type TestServer, type TestServerOptions } from './testServer';
 
 export const TEST_START_TIME = new Date('2027-01-15T20:00:00Z');
@@ -9,6 +10,8 @@ export const TEST_START_TIME = new Date('2027-01-15T20:00:00Z');
 export async function setUpTestServer(options: TestServerOptions = {}) {
   const databaseName = `table_tennis_test_${randomBytes(6).toString('hex')}`;
   const databaseUrl = await cloneDatabase(inject('templateDatabaseName'), databaseName);
+  // No test survives a crash of PostgreSQL, so a commit need not wait for the disk.
+  await runAdminQuery(`ALTER DATABASE ${databaseName} SET synchronous_commit = off`);
   const instances: TestServer[] = [];
   let now = TEST_START_TIME;
   const clock = {
@@ -18,8 +21,11 @@ export async function setUpTestServer(options: TestServerOptions = {}) {
   };
 
   /** Starts a server instance on this file's database. */
-  async function startInstance() {
-    const instance = await startTestServer(databaseUrl, { ...options, adapters: { clock, ...options.adapters } });
+  async function startInstance(environment: Environment = {}) {
+    const instance = await startTestServer(databaseUrl, {
+      environment: { ...options.environment, ...environment },
+      adapters: { clock, ...options.adapters },
+    });
     instances.push(instance);
     return instance;
   }

@@ -86,9 +86,11 @@ export async function startTestServer(databaseUrl: string, options: TestServerOp
     return { ...mail, code: /\d{6}/.exec(mail.text)?.[0] ?? '' };
   }
 
-  async function stopTestServer() {
-    await stop();
-    await inbox.stop();
+  let stopPromise: Promise<void> | undefined;
+
+  /** Idempotent. */
+  function stopTestServer() {
+    return (stopPromise ??= stop().then(inbox.stop));
   }
 
   return {

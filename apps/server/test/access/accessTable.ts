@@ -161,6 +161,40 @@ export const ACCESS_TABLE: Record<string, Row> = {
   'venues.listNearby': [ANY_USER, () => ({ ...POSITION, query: 'ttc' })],
 };
 
+/** These rows change no role's permissions and remove nothing. Every other write route gets a fixture of its own. */
+export const NON_DESTRUCTIVE_WRITE_ROUTES = [
+  'auth.createSession',
+  'auth.renewSession',
+  'auth.sendEmailCode',
+  'billing.receiveAppStoreNotification',
+  'billing.receiveGooglePlayNotification',
+  'billing.recordPurchase',
+  'blocks.delete',
+  'chat.leaveConversation',
+  'chat.markRead',
+  'chat.openConversation',
+  'chat.sendMessage',
+  'clubs.removeMember',
+  'clubs.update',
+  'clubs.withdrawJoinRequest',
+  'coaches.saveProfile',
+  'devices.delete',
+  'devices.save',
+  'discover.shareLocation',
+  'matches.create',
+  'me.saveLocale',
+  'notifications.savePushToken',
+  'notifications.saveSetting',
+  'reports.create',
+  'screens.createPairingCode',
+  'screens.pair',
+  'screens.resumeMatch',
+  'tables.create',
+  'tables.createCodeSheetLink',
+  'tables.update',
+  'venues.create',
+];
+
 let usedPositionCount = 0;
 
 function getUnusedPosition() {

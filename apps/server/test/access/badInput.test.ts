@@ -26,7 +26,9 @@ const BAD_VALUES = [
 
 async function sendWithRawJson(request: Request) {
   const body = (await request.text()).replace(/"(DEEP_NESTING|INFINITY)"/, (_match, name) => RAW_JSON[name]);
-  return fetch(request.url, { method: request.method, headers: request.headers, body: body === '' ? undefined : body });
+  const { url, method, headers } = request;
+  // A dropped connection counts as a server error.
+  return fetch(url, { method, headers, body: body || undefined }).catch(() => new Response(null, { status: 502 }));
 }
 
 function listFieldPaths(value: unknown): string[][] {

@@ -1,14 +1,20 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { setUpTestServer } from '../setUpTestServer';
-import { ACCESS_TABLE } from './accessTable';
+import { ACCESS_TABLE, NON_DESTRUCTIVE_WRITE_ROUTES } from './accessTable';
 import { callRoute, isReadRoute, ROUTE_NAMES } from './callRoute';
 import { createFixture, GEOHASH, ROLES, type Fixture, type Role } from './fixture';
 
 const server = await setUpTestServer();
 const readOnlyFixture = await createFixture(server);
+const sharedWriteFixture = await createFixture(server);
 
 // These name the caller's own blocks and cell.
 const OWN_DATA_ROUTES = ['blocks.list', 'account.exportData'];
+
+async function getFixture(routeName: string) {
+  if (isReadRoute(routeName)) return readOnlyFixture;
+  return NON_DESTRUCTIVE_WRITE_ROUTES.includes(routeName) ? sharedWriteFixture : createFixture(server);
+}
 
 test('every route has a row in the access table', () => {
   expect(Object.keys(ACCESS_TABLE).sort()).toEqual(ROUTE_NAMES.toSorted());
@@ -21,7 +27,7 @@ describe.each(Object.entries(ACCESS_TABLE))('%s', (routeName, [statuses, getInpu
 
   beforeAll(async () => {
     await server.db.deleteFrom('rateLimits').execute();
-    fixture = isReadRoute(routeName) ? readOnlyFixture : await createFixture(server);
+    fixture = await getFixture(routeName);
     // The roles that should be refused go first, while the resource is unchanged.
     for (const role of ROLES.toSorted((first, second) => expectedStatuses[second] - expectedStatuses[first])) {
       responses.set(role, await callRoute(server.createApi(fixture.getToken(role)), routeName, getInput?.(fixture)));

@@ -14,16 +14,12 @@ const pollValue = (getValue: () => unknown) => expect.poll(getValue, SCREEN_WAIT
 async function startScreenWithUnsentPoint() {
   const screen = await startPairedScreen(server);
   await screen.getRuntime().requestTakeover(screen.matchId);
-  await screen.stopServer();
+  await screen.dropConnection();
   screen.getRuntime().matchStore.recordInput(screen.matchId, { type: 'point', side: 'B' });
   return {
     ...screen,
     expectedSeq: screen.expectedSeq + 1,
     getUnsavedMatchIds: () => screen.getContentState().unsavedMatchIds,
-    async restoreConnection() {
-      await screen.restartServer();
-      screen.getRuntime().reconnectSocket();
-    },
   };
 }
 
@@ -31,24 +27,25 @@ async function startScreenWithUnsentPoint() {
 async function startScreenWithRejectedPoint() {
   const screen = await startScreenWithUnsentPoint();
   await screen.admin.api.tables.update({ tableId: screen.tableId, isTouchScoringEnabled: false });
-  await screen.restoreConnection();
+  screen.restoreConnection();
   await vi.waitUntil(() => screen.getUnsavedMatchIds().includes(screen.matchId), SCREEN_WAIT_OPTIONS);
   return screen;
 }
 
 test('after a server restart the screen shows the points that it missed', async () => {
-  const { admin, matchId, expectedSeq, getView, stopServer, restartServer } = await startPairedScreen(server);
-  await stopServer();
+  const screenInstance = await server.startInstance();
+  const { admin, matchId, expectedSeq, getView } = await startPairedScreen(server, screenInstance.url);
+  await screenInstance.stop();
   await admin.api.matches.appendEvents({ matchId, expectedSeq, events: createPointEvents('BB') });
 
-  await restartServer();
+  await server.startInstance({ PORT: new URL(screenInstance.url).port });
 
   await pollValue(() => getView().state.currentGame).toEqual({ a: 2, b: 3 });
 });
 
 test('a reload without a server shows the last known score', async () => {
-  const { matchId, getContentState, getView, stopServer, reloadPage } = await startPairedScreen(server);
-  await stopServer();
+  const { matchId, getContentState, getView, dropConnection, reloadPage } = await startPairedScreen(server);
+  await dropConnection();
 
   reloadPage();
 
@@ -66,11 +63,11 @@ test('the screen follows a change of the club’s language', async () => {
 
 test('a takeover that failed to upload does not replace the points that the phone scored since', async () => {
   const { admin, matchId, expectedSeq, getRuntime, ...screen } = await startPairedScreen(server);
-  await screen.stopServer();
+  await screen.dropConnection();
   await getRuntime().requestTakeover(matchId);
   await admin.api.matches.appendEvents({ matchId, expectedSeq, events: createPointEvents('BB') });
 
-  await screen.restartServer();
+  screen.restoreConnection();
   await getRuntime().matchStore.uploadPendingMatches();
 
   expect(await screen.getServerGames()).toEqual([{ a: 2, b: 3 }]);
@@ -80,7 +77,7 @@ test('an unsent point is uploaded once after a reload', async () => {
   const screen = await startScreenWithUnsentPoint();
 
   screen.reloadPage();
-  await screen.restoreConnection();
+  screen.restoreConnection();
 
   await pollValue(screen.getServerGames).toEqual([{ a: 2, b: 2 }]);
 });
@@ -89,7 +86,7 @@ test('an unsent point is uploaded even though the table was released meanwhile',
   const screen = await startScreenWithUnsentPoint();
 
   await screen.admin.api.tables.release({ tableId: screen.tableId });
-  await screen.restoreConnection();
+  screen.restoreConnection();
 
   await pollValue(screen.getServerGames).toEqual([{ a: 2, b: 2 }]);
 });
@@ -99,7 +96,7 @@ test('an unsent point does not take the table from the next players’ unconfirm
   await admin.api.tables.release({ tableId });
   const nextMatch = await startMatch(await createPlayer(), await createPlayer(), { tableCode, points: MATCH_TO_A });
 
-  await screen.restoreConnection();
+  screen.restoreConnection();
   await vi.waitUntil(() => getContentState().content.boards[0].matchId === nextMatch.matchId, SCREEN_WAIT_OPTIONS);
   // Refreshes run one at a time, so the new label shows that the previous refresh has finished.
   await admin.api.tables.update({ tableId, label: 'Centre' });
@@ -113,7 +110,7 @@ test('a point for a match that the screen can no longer read is reported as unsa
   await admin.api.matches.finish({ matchId, expectedSeq, outcome: 'abandoned' });
   await playMatch(await createPlayer(), await createPlayer(), { tableCode });
 
-  await screen.restoreConnection();
+  screen.restoreConnection();
 
   await pollValue(screen.getUnsavedMatchIds).toEqual([matchId]);
 });
@@ -122,7 +119,7 @@ test('a replaced score is reported as unsaved once its match has left the table'
   const { admin, matchId, expectedSeq, tableId, ...screen } = await startScreenWithUnsentPoint();
   const events = [createEvent({ type: 'takeover', afterSeq: expectedSeq })];
   await admin.api.matches.appendEvents({ matchId, expectedSeq, events });
-  await screen.restoreConnection();
+  screen.restoreConnection();
   await vi.waitUntil(() => screen.getView().ownVersionState, SCREEN_WAIT_OPTIONS);
 
   await admin.api.tables.release({ tableId });
