@@ -1,4 +1,5 @@
 import { createApiClient } from '@table-tennis/client';
+import { request as sendHttpRequest } from 'undici';
 import { expect, test } from 'vitest';
 import { setUpTestServer } from '../setUpTestServer';
 import { ACCESS_TABLE } from './accessTable';
@@ -24,11 +25,16 @@ const BAD_VALUES = [
   ...Object.keys(RAW_JSON),
 ];
 
+/** Returns only the status, which is much cheaper than `fetch`. A dropped connection counts as a server error. */
 async function sendWithRawJson(request: Request) {
   const body = (await request.text()).replace(/"(DEEP_NESTING|INFINITY)"/, (_match, name) => RAW_JSON[name]);
-  const { url, method, headers } = request;
-  // A dropped connection counts as a server error.
-  return fetch(url, { method, headers, body: body || undefined }).catch(() => new Response(null, { status: 502 }));
+  try {
+    const response = await sendHttpRequest(request.url, { method: request.method, headers: request.headers, body });
+    await response.body.dump();
+    return new Response(null, { status: response.statusCode });
+  } catch {
+    return new Response(null, { status: 502 });
+  }
 }
 
 function listFieldPaths(value: unknown): string[][] {
@@ -60,10 +66,12 @@ test.each(rowsWithInput)(
 
     for (const path of listFieldPaths(getInput(fixture))) {
       await server.db.deleteFrom('rateLimits').execute();
-      for (const value of BAD_VALUES) {
-        const { status } = await callRoute(api, routeName, replaceField(getInput(fixture), path, value));
-        if (status >= 500) failures.push(`${path.join('.')} = ${JSON.stringify(value).slice(0, 40)}`);
-      }
+      await Promise.all(
+        BAD_VALUES.map(async (value) => {
+          const { status } = await callRoute(api, routeName, replaceField(getInput(fixture), path, value));
+          if (status >= 500) failures.push(`${path.join('.')} = ${JSON.stringify(value).slice(0, 40)}`);
+        }),
+      );
     }
 
     expect(failures).toEqual([]);
