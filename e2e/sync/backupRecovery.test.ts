@@ -131,3 +131,23 @@ test('the second phone continues after the first has uploaded a takeover that th
 
   expect(await jonasPhone.getServerGames(matchId)).toEqual([{ a: 2, b: 3 }]);
 });
+
+test.each(['B', 'BBBB'])('points that the backup lacks are kept after a takeover that scores %s', async (points) => {
+  const matchId = maraPhone.startMatch('');
+  await uploadPoints(maraPhone, matchId, 'A');
+  const restoreBackup = await createBackup();
+  await uploadPoints(maraPhone, matchId, 'AAA');
+  await restoreBackup();
+  await jonasPhone.reconnect();
+  await jonasPhone.store.refreshMatch(matchId);
+  jonasPhone.store.takeOverScoring(matchId);
+  await uploadPoints(jonasPhone, matchId, points);
+
+  await maraPhone.reconnect();
+  await maraPhone.store.refreshMatch(matchId);
+
+  expect(maraPhone.store.getMatch(matchId)).toMatchObject({
+    state: { currentGame: { a: 1, b: points.length } },
+    ownVersionState: { currentGame: { a: 4, b: 0 } },
+  });
+});
