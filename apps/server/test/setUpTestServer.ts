@@ -2,9 +2,13 @@ import { randomBytes } from 'node:crypto';
 import { afterAll, beforeEach, inject } from 'vitest';
 import { cloneDatabase, dropDatabase, runAdminQuery } from '../dev/databases';
 import type { Environment } from '../src/config';
+import { allJobs } from '../src/jobs/jobList';
 import { startTestServer, type TestServer, type TestServerOptions } from './testServer';
 
 export const TEST_START_TIME = new Date('2027-01-15T20:00:00Z');
+
+// Cron follows the real time, and would run a job in the middle of a test. Tests run scheduled jobs themselves.
+const UNSCHEDULED_JOBS = allJobs.filter((job) => !('schedule' in job));
 
 /** Starts a server for one test file, on a database of its own. Its clock is at TEST_START_TIME when each test begins. */
 export async function setUpTestServer(options: TestServerOptions = {}) {
@@ -22,10 +26,11 @@ export async function setUpTestServer(options: TestServerOptions = {}) {
 
   /** Starts a server instance on this file's database. */
   async function startInstance(environment: Environment = {}) {
-    const instance = await startTestServer(databaseUrl, {
+    const instanceOptions = {
       environment: { ...options.environment, ...environment },
       adapters: { clock, ...options.adapters },
-    });
+    };
+    const instance = await startTestServer(databaseUrl, instanceOptions, UNSCHEDULED_JOBS);
     instances.push(instance);
     return instance;
   }

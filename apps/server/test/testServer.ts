@@ -12,6 +12,7 @@ import { readServerConfig, type Environment } from '../src/config';
 import { findOrCreateUserByEmail } from '../src/features/auth/emailSignIn';
 import { createSession } from '../src/features/auth/sessions';
 import { saveProfile } from '../src/features/me/profile';
+import { allJobs } from '../src/jobs/jobList';
 import { startServer } from '../src/server';
 
 const JOB_POLL_INTERVAL_MS = 10;
@@ -33,7 +34,7 @@ export const DEFAULT_PROFILE: ProfileInput = {
 };
 
 /** Starts the real server on a free loopback port, with a real SMTP inbox and the dev fakes. */
-export async function startTestServer(databaseUrl: string, options: TestServerOptions = {}) {
+export async function startTestServer(databaseUrl: string, options: TestServerOptions = {}, jobs = allJobs) {
   const mails: Mail[] = [];
   const inbox = await startMailInbox((mail) => mails.push(mail));
   const config = readServerConfig({
@@ -49,7 +50,8 @@ export async function startTestServer(databaseUrl: string, options: TestServerOp
     ...options.environment,
   });
   const fakes = createDevAdapters(config, () => undefined);
-  const { url, context, stop } = await startServer(config, { ...fakes, ...options.adapters }, allowPreviewOrigin);
+  const adapters = { ...fakes, ...options.adapters };
+  const { url, context, stop } = await startServer(config, adapters, allowPreviewOrigin, jobs);
   const { db } = context;
 
   function createApi(token: string | null) {
