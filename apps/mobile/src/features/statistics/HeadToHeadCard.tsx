@@ -68,11 +68,11 @@ function TallyComparison({ label, tally }: { label: string; tally: Tally }): Rea
 }
 
 function RecentResult({ result }: { result: HeadToHead['recentResults'][number] }): ReactNode {
-  const { t } = useLingui();
+  const { t, i18n } = useLingui();
   const colors = useColors();
   const { formatDay } = useFormat();
   const { background, foreground } = TONES[result.isWin ? 'positive' : 'negative'];
-  const score = formatTally(result.games);
+  const score = formatTally(result.games, i18n.locale);
   return (
     <Touchable
       aria-label={joinDetails([result.isWin ? t`Won` : t`Lost`, score, formatDay(result.endedAt)])}

@@ -7,7 +7,7 @@ import { formatTally, MISSING_VALUE, useWinRateFormat } from './tallies';
 import { WinRateCard } from './WinRateCard';
 
 export function ResultStatistics({ statistics }: { statistics: Statistics }): ReactNode {
-  const { t } = useLingui();
+  const { t, i18n } = useLingui();
   const { formatDuration, formatNumber } = useFormat();
   const formatWinRate = useWinRateFormat();
   const { matches, averageDurationSeconds, currentStreak, longestWinStreakLength } = statistics;
@@ -17,7 +17,7 @@ export function ResultStatistics({ statistics }: { statistics: Statistics }): Re
     <>
       <Row gap={8} align="stretch" style={{ flexWrap: 'wrap' }}>
         <StatTile value={formatWinRate(matches)} label={t`Win rate`} />
-        <StatTile value={formatTally(matches)} label={t`Won–lost`} />
+        <StatTile value={formatTally(matches, i18n.locale)} label={t`Won–lost`} />
         <StatTile
           value={averageDurationSeconds === null ? MISSING_VALUE : formatDuration(averageDurationSeconds)}
           label={t({ message: 'Avg. match', comment: 'The average duration of a match. Keep it short.' })}

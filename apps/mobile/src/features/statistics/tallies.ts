@@ -1,4 +1,4 @@
-import { getWinRate, type Tally } from '@table-tennis/scoring';
+import { formatScore, getWinRate, type Tally } from '@table-tennis/scoring';
 import { useFormat } from '../common/useFormat';
 
 export const MISSING_VALUE = '–';
@@ -8,8 +8,8 @@ export function getLostCount({ wonCount, totalCount }: Tally): number {
 }
 
 /** '12–6', the won count first. */
-export function formatTally(tally: Tally): string {
-  return `${tally.wonCount}–${getLostCount(tally)}`;
+export function formatTally(tally: Tally, language: string): string {
+  return formatScore({ a: tally.wonCount, b: getLostCount(tally) }, 'A', language);
 }
 
 /** Returns a function that formats a tally as '67%', or as a dash if nothing was played. */

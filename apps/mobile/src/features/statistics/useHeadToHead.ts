@@ -12,9 +12,9 @@ export function useHeadToHeadQuery(opponentId: string): UseQueryResult<HeadToHea
 
 /** Returns a sentence such as 'You lead 4–2 head to head', or null if no match is known. */
 export function useHeadToHeadSummary(matches: Tally | undefined): string | null {
-  const { t } = useLingui();
+  const { t, i18n } = useLingui();
   if (matches === undefined || matches.totalCount === 0) return null;
-  const score = formatTally(matches);
+  const score = formatTally(matches, i18n.locale);
   if (matches.wonCount === getLostCount(matches)) return t`Level at ${score} head to head`;
   return matches.wonCount > getLostCount(matches)
     ? t`You lead ${score} head to head`
