@@ -80,17 +80,28 @@ test('messages written offline survive a restart and are sent once, in order', a
   await waitFor(async () => expect(await listTexts(lena, conversationId)).toEqual(['Hello', 'First', 'Second']));
 });
 
-test('a refused message stays visible with its cause', async () => {
+/** Mara writes offline, and Lena blocks her before the message is sent. */
+async function writeMessageBeforeBlock() {
   const { mara, lena, setOnline } = await openConversation();
   setOnline(false);
   await writeMessage('Still on for tonight?');
   await lena.api.blocks.create({ userId: mara.id });
-
   setOnline(true);
-
   await screen.findByText('This chat isn’t available');
+}
+
+test('a refused message stays visible with its cause', async () => {
+  await writeMessageBeforeBlock();
+
   expect(await screen.findByText('Not sent: this chat was no longer available.')).toBeOnTheScreen();
   expect(screen.getByText('Still on for tonight?')).toBeOnTheScreen();
+});
+
+test('a refused message in an unavailable chat offers no Send again', async () => {
+  await writeMessageBeforeBlock();
+  await screen.findByText(/^Not sent/);
+
+  expect(screen.queryAllByRole('button', { name: 'Send again' }).length).toBe(0);
 });
 
 test('a draft survives a restart', async () => {

@@ -117,6 +117,15 @@ test('pressing a pin narrows the list to its venue', async () => {
   expect(screen.queryByText('Maßmannpark')).toBeNull();
 });
 
+test('a list of only bundled venues does not offer to create a club', async () => {
+  renderWithLocation('/discover', { isOnline: false });
+
+  await selectOption('Clubs & venues');
+  await screen.findByText('Maßmannpark');
+
+  expect(screen.queryByText('Is your club missing?')).toBeNull();
+});
+
 test('a bundled venue gives directions offline', async () => {
   const { adapters } = renderWithLocation('/discover', { isOnline: false });
   await selectOption('Clubs & venues');
