@@ -117,11 +117,13 @@ export function Paywall({ reason, onSubscribed }: { reason?: PaywallReason; onSu
       style={{ maxWidth: 220 }}
     />
   );
-  const footer = (
+  const outcomeBanner = storeFlow.isSuccess && storeFlow.data !== 'recorded' && !hasPurchaseArrived && (
+    <OutcomeBanner outcome={storeFlow.data} />
+  );
+  const hasFooter = outcomeBanner !== false || offeringToBuy !== undefined || subscription !== null;
+  const footer = hasFooter && (
     <>
-      {storeFlow.isSuccess && storeFlow.data !== 'recorded' && !hasPurchaseArrived && (
-        <OutcomeBanner outcome={storeFlow.data} />
-      )}
+      {outcomeBanner}
       {offeringToBuy === undefined ? (
         subscription !== null && <ManageSubscriptionButton subscription={subscription} />
       ) : (
