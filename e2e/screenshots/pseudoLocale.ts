@@ -22,7 +22,8 @@ export async function listTextsOutsideCatalogs(phone: Page): Promise<string[]> {
       });
 
     const { locale } = window.preview.runtime;
-    const waitForRender = () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 500 })));
+    const waitForRender = () =>
+      new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 500 })));
 
     // Lingui renders again only when the language changes.
     async function showEnglishMessages(messages) {
