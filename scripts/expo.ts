@@ -7,10 +7,13 @@ export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXP
 /** On two cores, Metro's default is a single worker. */
 export const EXPORT_ARGS = ['export', '--max-workers', String(availableParallelism())];
 
+// Babel allocates many short-lived objects, and a larger semi-space collects less often.
+const NODE_OPTIONS = '--max-semi-space-size=64';
+
 export function runExpo(projectDirectory: string, args: string[], environment: Record<string, string> = {}): void {
   execFileSync('npx', ['expo', ...args], {
     cwd: projectDirectory,
-    env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
+    env: { NODE_OPTIONS, ...process.env, ...EXPO_ENVIRONMENT, ...environment },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }

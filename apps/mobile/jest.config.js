@@ -3,6 +3,9 @@ const { availableParallelism } = require('node:os');
 // Without this, jest-expo replaces fetch by a stub that never sends anything.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
+// The workers inherit this. Rendering allocates many short-lived objects, and a larger semi-space collects less often.
+process.env.NODE_OPTIONS ??= '--max-semi-space-size=64';
+
 // These packages need Babel's Flow, codegen or worklet plugins.
 const BABEL_PACKAGES = ['react-native/', '@react-native', 'react-native-wagmi-charts'];
 
