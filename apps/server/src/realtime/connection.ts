@@ -1,3 +1,4 @@
+import type { Duplex } from 'node:stream';
 import { UNAUTHORIZED_CLOSE_CODE, type Channel, type ServerMessage } from '@table-tennis/contract';
 import type { WebSocket } from 'ws';
 import type { Caller } from '../features/auth/callers';
@@ -16,6 +17,7 @@ export class Connection implements Subscriber {
 
   constructor(
     readonly socket: WebSocket,
+    private readonly tcpSocket: Duplex,
     private readonly metrics: Metrics,
   ) {}
 
@@ -30,6 +32,9 @@ export class Connection implements Subscriber {
       this.socket.terminate();
       return;
     }
+    // The frames of one tick, such as a point and its acknowledgement, share one system call and one packet.
+    this.tcpSocket.cork();
+    process.nextTick(() => this.tcpSocket.uncork());
     this.socket.send(text);
   }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Channel, ChannelPayload } from '@table-tennis/contract';
 import type pg from 'pg';
 import type { Logger } from 'pino';
@@ -25,6 +26,8 @@ export function createPeerNotifier(pool: pg.Pool, logger: Logger): PeerNotifier 
   let activeSend: Promise<void> | null = null;
 
   async function sendQueuedMessages(): Promise<void> {
+    // Lets the other messages of the same commit join the first statement.
+    await yieldToEventLoop();
     while (queuedMessages.length > 0) {
       const envelopes = splitIntoBatches(queuedMessages.splice(0)).map(
         (batch) => `{"instanceId":"${instanceId}","messages":[${batch.join(',')}]}`,

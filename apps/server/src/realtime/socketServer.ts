@@ -1,4 +1,4 @@
-import type { Server } from 'node:http';
+import type { IncomingMessage, Server } from 'node:http';
 import { LIMITS, REALTIME_PATH } from '@table-tennis/contract';
 import { WebSocketServer, type WebSocket } from 'ws';
 import type { ServerContext } from '../context';
@@ -31,8 +31,8 @@ export function attachSocketServer(httpServer: Server, context: ServerContext): 
     runningTasks.add(trackedTask);
   }
 
-  function addConnection(socket: WebSocket): void {
-    const connection = new Connection(socket, context.metrics);
+  function addConnection(socket: WebSocket, request: IncomingMessage): void {
+    const connection = new Connection(socket, request.socket, context.metrics);
     heartbeatScheduler.addConnection(connection);
     context.metrics.openSockets.inc();
     socket.on('message', (data: Buffer) => {
