@@ -75,5 +75,5 @@ function NoClubMessage(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: sizes.screenMargin, paddingTop: 4, paddingBottom: 8 },
-  summary: { maxWidth: '48%' },
+  summary: { maxWidth: '44%' },
 });
