@@ -1,6 +1,7 @@
 import type { MatchView, MatchViews } from '@table-tennis/client';
 import type { ChannelPayload } from '@table-tennis/contract';
 import type { UserContext } from '../../runtime/userRuntime';
+import { isUnknownIdError } from '../common/isUnknownIdError';
 import { invalidateMatchQueries } from '../matches/matchQueries';
 
 /**
@@ -41,7 +42,9 @@ export function startServerSync(context: UserContext): () => void {
     matchStore.views.subscribe(handleMatchChanges),
     realtime.subscribe(`user:${userId}`, {
       onPayload: handleUserPayload,
-      onSubscribed: () => void queryClient.invalidateQueries(),
+      // A refetch clears a query's error, so a 'not found' screen would flicker to its skeleton.
+      onSubscribed: () =>
+        void queryClient.invalidateQueries({ predicate: ({ state }) => !isUnknownIdError(state.error) }),
     }),
     startReachabilityChecks(context),
   ];
